@@ -1,0 +1,26 @@
+import type { Call, Engine } from './define';
+import type { DocumentFile, FileFacts, InputFile, OutputFolder } from './files';
+import type { Paragraph } from './paragraphs';
+
+export type Identity =
+  | ({ kind: 'document' } & FileFacts)
+  /** A HEIC or AVIF photo, which the phone must turn into a JPEG because not every WebView decodes it. */
+  | { kind: 'phonePhoto' };
+
+export interface DocumentCalls {
+  /**
+   * Tells what a file is from its content, and fails if it can't be opened.
+   * The name settles only what the content can't: the kind of a text file, and of a locked Office file.
+   */
+  identify: Call<{ file: InputFile; name: string; password?: string }, Identity>;
+  /** Lays a Word file out, which is slow. */
+  countPages: Call<{ file: DocumentFile }, number>;
+  listParagraphs: Call<{ file: DocumentFile }, Paragraph[]>;
+  /** Writes a picture of a page, counted from 1, and returns its path. */
+  render: Call<{ file: DocumentFile; page: number; widthPx: number; out: OutputFolder }, string>;
+  /** Writes a small JPEG of the document's beginning, without laying it out, and returns its path. */
+  thumbnail: Call<{ file: DocumentFile; out: OutputFolder }, string>;
+}
+
+/** What can be asked of a file in any format. */
+export const documentEngine: Engine<DocumentCalls> = { name: 'document', runsIn: 'page' };

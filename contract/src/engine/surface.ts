@@ -1,0 +1,11 @@
+/** How a document surface fits into the app around it. */
+export interface Appearance {
+  isDark: boolean;
+  colors: { background: string; surface: string; text: string; mutedText: string; line: string; accent: string };
+  /** The system's text size, where 1 is the default. */
+  fontScale: number;
+  /** The language of the few labels that a surface draws itself. */
+  language: 'en' | 'de';
+  /** BCP 47, for numbers and dates. */
+  locale: string;
+}

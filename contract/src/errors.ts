@@ -1,0 +1,64 @@
+/** Every way that work can fail which the user hears of in its own words. */
+export type ErrorCode =
+  // A file can't be opened
+  | 'fileTooLarge'
+  | 'fileEmpty'
+  | 'fileCorrupt'
+  | 'fileUnreadable'
+  | 'oldOfficeFormat'
+  | 'unknownFormat'
+  | 'unknownEncryption'
+  | 'inflatesTooFar'
+  // Passwords
+  | 'needsPassword'
+  | 'wrongPassword'
+  // The phone and the engine page
+  | 'diskFull'
+  | 'engineStopped'
+  | 'webViewTooOld'
+  | 'accessDenied'
+  // Any call
+  | 'noSuchPage'
+  | 'cancelled'
+  | 'unexpected';
+
+/** Values that the message for a code names, such as a limit or a page number. */
+export type ErrorDetails = Record<string, string | number>;
+
+/** An error as it crosses a channel. `message` is for developers; users see the text for `code`. */
+export interface Failure {
+  code: ErrorCode;
+  message: string;
+  details: ErrorDetails;
+}
+
+export class FolioError extends Error implements Failure {
+  override readonly name = 'FolioError';
+  readonly code: ErrorCode;
+  readonly details: ErrorDetails;
+
+  constructor(code: ErrorCode, message: string = code, details: ErrorDetails = {}) {
+    super(message);
+    this.code = code;
+    this.details = details;
+  }
+}
+
+/** Goes by name, because the engine page and the bundles that it loads each hold their own copy of the class. */
+export function isFolioError(error: unknown): error is FolioError {
+  return error instanceof Error && error.name === 'FolioError';
+}
+
+export function hasCode(error: unknown, code: ErrorCode): boolean {
+  return isFolioError(error) && error.code === code;
+}
+
+export function toFailure(error: unknown): Failure {
+  if (isFolioError(error)) return { code: error.code, message: error.message, details: error.details };
+  return { code: 'unexpected', message: String(error), details: {} };
+}
+
+/** Keeps an error that already has a code, and gives `code` to any other. */
+export function withCode(error: unknown, code: ErrorCode): FolioError {
+  return isFolioError(error) ? error : new FolioError(code, String(error));
+}
