@@ -1,0 +1,17 @@
+import { randomBytes } from 'node:crypto';
+import { Client } from 'pg';
+import { DEV_ENVIRONMENT } from '../../dev/relay/environment';
+import { LOCK_SCHEMAS } from '../../relay/src/database/schema-lock';
+
+export const DATABASE_URL = process.env.DATABASE_URL ?? DEV_ENVIRONMENT.DATABASE_URL;
+
+export function newSchemaName(): string {
+  return `folio_test_${randomBytes(6).toString('hex')}`;
+}
+
+export async function dropSchema(schema: string): Promise<void> {
+  const client = new Client(DATABASE_URL);
+  await client.connect();
+  await client.query(`${LOCK_SCHEMAS}; drop schema if exists ${schema} cascade`);
+  await client.end();
+}
