@@ -35,7 +35,10 @@ module.exports = {
     forbid(
       'a-feature-is-used-through-its-index',
       { path: '^app/src/features/([^/]+)/' },
-      { path: '^app/src/features/', pathNot: ['^app/src/features/$1/', '^app/src/features/[^/]+/index\\.ts$'] },
+      {
+        path: '^app/src/features/',
+        pathNot: ['^app/src/features/$1/', '^app/src/features/[^/]+/index\\.ts$'],
+      },
     ),
     forbid('no-cycles', {}, { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } }),
   ],

@@ -8,6 +8,9 @@ module.exports = {
     nodeProject('unit', ['{app,contract,dev,engine,relay}/**/*.test.ts']),
     phoneProject('ios', ['test/acceptance/*.test.tsx', 'app/src/**/*.test.tsx']),
     phoneProject('android', ['test/acceptance/*.test.tsx']),
-    nodeProject('journeys', ['test/journeys/*.test.ts']),
+    {
+      ...nodeProject('journeys', ['test/journeys/*.test.ts']),
+      globalSetup: '<rootDir>/test/preview/export.ts',
+    },
   ],
 };

@@ -8,6 +8,7 @@ export type ErrorCode =
   | 'oldOfficeFormat'
   | 'unknownFormat'
   | 'unknownEncryption'
+  | 'textNotUtf8'
   | 'inflatesTooFar'
   // Passwords
   | 'needsPassword'
@@ -17,8 +18,10 @@ export type ErrorCode =
   | 'engineStopped'
   | 'webViewTooOld'
   | 'accessDenied'
+  | 'draftDamaged'
   // Any call
   | 'noSuchPage'
+  | 'layoutFailed'
   | 'cancelled'
   | 'unexpected';
 

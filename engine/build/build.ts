@@ -34,10 +34,12 @@ async function buildEngine(): Promise<void> {
     bundleEngines(),
     libraryAssets(),
   ]);
-  const files = [{ name: 'worker-main.js', bytes: Buffer.from(worker) }, ...engines, ...libraries].map((asset) => ({
-    ...asset,
-    file: fileNameOf(asset),
-  }));
+  const files = [{ name: 'worker-main.js', bytes: Buffer.from(worker) }, ...engines, ...libraries].map(
+    (asset) => ({
+      ...asset,
+      file: fileNameOf(asset),
+    }),
+  );
 
   await mkdir(OUTPUT, { recursive: true });
   const leftOver = new Set((await readdir(OUTPUT)).filter((file) => file.endsWith('.bin')));
@@ -46,7 +48,9 @@ async function buildEngine(): Promise<void> {
     if (!isAlreadyThere) await replaceFile(file, bytes);
   }
 
-  const assets = Object.fromEntries(files.map(({ name, file, bytes }) => [name, { file, sizeBytes: bytes.length }]));
+  const assets = Object.fromEntries(
+    files.map(({ name, file, bytes }) => [name, { file, sizeBytes: bytes.length }]),
+  );
   await replaceFile('manifest.json', JSON.stringify({ pageHtml: pageHtml(page), assets }));
   await replaceFile('modules.ts', metroModule(files));
   for (const file of leftOver) await rm(path.join(OUTPUT, file), { force: true });

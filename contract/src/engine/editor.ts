@@ -8,8 +8,8 @@ export interface EditorCalls {
   open: Call<{ file: DocumentFile; draft?: InputFile; appearance: Appearance }>;
   /** Writes the unsaved work as one file and returns its path. */
   writeDraft: Call<{ out: OutputFolder }, string>;
-  /** Writes the changed document, under the same password as its source. */
-  saveCopy: Call<{ out: OutputFolder }, WrittenDocument>;
+  /** Writes the changed document, under the same password as its source, and tells if AI output was put into it. */
+  saveCopy: Call<{ out: OutputFolder }, WrittenDocument & { aiGenerated?: boolean }>;
 }
 
 /** Sent after every edit, undo and redo. */

@@ -15,7 +15,8 @@ export interface Span {
   locked?: boolean;
 }
 
-export type ParagraphRole = 'body' | 'heading' | 'caption' | 'contents' | 'header' | 'footer' | 'note' | 'textBox';
+export type ParagraphRole =
+  'body' | 'heading' | 'caption' | 'contents' | 'header' | 'footer' | 'note' | 'textBox';
 
 export interface Paragraph {
   location: TextLocation;

@@ -48,7 +48,10 @@ export function seal(token: string, message: AppMessage | PageMessage): string {
 }
 
 /** Gives nothing for a message that was not sealed for this mount. */
-export function unseal<Message extends AppMessage | PageMessage>(token: string, data: unknown): Message | undefined {
+export function unseal<Message extends AppMessage | PageMessage>(
+  token: string,
+  data: unknown,
+): Message | undefined {
   if (typeof data !== 'string' || !data.startsWith(token)) return undefined;
   return JSON.parse(data.slice(token.length)) as Message;
 }

@@ -1,7 +1,16 @@
+import type { Call, Engine } from './define';
+
 /** How a document surface fits into the app around it. */
 export interface Appearance {
   isDark: boolean;
-  colors: { background: string; surface: string; text: string; mutedText: string; line: string; accent: string };
+  colors: {
+    background: string;
+    surface: string;
+    text: string;
+    mutedText: string;
+    line: string;
+    accent: string;
+  };
   /** The system's text size, where 1 is the default. */
   fontScale: number;
   /** The language of the few labels that a surface draws itself. */
@@ -9,3 +18,10 @@ export interface Appearance {
   /** BCP 47, for numbers and dates. */
   locale: string;
 }
+
+export interface SurfaceCalls {
+  /** Follows a change of theme or text size while a document is open. */
+  restyle: Call<Appearance>;
+}
+
+export const surfaceEngine: Engine<SurfaceCalls> = { name: 'surface', runsIn: 'page' };

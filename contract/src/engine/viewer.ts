@@ -52,7 +52,10 @@ export interface Passage {
 
 export interface ViewerCalls {
   /** Without a mode, the one that suits the file is chosen. */
-  open: Call<{ file: DocumentFile; appearance: Appearance; mode?: ViewMode; position?: ViewPosition }, OpenedView>;
+  open: Call<
+    { file: DocumentFile; appearance: Appearance; mode?: ViewMode; position?: ViewPosition },
+    OpenedView
+  >;
   goTo: Call<ViewPosition>;
   reveal: Call<Passage>;
   /** Highlights every match and shows the next one. An empty query clears the highlights. */

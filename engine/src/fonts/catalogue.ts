@@ -32,7 +32,10 @@ const SUBSTITUTES: [RegExp, Family][] = [
   [/courier|cousine|consol|mono(?!type)|menlo|monaco|typewriter/i, 'Cousine'],
   [/verdana|segoe|noto sans|open sans|dejavu sans/i, 'Noto Sans'],
   [/sans|gothic/i, 'Arimo'],
-  [/times|tinos|serif|roman|georgia|garamond|palatino|antiqua|bookman|century|baskerville|minion|constantia/i, 'Tinos'],
+  [
+    /times|tinos|serif|roman|georgia|garamond|palatino|antiqua|bookman|century|baskerville|minion|constantia/i,
+    'Tinos',
+  ],
 ];
 
 /** The bundled family that stands in for a font that a document names. */

@@ -42,7 +42,8 @@ export class EngineWorker {
   private end(reason: unknown): void {
     this.hasEnded = true;
     this.worker?.terminate();
-    for (const callId of this.runningCalls) this.send({ type: 'result', callId, outcome: failedOutcome(reason) });
+    for (const callId of this.runningCalls)
+      this.send({ type: 'result', callId, outcome: failedOutcome(reason) });
     this.runningCalls.clear();
   }
 }

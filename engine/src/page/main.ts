@@ -1,4 +1,10 @@
-import { seal, TOKEN_PLACEHOLDER, unseal, type AppMessage, type PageMessage } from '@folio/contract/engine/protocol';
+import {
+  seal,
+  TOKEN_PLACEHOLDER,
+  unseal,
+  type AppMessage,
+  type PageMessage,
+} from '@folio/contract/engine/protocol';
 import { createRouter } from './router';
 
 declare const ReactNativeWebView: { postMessage: (data: string) => void };
@@ -12,7 +18,9 @@ function send(message: PageMessage): void {
 
 /** pdf.js needs Chrome 125, the first with CSS `round()`. iOS has no WebAssembly in Lockdown Mode. */
 function canRunEngines(): boolean {
-  return typeof WebAssembly === 'object' && 'withResolvers' in Promise && CSS.supports('width', 'round(1px, 1px)');
+  return (
+    typeof WebAssembly === 'object' && 'withResolvers' in Promise && CSS.supports('width', 'round(1px, 1px)')
+  );
 }
 
 function listen(): void {

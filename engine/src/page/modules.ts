@@ -22,9 +22,13 @@ export function installModuleLoader(assets: Assets): ImportModule {
   }
 
   async function link(name: string): Promise<string> {
-    const source = new TextDecoder().decode(await assets.read(name)).replace(DYNAMIC_IMPORT, 'folioImport("$1")');
+    const source = new TextDecoder()
+      .decode(await assets.read(name))
+      .replace(DYNAMIC_IMPORT, 'folioImport("$1")');
     const imported = Array.from(source.matchAll(STATIC_IMPORT), ([, other = '']) => other);
-    const linked = new Map(await Promise.all(imported.map(async (other) => [other, await urlOf(other)] as const)));
+    const linked = new Map(
+      await Promise.all(imported.map(async (other) => [other, await urlOf(other)] as const)),
+    );
     const code = source.replace(STATIC_IMPORT, (_, other: string) => JSON.stringify(linked.get(other)));
     return scriptUrl(`${code}\n//# sourceURL=${name}`);
   }

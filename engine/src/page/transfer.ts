@@ -11,7 +11,8 @@ export async function openSource(request: Request, source: Source): Promise<Byte
   const sizeBytes = (await request({ kind: 'size', source })) as number;
   return {
     sizeBytes,
-    read: (offset, length) => readRange(request, source, offset, Math.max(0, Math.min(length, sizeBytes - offset))),
+    read: (offset, length) =>
+      readRange(request, source, offset, Math.max(0, Math.min(length, sizeBytes - offset))),
   };
 }
 
@@ -29,7 +30,9 @@ async function readRange(request: Request, source: Source, start: number, total:
       const offset = next;
       const length = Math.min(CHUNK_BYTES, total - offset);
       next += length;
-      const chunk = decodeBase64((await request({ kind: 'read', source, offset: start + offset, length })) as string);
+      const chunk = decodeBase64(
+        (await request({ kind: 'read', source, offset: start + offset, length })) as string,
+      );
       if (chunk.length !== length) throw new FolioError('fileUnreadable', 'A read came back short.');
       bytes.set(chunk, offset);
     }

@@ -1,0 +1,154 @@
+import type { WrittenDocument } from '@folio/contract/engine/files';
+import { FolioError } from '@folio/contract/errors';
+import { formatOf } from '@folio/contract/formats';
+import { createStore } from 'zustand/vanilla';
+import type { KeyValueStore } from '../services/key-values';
+import { createQueue } from '../storage/queue';
+import type { Storage } from '../storage/storage';
+import { folderOf, type Document } from './document';
+import { nameOfCopy } from './names';
+import { Records } from './records';
+import { daysUntilGone } from './trash';
+
+/** This many of the newest Documents are shown before the others have been read. */
+const FIRST_SCREENS = 50;
+
+export interface NewDocument {
+  name: string;
+  /** It is moved into the Library. */
+  file: WrittenDocument;
+  aiGenerated?: boolean;
+}
+
+interface LibraryState {
+  status: 'loading' | 'partlyLoaded' | 'loaded';
+  /** Newest first, with those in Recently deleted. */
+  documents: Document[];
+}
+
+const newestFirst = (a: Document, b: Document): number =>
+  a.modifiedAt + a.id < b.modifiedAt + b.id ? 1 : -1;
+
+/** The user's Documents. A Document's file never changes: every save adds another. */
+export class Library {
+  readonly state = createStore<LibraryState>(() => ({ status: 'loading', documents: [] }));
+  private readonly records: Records;
+  private readonly inTurn = createQueue();
+
+  constructor(
+    private readonly storage: Storage,
+    index: KeyValueStore,
+  ) {
+    this.records = new Records(storage, index);
+  }
+
+  get documents(): Document[] {
+    return this.state.getState().documents;
+  }
+
+  find(id: string | undefined): Document | undefined {
+    return this.documents.find((document) => document.id === id);
+  }
+
+  async load(): Promise<void> {
+    await this.inTurn(async () => {
+      const ids = await this.records.ids();
+      const newest = await this.records.read(ids.slice(0, FIRST_SCREENS));
+      if (ids.length > FIRST_SCREENS)
+        this.state.setState({ status: 'partlyLoaded', documents: newest.sort(newestFirst) });
+      const older = await this.readInSteps(ids.slice(FIRST_SCREENS));
+      this.state.setState({ status: 'loaded', documents: [...newest, ...older].sort(newestFirst) });
+    });
+    const expired = this.documents.filter((document) => daysUntilGone(document, new Date()) <= 0);
+    for (const document of expired) await this.deleteForGood(document);
+  }
+
+  /** `sources` are what it was made from. The first is its parent, and it inherits the AI mark of any. */
+  add({ name, file, aiGenerated = false }: NewDocument, sources: Document[] = []): Promise<Document> {
+    const { files } = this.storage;
+    const { path, extension, encrypted, pageCount } = file;
+    return this.storage.inScratch(async (folder) => {
+      const sizeBytes = await files.sizeOf(path);
+      if (!sizeBytes) throw new FolioError('fileEmpty');
+      const id = this.storage.newId();
+      const now = new Date().toISOString();
+      const document: Document = {
+        id,
+        name,
+        format: formatOf(file),
+        extension,
+        localPath: `${folderOf({ id })}/file.${extension}`,
+        sizeBytes,
+        pageCount,
+        parentId: sources[0]?.id,
+        encrypted,
+        aiGenerated: aiGenerated || sources.some((source) => source.aiGenerated),
+        createdAt: now,
+        modifiedAt: now,
+      };
+      await files.move(path, `${folder}/file.${extension}`);
+      await this.adopt(document, folder);
+      return document;
+    });
+  }
+
+  /** A free name for a copy, like "Offer (edited)" for the label "edited". */
+  nameForCopy(source: Document, label: string): string {
+    const names = this.documents.filter(({ deletedAt }) => !deletedAt).map(({ name }) => name);
+    return nameOfCopy(source.name, label, names);
+  }
+
+  duplicate(source: Document, label: string): Promise<Document> {
+    return this.storage.inScratch(async (folder) => {
+      await this.storage.requireRoom(source.sizeBytes);
+      const path = `${folder}/copy`;
+      await this.storage.files.copy(source.localPath, path);
+      return this.add({ name: this.nameForCopy(source, label), file: { ...source, path } }, [source]);
+    });
+  }
+
+  update({ id }: Document, changes: Partial<Omit<Document, 'id'>>): Promise<void> {
+    return this.inTurn(async () => {
+      const current = this.find(id);
+      if (!current) throw new FolioError('fileUnreadable', 'The Document has been deleted.');
+      const updated = { ...current, ...changes };
+      await this.records.update(updated);
+      this.state.setState({
+        documents: this.documents.map((document) => (document.id === id ? updated : document)),
+      });
+    });
+  }
+
+  moveToTrash(document: Document): Promise<void> {
+    return this.update(document, { deletedAt: new Date().toISOString() });
+  }
+
+  restore(document: Document): Promise<void> {
+    return this.update(document, { deletedAt: undefined });
+  }
+
+  deleteForGood(document: Document): Promise<void> {
+    return this.inTurn(async () => {
+      await this.records.delete(document);
+      this.state.setState({ documents: this.documents.filter(({ id }) => id !== document.id) });
+    });
+  }
+
+  private adopt(document: Document, finishedFolder: string): Promise<void> {
+    return this.inTurn(async () => {
+      await this.records.create(document, finishedFolder);
+      this.state.setState({ documents: [document, ...this.documents].sort(newestFirst) });
+    });
+  }
+
+  /** Pauses between steps, so that the first screen is drawn and answers to touches meanwhile. */
+  private async readInSteps(ids: string[]): Promise<Document[]> {
+    const step = 10 * FIRST_SCREENS;
+    const documents: Document[] = [];
+    for (let start = 0; start < ids.length; start += step) {
+      await new Promise<void>((resume) => setTimeout(resume, start === 0 ? 200 : 0));
+      documents.push(...(await this.records.read(ids.slice(start, start + step))));
+    }
+    return documents;
+  }
+}

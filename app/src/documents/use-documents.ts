@@ -1,0 +1,19 @@
+import { useMemo, useRef } from 'react';
+import { useStore } from 'zustand';
+import { useFolio } from '../shell/folio-context';
+import type { Document } from './document';
+
+/** The Documents that are not in Recently deleted, newest first. */
+export function useDocuments(): Document[] {
+  const documents = useStore(useFolio().library.state, (state) => state.documents);
+  return useMemo(() => documents.filter((document) => !document.deletedAt), [documents]);
+}
+
+/** The Document that a screen was opened for. If it is deleted meanwhile, the screen keeps what it last saw. */
+export function useDocument(id: string): Document {
+  const { library } = useFolio();
+  const lastSeen = useRef<Document>(undefined);
+  lastSeen.current = useStore(library.state, () => library.find(id)) ?? lastSeen.current;
+  if (!lastSeen.current) throw new Error(`There is no Document ${id}.`);
+  return lastSeen.current;
+}

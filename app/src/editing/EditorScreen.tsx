@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SurfaceView } from '../engine/SurfaceView';
+import { TextButton } from '../ui/Button';
+import { ProgressBar } from '../ui/ProgressBar';
+import { Screen } from '../ui/Screen';
+import { Sheet } from '../ui/Sheet';
+import type { Editor } from './use-editor';
+
+interface EditorScreenProps {
+  editor: Editor;
+  /** Stands before Save in the header, like undo and redo. */
+  headerActions?: ReactNode;
+  /** Stands above the document, like a find bar. */
+  top?: ReactNode;
+  /** The editor's bars, which ride on the keyboard. */
+  children: ReactNode;
+}
+
+export function EditorScreen({ editor, headerActions, top, children }: EditorScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const isShown = editor.surface.state.status === 'shown';
+  return (
+    <Screen
+      title={editor.document.name}
+      headerActions={
+        <>
+          {isShown && headerActions}
+          <TextButton label={t('save')} disabled={!isShown || !editor.hasChanges} onPress={editor.save} />
+        </>
+      }
+      bottom={isShown && children}
+    >
+      {isShown && top}
+      <SurfaceView surface={editor.surface} />
+      {editor.isSaving && (
+        <Sheet title={t('editing.saving')}>
+          <ProgressBar label={t('editing.saving')} />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,85 @@
+import { FlashList } from '@shopify/flash-list';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import type { Document } from '../../documents/document';
+import { DocumentRow } from '../../documents/DocumentRow';
+import { DAYS_IN_TRASH, daysUntilGone } from '../../documents/trash';
+import { useFolio } from '../../shell/folio-context';
+import { TextButton } from '../../ui/Button';
+import { CommandSheet } from '../../ui/CommandSheet';
+import { Screen } from '../../ui/Screen';
+import { Empty } from '../../ui/States';
+import { Text } from '../../ui/Text';
+
+export function RecentlyDeletedScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { library, services, attempt } = useFolio();
+  const deleted = useStore(library.state).documents.filter((document) => document.deletedAt);
+  const [menuFor, setMenuFor] = useState<Document>();
+
+  const deleteForGood = (documents: Document[]): void =>
+    attempt(async () => {
+      const isConfirmed = await services.dialogs.ask({
+        title: t('library.trash.confirm', { count: documents.length }),
+        message: t('library.trash.confirmMessage'),
+        choices: [
+          { value: false, label: t('cancel'), style: 'cancel' },
+          { value: true, label: t('delete'), style: 'destructive' },
+        ],
+      });
+      if (isConfirmed) await Promise.all(documents.map((document) => library.deleteForGood(document)));
+    });
+
+  if (deleted.length === 0) {
+    return (
+      <Screen title={t('library.trash.title')} ground="surface">
+        <Empty
+          icon={Trash}
+          title={t('library.trash.emptyTitle')}
+          message={t('library.trash.explanation', { count: DAYS_IN_TRASH })}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={t('library.trash.title')}
+      ground="surface"
+      bottom={<TextButton label={t('library.trash.deleteAll')} onPress={() => deleteForGood(deleted)} />}
+    >
+      <FlashList
+        data={deleted}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <DocumentRow document={item} onPress={() => setMenuFor(item)}>
+            <Text variant="caption" color="warning">
+              {t('library.trash.daysLeft', { count: Math.max(0, daysUntilGone(item, new Date())) })}
+            </Text>
+          </DocumentRow>
+        )}
+      />
+      {menuFor && (
+        <CommandSheet
+          title={menuFor.name}
+          commands={[
+            {
+              icon: RotateCcw,
+              label: t('library.trash.restore'),
+              onPress: () => attempt(() => library.restore(menuFor)),
+            },
+            {
+              icon: Trash,
+              label: t('library.trash.deleteNow'),
+              isDestructive: true,
+              onPress: () => deleteForGood([menuFor]),
+            },
+          ]}
+          onClose={() => setMenuFor(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

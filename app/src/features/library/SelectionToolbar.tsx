@@ -1,0 +1,52 @@
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Document } from '../../documents/document';
+import type { SelectionAction } from '../../shell/feature';
+import { useFolio } from '../../shell/folio-context';
+import { useOffer } from '../../shell/use-offer';
+import { Toolbar } from '../../ui/Toolbar';
+import type { Selection } from './use-selection';
+
+const moveToTrash: SelectionAction = {
+  icon: Trash,
+  label: (t) => t('delete'),
+  appliesTo: () => true,
+  run: ({ folio, documents }) =>
+    Promise.all(documents.map((document) => folio.library.moveToTrash(document))),
+};
+
+export function SelectionToolbar({
+  selection,
+  shown,
+}: {
+  selection: Selection;
+  shown: Document[];
+}): ReactNode {
+  const { t } = useTranslation();
+  const offer = useOffer();
+  const { documents } = selection;
+  const actions = [...useFolio().features.flatMap((feature) => feature.selectionActions ?? []), moveToTrash];
+
+  const commands = actions.map((action) => {
+    const command = offer(action, { documents });
+    return {
+      ...command,
+      disabled: documents.length === 0 || !action.appliesTo(documents),
+      isDestructive: action === moveToTrash,
+      onPress: () => {
+        selection.end();
+        command.onPress();
+      },
+    };
+  });
+  return (
+    <Toolbar
+      commands={[
+        { icon: CheckCheck, label: t('library.selectAll'), onPress: () => selection.set(shown) },
+        ...commands,
+      ]}
+    />
+  );
+}

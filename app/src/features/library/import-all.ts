@@ -1,0 +1,51 @@
+import type { Document } from '../../documents/document';
+import { importFile } from '../../documents/import';
+import { describeError } from '../../i18n/describe-error';
+import type { Translate } from '../../i18n/i18n';
+import { runJob } from '../../jobs/use-job';
+import type { IncomingFile } from '../../services/exchange';
+import type { Folio } from '../../shell/folio';
+
+interface Refusal {
+  name: string;
+  error: unknown;
+}
+
+/** Imports each file that can be opened, and says why the others can't. Cancel keeps those that are already in. */
+export async function importAll(folio: Folio, files: IncomingFile[]): Promise<Document[]> {
+  const { t, services } = folio;
+  const imported: Document[] = [];
+  const refusals: Refusal[] = [];
+
+  await runJob(folio, {
+    kind: 'import',
+    title: t('library.importing'),
+    inputs: [],
+    work: async ({ report, signal }) => {
+      for (const [done, file] of files.entries()) {
+        if (signal.aborted) break;
+        report({ done, total: files.length });
+        await importFile(folio, file).then(
+          (document) => imported.push(document),
+          (error: unknown) => refusals.push({ name: file.name, error }),
+        );
+      }
+      return [];
+    },
+  });
+
+  if (refusals.length > 0)
+    await services.dialogs.ask({
+      ...describeRefusals(t, refusals),
+      choices: [{ value: 'ok', label: t('ok') }],
+    });
+  return imported;
+}
+
+function describeRefusals(t: Translate, refusals: Refusal[]): { title: string; message: string } {
+  const lines = refusals.map(({ name, error }) => `${name}\n${describeError(t, error).message}`.trim());
+  const count = refusals.length;
+  const title =
+    count === 1 ? describeError(t, refusals[0]?.error).title : t('library.severalNotImported', { count });
+  return { title, message: lines.join('\n\n') };
+}

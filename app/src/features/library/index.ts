@@ -1,0 +1,10 @@
+import type { Feature } from '../../shell/feature';
+import { LibraryScreen } from './LibraryScreen';
+import { RecentlyDeletedScreen } from './RecentlyDeletedScreen';
+import { ResultsScreen } from './ResultsScreen';
+
+export { DocumentMenu } from './DocumentMenu';
+
+export const library: Feature = {
+  screens: { Library: LibraryScreen, RecentlyDeleted: RecentlyDeletedScreen, Results: ResultsScreen },
+};

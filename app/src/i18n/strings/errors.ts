@@ -1,0 +1,70 @@
+import type { ErrorCode } from '@folio/contract/errors';
+import { strings } from '../strings';
+
+export const errors = strings<Record<ErrorCode, string>>({
+  en: {
+    fileTooLarge: 'It is larger than 200 MB. Ask for a smaller version, or split it on a computer.',
+    fileEmpty: 'It is empty. Download it or ask for it again.',
+    fileCorrupt: 'It is damaged or was cut off. Download it or ask for it again.',
+    fileUnreadable: 'It could not be read from the phone’s storage. Import it again.',
+    oldOfficeFormat:
+      'It is in an old Office format (.doc, .xls, .ppt or .rtf). Save it as .docx, .xlsx or .pptx first.',
+    unknownFormat:
+      'Folio opens PDF, Word, Excel and PowerPoint files, pictures and UTF-8 text. This is something else.',
+    unknownEncryption:
+      'It is protected by a certificate or by rights management. Ask for a copy with a password.',
+    textNotUtf8:
+      'Its text is not saved as UTF-8, so letters like ä and € would come out wrong. Save it as UTF-8 first.',
+    inflatesTooFar: 'Unpacked, it would take more than {{limit}} MB.',
+    needsPassword: 'This file needs its password.',
+    wrongPassword: 'Incorrect password',
+    diskFull: 'The phone’s storage is full. Free some space, then try again. Your documents are unchanged.',
+    engineStopped:
+      'The phone stopped the work, most likely for lack of memory. Close other apps, then try again.',
+    webViewTooOld:
+      'This phone’s web engine can’t show documents. On Android, update “Android System WebView” in the Play Store. On an iPhone, exclude Folio from Lockdown Mode.',
+    accessDenied:
+      'Folio stopped a step that reached for a file it had not been given. Your documents are unchanged.',
+    draftDamaged:
+      'The unsaved changes can’t be read. Try again and discard them; the document itself is unchanged.',
+    noSuchPage: 'There is no page {{page}}. The last page is {{pageCount}}.',
+    layoutFailed:
+      'The pages of this file can’t be laid out. You can still read and edit it in the reading view.',
+    cancelled: 'Cancelled.',
+    unexpected: 'Something went wrong. Your documents are unchanged. Please try again.',
+  },
+  de: {
+    fileTooLarge:
+      'Sie ist größer als 200 MB. Bitten Sie um eine kleinere Fassung oder teilen Sie sie am Computer auf.',
+    fileEmpty: 'Sie ist leer. Laden Sie sie erneut herunter oder lassen Sie sie sich noch einmal schicken.',
+    fileCorrupt:
+      'Sie ist beschädigt oder unvollständig. Laden Sie sie erneut herunter oder lassen Sie sie sich noch einmal schicken.',
+    fileUnreadable: 'Sie ließ sich nicht aus dem Speicher des Telefons lesen. Importieren Sie sie erneut.',
+    oldOfficeFormat:
+      'Sie hat ein altes Office-Format (.doc, .xls, .ppt oder .rtf). Speichern Sie sie zuerst als .docx, .xlsx oder .pptx.',
+    unknownFormat:
+      'Folio öffnet PDF-, Word-, Excel- und PowerPoint-Dateien, Bilder und UTF-8-Text. Dies ist etwas anderes.',
+    unknownEncryption:
+      'Sie ist durch ein Zertifikat oder eine Rechteverwaltung geschützt. Bitten Sie um eine Kopie mit Passwort.',
+    textNotUtf8:
+      'Ihr Text ist nicht als UTF-8 gespeichert, Zeichen wie ä und € kämen falsch heraus. Speichern Sie sie zuerst als UTF-8.',
+    inflatesTooFar: 'Entpackt wäre sie größer als {{limit}} MB.',
+    needsPassword: 'Für diese Datei wird das Passwort benötigt.',
+    wrongPassword: 'Falsches Passwort',
+    diskFull:
+      'Der Speicher des Telefons ist voll. Schaffen Sie Platz und versuchen Sie es erneut. Ihre Dokumente sind unverändert.',
+    engineStopped:
+      'Das Telefon hat die Arbeit beendet, wohl weil der Arbeitsspeicher knapp wurde. Schließen Sie andere Apps und versuchen Sie es erneut.',
+    webViewTooOld:
+      'Die Web-Engine dieses Telefons kann keine Dokumente anzeigen. Aktualisieren Sie unter Android „Android System WebView“ im Play Store. Nehmen Sie Folio auf dem iPhone vom Blockierungsmodus aus.',
+    accessDenied:
+      'Folio hat einen Schritt gestoppt, der auf eine nicht freigegebene Datei zugreifen wollte. Ihre Dokumente sind unverändert.',
+    draftDamaged:
+      'Die ungespeicherten Änderungen lassen sich nicht lesen. Versuchen Sie es erneut und verwerfen Sie sie; das Dokument selbst ist unverändert.',
+    noSuchPage: 'Seite {{page}} gibt es nicht. Die letzte Seite ist {{pageCount}}.',
+    layoutFailed:
+      'Die Seiten dieser Datei lassen sich nicht aufbauen. In der Leseansicht können Sie sie trotzdem lesen und bearbeiten.',
+    cancelled: 'Abgebrochen.',
+    unexpected: 'Etwas ist schiefgegangen. Ihre Dokumente sind unverändert. Bitte versuchen Sie es erneut.',
+  },
+});

@@ -1,0 +1,38 @@
+import { withCode } from '@folio/contract/errors';
+import { copyAsync, moveAsync } from 'expo-file-system/legacy';
+import { Platform } from 'react-native';
+import type { IncomingFile } from '../services/exchange';
+import { fileUri, sizeAt } from './files';
+import { folioFiles } from './folio-files';
+
+/** A `file://` address is a copy that the system or a picker made for us, so it is moved and leaves nothing behind. */
+export function incomingFile(uri: string, name: string, sizeBytes: number | undefined): IncomingFile {
+  const bring = uri.startsWith('file:') ? moveAsync : copyAsync;
+  return {
+    name,
+    sizeBytes,
+    copyTo: (path) =>
+      bring({ from: uri, to: fileUri(path) }).catch((error: unknown) => {
+        throw withCode(error, 'fileUnreadable');
+      }),
+  };
+}
+
+/** Other apps hand files to iOS as copies, and to Android as content. Any other address could name a file of our own. */
+export function isFileFromOtherApp(uri: string): boolean {
+  return uri.startsWith(Platform.OS === 'ios' ? 'file:' : 'content:');
+}
+
+export async function fileFromOtherApp(uri: string): Promise<IncomingFile> {
+  const nameInAddress = (): string => decodeURIComponent(uri.slice(uri.lastIndexOf('/') + 1));
+  // A provider that refuses these questions will refuse the copy too, and that is when the user hears of it.
+  const [name, size] = await Promise.allSettled([
+    Platform.OS === 'android' ? folioFiles().displayName(uri) : nameInAddress(),
+    sizeAt(uri),
+  ]);
+  return incomingFile(
+    uri,
+    (name.status === 'fulfilled' && name.value) || '',
+    size.status === 'fulfilled' ? size.value : undefined,
+  );
+}

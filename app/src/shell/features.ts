@@ -1,0 +1,16 @@
+import { library } from '../features/library';
+import { print } from '../features/print';
+import { viewer } from '../features/viewer';
+import type { Feature } from './feature';
+
+/** Their actions are offered in this order. */
+export const FEATURES: Feature[] = [
+  // Reading
+  library,
+  viewer,
+  print,
+  // Editing
+  // Scanning and tools
+  // Translation and AI
+  // The app itself
+];

@@ -1,0 +1,78 @@
+import { hasCode } from '@folio/contract/errors';
+import type { i18n } from 'i18next';
+import { Library } from '../documents/library';
+import { Passwords } from '../documents/passwords';
+import { EnginePage } from '../engine/engine-page';
+import { describeError } from '../i18n/describe-error';
+import { createI18n, type Translate } from '../i18n/i18n';
+import { resolveLocale, type LanguageChoice } from '../i18n/locale';
+import { BackgroundWork } from '../jobs/background';
+import { JobRunner } from '../jobs/runner';
+import type { Services } from '../services/services';
+import { Storage } from '../storage/storage';
+import { storedState, type StoredState } from '../storage/stored-state';
+import type { Feature } from './feature';
+
+interface Preferences {
+  language: LanguageChoice;
+  hasSeenBackupNote: boolean;
+}
+
+/** The parts that exist once in the app and that every feature may use. */
+export interface Folio {
+  services: Services;
+  features: Feature[];
+  preferences: StoredState<Preferences>;
+  i18n: i18n;
+  /** For text outside components. Components use `useTranslation`, which follows a change of language. */
+  t: Translate;
+  storage: Storage;
+  library: Library;
+  passwords: Passwords;
+  /** The engine page that nobody sees. Jobs reach it through their tools. */
+  jobPage: EnginePage;
+  jobs: JobRunner;
+  background: BackgroundWork;
+  /** Tells the user what went wrong, unless they cancelled it themselves. */
+  showError: (error: unknown) => void;
+  /** Starts what a tap asked for, and shows the error if it fails. */
+  attempt: (action: () => unknown) => void;
+}
+
+export function createFolio(services: Services, features: Feature[]): Folio {
+  const { device, keyValues } = services;
+  const preferences = storedState<Preferences>(keyValues, 'preferences', {
+    language: 'system',
+    hasSeenBackupNote: false,
+  });
+  const languageNow = (): string => resolveLocale(preferences.getState().language, device.locales()).language;
+  const i18n = createI18n(languageNow());
+  preferences.subscribe(() => languageNow() !== i18n.language && void i18n.changeLanguage(languageNow()));
+  const t: Translate = i18n.getFixedT(null, 'translation');
+
+  const storage = new Storage(services.files, device);
+  const library = new Library(storage, keyValues);
+  const jobPage = new EnginePage(services, 'jobs');
+  const background = new BackgroundWork();
+
+  function showError(error: unknown): void {
+    if (hasCode(error, 'cancelled')) return;
+    void services.dialogs.ask({ ...describeError(t, error), choices: [{ value: 'ok', label: t('ok') }] });
+  }
+
+  return {
+    services,
+    features,
+    preferences,
+    i18n,
+    t,
+    storage,
+    library,
+    passwords: new Passwords(library, jobPage.call),
+    jobPage,
+    jobs: new JobRunner({ library, storage, jobPage, background, device, answers: [] }),
+    background,
+    showError,
+    attempt: (action) => void new Promise((resolve) => resolve(action())).catch(showError),
+  };
+}

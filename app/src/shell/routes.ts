@@ -1,0 +1,34 @@
+import type { Passage } from '@folio/contract/engine/viewer';
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Document } from '../documents/document';
+
+export type Routes = {
+  Library: undefined;
+  RecentlyDeleted: undefined;
+  Results: { documentIds: string[] };
+  /** Opens at `passage`, or with `query` found, or else where the reader left off. */
+  Viewer: { documentId: string; query?: string; passage?: Passage };
+};
+
+export type Navigation = NativeStackNavigationProp<Routes>;
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+export function useAppNavigation(): Navigation {
+  return useNavigation<Navigation>();
+}
+
+/** Opens what a job or a save has made. Going back from there leads to the Library. */
+export function showResults(navigation: Pick<Navigation, 'dispatch'>, results: Document[]): void {
+  const [first, second] = results;
+  if (!first) return;
+  const route = second
+    ? { name: 'Results', params: { documentIds: results.map(({ id }) => id) } }
+    : { name: 'Viewer', params: { documentId: first.id } };
+  navigation.dispatch((state) =>
+    CommonActions.reset({
+      index: 1,
+      routes: [...state.routes.slice(0, 1).map(({ key, name }) => ({ key, name })), route],
+    }),
+  );
+}

@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+import { radius, space, useTheme } from './theme';
+
+interface ChoicesProps<Value> {
+  /** What is being chosen, for screen readers. */
+  label: string;
+  options: { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** Two to four options that share the screen's width. */
+export function Segments<Value>({ label, options, value, onChange }: ChoicesProps<Value>): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.segments, { backgroundColor: colors.fill }]}>
+      {options.map((option) => {
+        const isChosen = option.value === value;
+        return (
+          <Tappable
+            key={option.label}
+            role="radio"
+            aria-checked={isChosen}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isChosen && { backgroundColor: colors.accent }]}
+          >
+            <OptionLabel label={option.label} isChosen={isChosen} />
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+/** Any number of options in a line that scrolls sideways. */
+export function Chips<Value>({ label, options, value, onChange }: ChoicesProps<Value>): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="always"
+      style={styles.line}
+    >
+      <View role="radiogroup" aria-label={label} style={styles.chips}>
+        {options.map((option) => {
+          const isChosen = option.value === value;
+          return (
+            <Tappable
+              key={option.label}
+              role="radio"
+              aria-checked={isChosen}
+              onPress={() => onChange(option.value)}
+              style={styles.chipTarget}
+            >
+              <View style={[styles.chip, { backgroundColor: isChosen ? colors.accent : colors.fill }]}>
+                <OptionLabel label={option.label} isChosen={isChosen} />
+              </View>
+            </Tappable>
+          );
+        })}
+      </View>
+    </ScrollView>
+  );
+}
+
+function OptionLabel({ label, isChosen }: { label: string; isChosen: boolean }): ReactNode {
+  return (
+    <Text variant="detail" color={isChosen ? 'onAccent' : 'text'} style={styles.label}>
+      {label}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  segments: { flexDirection: 'row', borderRadius: radius.control },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'center',
+    paddingHorizontal: space.s,
+    borderRadius: radius.control,
+  },
+  line: { flexGrow: 0, flexShrink: 0 },
+  chips: { flexDirection: 'row', gap: space.s, paddingHorizontal: space.l },
+  chipTarget: { justifyContent: 'center' },
+  chip: { paddingHorizontal: space.m, paddingVertical: 7, borderRadius: radius.sheet },
+  label: { fontWeight: '500', textAlign: 'center' },
+});

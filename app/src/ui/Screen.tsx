@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { useLayoutEffect, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BottomSpace } from './BottomSpace';
+import { MAX_CONTENT_WIDTH, space, useTheme } from './theme';
+
+interface ScreenProps {
+  title: string;
+  /** Buttons at the end of the header. */
+  headerActions?: ReactNode;
+  /** A bar that stays above the home bar and the keyboard. */
+  bottom?: ReactNode;
+  ground?: 'background' | 'surface';
+  children: ReactNode;
+}
+
+/** The frame of every screen. Its content shrinks to stay clear of the keyboard and the system's bars. */
+export function Screen({
+  title,
+  headerActions,
+  bottom,
+  ground = 'background',
+  children,
+}: ScreenProps): ReactNode {
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const { left, right } = useSafeAreaInsets();
+  const sides = { paddingLeft: left, paddingRight: right };
+
+  useLayoutEffect(() => {
+    const headerRight = headerActions
+      ? () => <View style={styles.headerActions}>{headerActions}</View>
+      : undefined;
+    navigation.setOptions({ title, headerRight });
+  }, [navigation, title, headerActions]);
+
+  return (
+    <View style={[styles.fill, { backgroundColor: colors[ground] }]}>
+      <View style={[styles.fill, sides]}>{children}</View>
+      <View
+        style={
+          Boolean(bottom) && [
+            styles.bar,
+            sides,
+            { backgroundColor: colors.surface, borderColor: colors.line },
+          ]
+        }
+      >
+        {bottom}
+        <BottomSpace />
+      </View>
+    </View>
+  );
+}
+
+interface FormScreenProps extends Pick<ScreenProps, 'title' | 'headerActions' | 'children'> {
+  /** The screen's main button, which stays in reach. */
+  action?: ReactNode;
+}
+
+/** A screen of fields and sections that scrolls. */
+export function FormScreen({ action, children, ...screen }: FormScreenProps): ReactNode {
+  return (
+    <Screen {...screen} bottom={action && <View style={[styles.column, styles.action]}>{action}</View>}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.column, styles.form]}>
+        {children}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  headerActions: { flexDirection: 'row', alignItems: 'center' },
+  bar: { borderTopWidth: StyleSheet.hairlineWidth },
+  column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', paddingHorizontal: space.l },
+  form: { gap: space.xl, paddingVertical: space.l },
+  action: { gap: space.s, paddingVertical: space.m },
+});

@@ -1,0 +1,61 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { describeError } from '../i18n/describe-error';
+import { Button } from './Button';
+import { Icon, type IconShape } from './Icon';
+import { Text } from './Text';
+import { space, useTheme } from './theme';
+
+interface EmptyProps {
+  icon: IconShape;
+  title: string;
+  message: string;
+  /** Buttons for what to do next. */
+  children?: ReactNode;
+}
+
+/** Fills a screen that has nothing else to show. */
+export function Empty({ icon, title, message, children }: EmptyProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <ScrollView contentContainerStyle={styles.centre} keyboardShouldPersistTaps="handled">
+      <View style={[styles.badge, { backgroundColor: colors.accentFill }]}>
+        <Icon shape={icon} size={34} />
+      </View>
+      <Text variant="title" role="heading" style={styles.text}>
+        {title}
+      </Text>
+      <Text color="mutedText" style={styles.text}>
+        {message}
+      </Text>
+      <View style={styles.buttons}>{children}</View>
+    </ScrollView>
+  );
+}
+
+export function Busy({ label }: { label: string }): ReactNode {
+  return (
+    <View style={styles.centre}>
+      <ActivityIndicator size="large" color={useTheme().colors.accent} />
+      <Text color="mutedText">{label}</Text>
+    </View>
+  );
+}
+
+export function Failed({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Empty icon={TriangleAlert} {...describeError(t, error)}>
+      <Button kind="secondary" label={t('tryAgain')} onPress={onRetry} />
+    </Empty>
+  );
+}
+
+const styles = StyleSheet.create({
+  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.m, padding: space.xl },
+  badge: { width: 72, height: 72, borderRadius: 36, alignItems: 'center', justifyContent: 'center' },
+  text: { maxWidth: 340, textAlign: 'center' },
+  buttons: { width: '100%', maxWidth: 280, gap: space.m, marginTop: space.m },
+});

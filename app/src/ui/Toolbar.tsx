@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Command } from './command';
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+import { MAX_CONTENT_WIDTH, radius, space, useTheme } from './theme';
+
+/** Up to five commands with icon and label, for a screen's `bottom`. */
+export function Toolbar({ commands }: { commands: Command[] }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View role="toolbar" style={styles.toolbar}>
+      {commands.map(({ icon, label, isOn, isDestructive, disabled, onPress }) => {
+        const color = isDestructive ? 'danger' : 'accent';
+        return (
+          <Tappable
+            key={label}
+            aria-selected={isOn}
+            disabled={disabled}
+            onPress={onPress}
+            style={[styles.command, isOn && { backgroundColor: colors.accentFill }]}
+          >
+            <Icon shape={icon} color={color} />
+            <Text
+              variant="caption"
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.3}
+            >
+              {label}
+            </Text>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: {
+    flexDirection: 'row',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    padding: space.xs,
+  },
+  command: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingVertical: space.xs,
+    borderRadius: radius.control,
+  },
+});

@@ -1,0 +1,30 @@
+import { createApp } from '@folio/app/src/shell/create-app';
+import { lazy, Suspense, type ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { DevMenu } from './DevMenu';
+
+const App = lazy(async () => {
+  // Loaded on demand, because the phone's modules throw when a browser so much as imports them.
+  const platform =
+    Platform.OS === 'web' ? await import('../browser/platform') : await import('./phone-platform');
+  const { services, Overlay } = await platform.devPlatform();
+  const Folio = createApp(services);
+  return {
+    default: (): ReactNode => (
+      <>
+        <Folio>
+          <DevMenu />
+        </Folio>
+        {Overlay && <Overlay />}
+      </>
+    ),
+  };
+});
+
+export function DevApp(): ReactNode {
+  return (
+    <Suspense>
+      <App />
+    </Suspense>
+  );
+}

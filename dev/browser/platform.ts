@@ -1,0 +1,50 @@
+import { bundledEngineAssets } from '@folio/app/src/phone/engine-assets';
+import type { Clipboard, Device } from '@folio/app/src/services/device';
+import type { EngineAssets } from '@folio/app/src/services/web-view';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { DevPlatform } from '../app/platform';
+import { blobToBase64 } from '../stand-ins/blobs';
+import { drawnDialogs } from '../stand-ins/dialogs';
+import { browserInbox, browserOutbox } from './exchange';
+import { browserFiles } from './files';
+import { IframeWebView } from './IframeWebView';
+
+const device: Device = {
+  locales: () => [...navigator.languages],
+  randomUuid: () => crypto.randomUUID(),
+  keepAwake: (work) => work(),
+  openSettings: () => Promise.resolve(alert('On a phone, the system’s settings open here.')),
+};
+
+const clipboard: Clipboard = {
+  read: () => navigator.clipboard.readText(),
+  write: (text) => navigator.clipboard.writeText(text),
+};
+
+function fetchedEngineAssets(): EngineAssets {
+  const blobs = new Map<string, Promise<Blob>>();
+  return bundledEngineAssets(async ({ uri }, offset, length) => {
+    const blob = blobs.get(uri) ?? fetch(uri).then((response) => response.blob());
+    blobs.set(uri, blob);
+    return blobToBase64((await blob).slice(offset, offset + length));
+  });
+}
+
+export function devPlatform(): Promise<DevPlatform> {
+  const files = browserFiles();
+  const { dialogs, DialogHost } = drawnDialogs();
+  return Promise.resolve({
+    Overlay: DialogHost,
+    services: {
+      clipboard,
+      device,
+      dialogs,
+      engineAssets: fetchedEngineAssets(),
+      files,
+      inbox: browserInbox(files),
+      keyValues: AsyncStorage,
+      outbox: browserOutbox(files),
+      WebView: IframeWebView,
+    },
+  });
+}

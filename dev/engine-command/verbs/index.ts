@@ -1,0 +1,1 @@
+export { inspect, render } from './document';

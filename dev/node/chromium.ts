@@ -1,0 +1,72 @@
+import type { WebViewHandle, WebViewProps } from '@folio/app/src/services/web-view';
+import { PAGE_URL } from '@folio/contract/engine/protocol';
+import { chromium, type Browser, type Page } from 'playwright-core';
+import which from 'which';
+
+const COMMANDS = [
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  '/Applications/Chromium.app/Contents/MacOS/Chromium',
+];
+
+export const PHONE_SCREEN = {
+  viewport: { width: 390, height: 844 },
+  deviceScaleFactor: 2,
+  hasTouch: true,
+  isMobile: true,
+};
+
+export function launchChromium(): Promise<Browser> {
+  const executablePath =
+    process.env.CHROMIUM ?? COMMANDS.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!executablePath) throw new Error('Chromium was not found. Install it, or set CHROMIUM to its path.');
+  return chromium.launch({ executablePath, args: ['--disable-gpu'] });
+}
+
+export interface ChromiumWebView extends WebViewHandle {
+  tab: Promise<Page>;
+  close: () => Promise<void>;
+}
+
+/** A tab of headless Chromium that behaves as the phone's WebView does. */
+export function chromiumWebView(
+  browser: Browser,
+  { html, onMessage, onKilled }: Omit<WebViewProps, 'ref'>,
+): ChromiumWebView {
+  let isClosed = false;
+  const reportUnlessClosed = (error: unknown): void => void (isClosed || console.error(error));
+
+  // Playwright's own `evaluate` and bindings take several times as long over large messages.
+  const opened = browser
+    .newPage(PHONE_SCREEN)
+    .then(async (tab) => ({ tab, session: await tab.context().newCDPSession(tab) }));
+  const loaded = opened.then(async ({ tab, session }) => {
+    tab.on('crash', onKilled);
+    session.on('Runtime.bindingCalled', ({ name, payload }) => name === 'postToApp' && onMessage(payload));
+    await session.send('Runtime.enable');
+    await session.send('Runtime.addBinding', { name: 'postToApp' });
+    await tab.addInitScript('window.ReactNativeWebView = { postMessage: (data) => postToApp(data) };');
+    await tab.route(PAGE_URL, (route) => route.fulfill({ contentType: 'text/html', body: html }), {
+      times: 1,
+    });
+    await tab.goto(PAGE_URL);
+    return tab;
+  });
+  loaded.catch(reportUnlessClosed);
+
+  return {
+    tab: loaded,
+    postMessage: (data) => {
+      const expression = `window.dispatchEvent(new MessageEvent('message', { data: ${JSON.stringify(data)} }))`;
+      opened
+        .then(({ session }) => session.send('Runtime.evaluate', { expression }))
+        .catch(reportUnlessClosed);
+    },
+    requestFocus: () => void loaded.then((tab) => tab.bringToFront()).catch(reportUnlessClosed),
+    close: () => {
+      isClosed = true;
+      return opened.then(({ tab }) => tab.close()).catch(reportUnlessClosed);
+    },
+  };
+}

@@ -1,0 +1,21 @@
+import concurrently from 'concurrently';
+import { EXPO_ENVIRONMENT } from './expo-environment';
+
+const port = process.env.APP_PORT ?? '8081';
+
+console.log(`
+Folio is starting.
+  Preview   http://localhost:${port}  (best in the browser's phone mode)
+  Phone     open your development build, on this network, at port ${port}
+  Dev menu  the orange tab on the left edge adds sample documents
+`);
+
+// Documents need no server, so the app goes on if the relay finds no database.
+const { result } = concurrently(
+  [
+    { name: 'relay', command: 'npm run -s dev:relay' },
+    { name: 'app', command: `expo start dev --dev-client --port ${port}`, env: EXPO_ENVIRONMENT },
+  ],
+  { successCondition: 'command-app' },
+);
+result.catch(() => (process.exitCode = 1));

@@ -1,0 +1,98 @@
+// What Word pages and slides share in how they use the layout library.
+import type { DocumentFile } from '@folio/contract/engine/files';
+import { MAX_INFLATED_BYTES } from '@folio/contract/formats';
+import type { fontResolver, LoadOptions } from '@silurus/ooxml/docx';
+import { BUNDLED_FACES, substituteFor } from '../fonts/catalogue';
+import { fontBytes } from '../fonts/load';
+import { openOfficeZip } from '../ooxml/office-file';
+import { CONTENT_TYPES_PART, OfficePackage } from '../ooxml/package';
+import { sourceOf, type Assets, type CallContext } from '../page/context';
+import { createCanvas, cutOut, discardCanvas, scaleThatFits } from './canvas';
+import type { Region, Size, TextRun } from './source';
+
+type FontResolver = Parameters<typeof fontResolver>[0];
+type Renderers = Pick<LoadOptions, 'math' | 'threeD' | 'chartEx' | 'tiff'>;
+
+interface LayoutInput {
+  zip: ArrayBuffer;
+  options: Renderers & Pick<LoadOptions, 'wasmUrl' | 'resourceLimits'>;
+}
+
+/** Fonts whose characters the phone's own fonts draw better than a Latin substitute would. */
+const LEFT_TO_THE_SYSTEM = /wingdings|webdings|symbol|emoji|math|^noto (?!sans$)/i;
+
+const parserUrls = new Map<string, string>();
+
+async function parserUrl(assets: Assets, format: 'docx' | 'pptx'): Promise<string> {
+  const known = parserUrls.get(format);
+  if (known) return known;
+  const wasm = await assets.read(`ooxml/${format}_parser_bg.wasm`);
+  const url = URL.createObjectURL(new Blob([wasm], { type: 'application/wasm' }));
+  parserUrls.set(format, url);
+  return url;
+}
+
+/** The library's optional renderers are large, so each is loaded only for a file that may need it. */
+async function renderersFor(office: OfficePackage): Promise<Renderers> {
+  const types = await office.readText(CONTENT_TYPES_PART);
+  return {
+    threeD: types.includes('chart+xml') ? (await import('@silurus/ooxml/three-d')).threeD : undefined,
+    chartEx: types.includes('chartex+xml') ? (await import('@silurus/ooxml/chart-ex')).chartEx : undefined,
+    tiff: types.includes('image/tif') ? (await import('@silurus/ooxml/tiff')).tiff : undefined,
+  };
+}
+
+export async function layoutInput(
+  context: CallContext,
+  file: DocumentFile,
+  format: 'docx' | 'pptx',
+): Promise<LayoutInput> {
+  const [source, wasmUrl] = await Promise.all([
+    openOfficeZip(context, file),
+    parserUrl(context.assets, format),
+  ]);
+  const zip = await source.read(0, source.sizeBytes);
+  const renderers = await renderersFor(await OfficePackage.open(sourceOf(zip)));
+  const resourceLimits = { maxTotalInflatedBytes: MAX_INFLATED_BYTES };
+  return { zip: zip.buffer, options: { ...renderers, wasmUrl, resourceLimits } };
+}
+
+/** Answers the library's wish for a font with the bundled family that has its metrics or its kind. */
+export function bundledFonts(assets: Assets): FontResolver {
+  return ({ authoredFamilies }) =>
+    Promise.all(
+      authoredFamilies
+        .filter((family) => !LEFT_TO_THE_SYSTEM.test(family))
+        .flatMap((family) =>
+          BUNDLED_FACES.filter((face) => face.family === substituteFor(family)).map(async (face) => ({
+            family,
+            data: (await fontBytes(assets, face)).slice().buffer,
+            weight: face.bold ? '700' : '400',
+            style: face.italic ? 'italic' : 'normal',
+          })),
+        ),
+    );
+}
+
+/** The library draws only whole pages, so a region is cut out of one. */
+export async function drawRegion(
+  page: Size,
+  region: Region,
+  drawWhole: (canvas: HTMLCanvasElement, options: { width: number; dpr: number }) => Promise<void>,
+): Promise<HTMLCanvasElement> {
+  const whole = createCanvas(1, 1);
+  try {
+    await drawWhole(whole, { width: Math.round(page.width * scaleThatFits(page, region.scale)), dpr: 1 });
+    return cutOut(whole, page, region);
+  } finally {
+    discardCanvas(whole);
+  }
+}
+
+/** The library's runs don't say where lines end, so that is read from where the next one stands. */
+export function withLineEnds(runs: Omit<TextRun, 'endsLine'>[]): TextRun[] {
+  return runs.map((run, index) => {
+    const next = runs[index + 1];
+    return { ...run, endsLine: !next || Math.abs(next.y - run.y) > Math.max(run.height, next.height) / 2 };
+  });
+}

@@ -1,0 +1,58 @@
+import type { DocumentFile } from '@folio/contract/engine/files';
+import { withCode } from '@folio/contract/errors';
+import { fontResolver, PptxPresentation, type PptxTextRunInfo } from '@silurus/ooxml/pptx';
+import type { CallContext } from '../page/context';
+import { bundledFonts, drawRegion, layoutInput, withLineEnds } from './office-layout';
+import type { LinkTarget, PageSource, TextRun } from './source';
+
+const EMU_PER_POINT = 12_700;
+
+export async function layOutSlides(context: CallContext, file: DocumentFile): Promise<PptxPresentation> {
+  const { zip, options } = await layoutInput(context, file, 'pptx');
+  try {
+    const fonts = [fontResolver(bundledFonts(context.assets))];
+    return await PptxPresentation.load(zip, { ...options, fonts, signal: context.signal });
+  } catch (error) {
+    throw withCode(error, 'fileCorrupt');
+  }
+}
+
+export async function openSlidePages(context: CallContext, file: DocumentFile): Promise<PageSource> {
+  const deck = await layOutSlides(context, file);
+  const size = { width: deck.slideWidth / EMU_PER_POINT, height: deck.slideHeight / EMU_PER_POINT };
+  const runsOf = (index: number): Promise<PptxTextRunInfo[]> => deck.collectSlideRuns(index, size.width);
+  return {
+    pageCount: deck.slideCount,
+    size: () => Promise.resolve(size),
+    draw: (index, region) =>
+      drawRegion(size, region, (canvas, options) => deck.renderSlide(canvas, index, options)),
+    text: async (index) => withLineEnds((await runsOf(index)).map(placeOnSlide)),
+    links: async (index) =>
+      (await runsOf(index)).flatMap((run) => {
+        const target = targetOf(deck, index, run);
+        return target ? [{ ...placeOnSlide(run), target }] : [];
+      }),
+    close: () => deck.destroy(),
+  };
+}
+
+/** A run is placed within its shape, which turns around its centre. */
+function placeOnSlide(run: PptxTextRunInfo): Omit<TextRun, 'endsLine'> {
+  const degrees = run.rotation + (run.textBodyRotation ?? 0);
+  const { x, y } = new DOMMatrix()
+    .translate(run.shapeX + run.shapeW / 2, run.shapeY + run.shapeH / 2)
+    .rotate(degrees)
+    .transformPoint({ x: run.inShapeX - run.shapeW / 2, y: run.inShapeY - run.shapeH / 2 });
+  return { text: run.text, x, y, width: run.w, height: run.h, angle: (degrees * Math.PI) / 180 };
+}
+
+function targetOf(
+  deck: PptxPresentation,
+  fromIndex: number,
+  { hyperlink }: PptxTextRunInfo,
+): LinkTarget | undefined {
+  if (!hyperlink) return undefined;
+  if (hyperlink.kind === 'external') return { url: hyperlink.url };
+  const index = hyperlink.slideIndex ?? deck.resolveInternalTarget(hyperlink.ref, fromIndex);
+  return index === undefined ? undefined : { page: index + 1, offset: 0 };
+}

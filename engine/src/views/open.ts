@@ -1,0 +1,28 @@
+import type { ViewMode } from '@folio/contract/engine/viewer';
+import { FolioError } from '@folio/contract/errors';
+import { formatOf } from '@folio/contract/formats';
+import type { DocumentView, ViewRequest } from './view';
+
+type OpenView = (request: ViewRequest) => Promise<DocumentView>;
+
+/** Each view's code is loaded only when a file needs it. */
+const VIEWS: Partial<Record<ViewMode, () => Promise<OpenView>>> = {
+  pages: async () => (await import('./pages/open')).openPagesView,
+};
+
+function modeThatSuits({ file }: ViewRequest): ViewMode {
+  switch (formatOf(file)) {
+    case 'xlsx':
+      return 'grid';
+    case 'txt':
+      return 'reading';
+    default:
+      return 'pages';
+  }
+}
+
+export async function openView(request: ViewRequest, mode = modeThatSuits(request)): Promise<DocumentView> {
+  const load = VIEWS[mode];
+  if (!load) throw new FolioError('unknownFormat');
+  return (await load())(request);
+}
