@@ -41,6 +41,8 @@
 .page-text span,
 .page-text br {
   position: absolute;
+  top: 0;
+  left: 0;
   color: transparent;
   font: 100px / 1 sans-serif;
   white-space: pre;
