@@ -44,7 +44,7 @@ module.exports = {
   ],
   options: {
     doNotFollow: { path: 'node_modules' },
-    exclude: { path: ['^app/assets/', '^[a-z]+/(dist|ios|android)/'] },
+    exclude: { path: ['^app/assets/', '^dev/public/', '^[a-z]+/(dist|ios|android)/'] },
     tsPreCompilationDeps: true,
     enhancedResolveOptions: { exportsFields: ['exports'], conditionNames: ['import', 'require', 'default'] },
   },

@@ -8,7 +8,7 @@ const TESTS = ['**/*.test.{ts,tsx}'];
 const NOT_IN_HERMES = 'Hermes lacks this, although Jest and the preview have it.';
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', '{app,dev}/{android,ios}', 'app/assets/engine']),
+  globalIgnores(['**/dist', '**/.expo', '{app,dev}/{android,ios}', 'app/assets/engine', 'dev/public']),
   js.configs.recommended,
   typescript.configs.recommended,
   { rules: { eqeqeq: 'error', 'no-nested-ternary': 'error' } },

@@ -64,6 +64,16 @@ const config: ExpoConfig = {
   plugins: [
     ['react-native-localize', { locales: ['en', 'de'] }],
     [
+      'expo-camera',
+      {
+        cameraPermission: 'Folio uses the camera to scan paper. The pictures stay on this phone.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    ['expo-mlkit-ocr', { iosEngine: 'vision' }],
+    [
       'expo-image-picker',
       { photosPermission: 'Folio imports the photos that you choose.', microphonePermission: false },
     ],

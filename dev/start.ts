@@ -1,7 +1,10 @@
 import concurrently from 'concurrently';
 import { EXPO_ENVIRONMENT } from './expo-environment';
+import { gatherStandInFiles } from './node/stand-in-files';
 
 const port = process.env.APP_PORT ?? '8081';
+
+gatherStandInFiles();
 
 console.log(`
 Folio is starting.

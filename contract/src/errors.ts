@@ -19,6 +19,12 @@ export type ErrorCode =
   | 'webViewTooOld'
   | 'accessDenied'
   | 'draftDamaged'
+  // Scanning and text recognition
+  | 'cameraFailed'
+  | 'notAPhoto'
+  | 'recognitionFailed'
+  | 'nothingRecognized'
+  | 'alreadySearchable'
   // Any call
   | 'noSuchPage'
   | 'layoutFailed'

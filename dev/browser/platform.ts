@@ -8,6 +8,7 @@ import { drawnDialogs } from '../stand-ins/dialogs';
 import { browserInbox, browserOutbox } from './exchange';
 import { browserFiles } from './files';
 import { IframeWebView } from './IframeWebView';
+import { browserTextRecognizer } from './text-recognizer';
 
 const device: Device = {
   locales: () => [...navigator.languages],
@@ -44,6 +45,7 @@ export function devPlatform(): Promise<DevPlatform> {
       inbox: browserInbox(files),
       keyValues: AsyncStorage,
       outbox: browserOutbox(files),
+      textRecognizer: browserTextRecognizer(files),
       WebView: IframeWebView,
     },
   });

@@ -1,4 +1,5 @@
 import type { CallEngine } from '@folio/app/src/engine/calls';
+import { answerRecognition } from '@folio/app/src/engine/recognition';
 import { documentEngine } from '@folio/contract/engine/document';
 import { inputFile, outputFolder, type DocumentFile } from '@folio/contract/engine/files';
 import { FolioError } from '@folio/contract/errors';
@@ -10,6 +11,7 @@ import * as v from 'valibot';
 import { launchChromium } from '../node/chromium';
 import { nodeFiles } from '../node/files';
 import { HeadlessPage } from '../node/headless-page';
+import { nodeTesseract } from '../node/tesseract';
 import { deliver } from './deliver';
 import { failureReply, type Reply } from './reply';
 import type { VerbResult } from './verb';
@@ -25,6 +27,7 @@ const requestSchema = v.object({
 /** Runs the engines on this computer's files, through the calls that the app makes. */
 export class EngineCommand {
   private readonly files = nodeFiles(process.cwd());
+  private readonly tesseract = nodeTesseract();
   readonly jobPage: HeadlessPage;
 
   static async start(): Promise<EngineCommand> {
@@ -50,10 +53,17 @@ export class EngineCommand {
     }
   }
 
-  stop(): Promise<void> {
+  async stop(): Promise<void> {
     this.jobPage.end();
-    return this.browser.close();
+    await Promise.all([this.tesseract.stop(), this.browser.close()]);
   }
+
+  /** Like a job in the app, every verb may have text recognised. */
+  private readonly call: CallEngine = (engine, method, params, options) => {
+    const recognition = answerRecognition(this.tesseract.recognizer((file) => path.resolve(file)));
+    const answers = [...(options?.answers ?? []), recognition];
+    return this.jobPage.call(engine, method, params, { ...options, answers });
+  };
 
   private async perform(request: unknown, scratch: string, callSurface: CallEngine): Promise<VerbResult> {
     const { do: name, files: paths, out, password } = v.parse(requestSchema, request);
@@ -64,7 +74,7 @@ export class EngineCommand {
       },
       files,
       out: outputFolder(scratch),
-      call: this.jobPage.call,
+      call: this.call,
       callSurface,
     });
     if (!result.files) return result;

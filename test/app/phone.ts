@@ -1,5 +1,6 @@
 import type { Services } from '@folio/app/src/services/services';
 import { builtEngineAssets, nodeFiles } from '@folio/dev/node/files';
+import { nodeTesseract } from '@folio/dev/node/tesseract';
 import { drawnDialogs } from '@folio/dev/stand-ins/dialogs';
 import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
@@ -10,6 +11,10 @@ import { chromiumWebViewComponent, type MountedWebView } from './web-view';
 
 export type NamedFiles = Record<string, Uint8Array | string>;
 export type TestPhone = Awaited<ReturnType<typeof testPhone>>;
+
+const tesseract = nodeTesseract();
+
+afterAll(tesseract.stop);
 
 /** A phone with Folio freshly installed: real files and a real engine page, and the rest for a test to set and to look at. */
 export async function testPhone({ locale = 'en-US' } = {}) {
@@ -45,6 +50,7 @@ export async function testPhone({ locale = 'en-US' } = {}) {
     },
     keyValues: memoryKeyValues(),
     outbox: { share: jest.fn(), printPdf: jest.fn(), openLink: jest.fn() },
+    textRecognizer: tesseract.recognizer((path) => `${root}/${path}`),
     WebView: chromiumWebViewComponent(await browser(), webViews),
   };
 

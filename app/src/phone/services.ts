@@ -8,6 +8,7 @@ import { phoneInbox } from './inbox';
 import { sweepLeftovers } from './leftovers';
 import { phoneOutbox } from './outbox';
 import { PhoneWebView } from './PhoneWebView';
+import { phoneTextRecognizer } from './text-recognizer';
 
 export function phoneServices(): Services {
   sweepLeftovers();
@@ -20,6 +21,7 @@ export function phoneServices(): Services {
     inbox: phoneInbox,
     keyValues: AsyncStorage,
     outbox: phoneOutbox,
+    textRecognizer: phoneTextRecognizer,
     WebView: PhoneWebView,
   };
 }

@@ -4,6 +4,7 @@ import type { Dialogs } from './dialogs';
 import type { Inbox, Outbox } from './exchange';
 import type { FileStore } from './files';
 import type { KeyValueStore } from './key-values';
+import type { TextRecognizer } from './text-recognizer';
 import type { EngineAssets, WebViewProps } from './web-view';
 
 /** All that the app needs of the phone. An entry point hands these in. */
@@ -16,5 +17,6 @@ export interface Services {
   inbox: Inbox;
   keyValues: KeyValueStore;
   outbox: Outbox;
+  textRecognizer: TextRecognizer;
   WebView: ComponentType<WebViewProps>;
 }

@@ -3,6 +3,7 @@ import type { i18n } from 'i18next';
 import { Library } from '../documents/library';
 import { Passwords } from '../documents/passwords';
 import { EnginePage } from '../engine/engine-page';
+import { answerRecognition } from '../engine/recognition';
 import { describeError } from '../i18n/describe-error';
 import { createI18n, type Translate } from '../i18n/i18n';
 import { resolveLocale, type LanguageChoice } from '../i18n/locale';
@@ -54,6 +55,7 @@ export function createFolio(services: Services, features: Feature[]): Folio {
   const library = new Library(storage, keyValues);
   const jobPage = new EnginePage(services, 'jobs');
   const background = new BackgroundWork();
+  const answers = [answerRecognition(services.textRecognizer)];
 
   function showError(error: unknown): void {
     if (hasCode(error, 'cancelled')) return;
@@ -70,7 +72,7 @@ export function createFolio(services: Services, features: Feature[]): Folio {
     library,
     passwords: new Passwords(library, jobPage.call),
     jobPage,
-    jobs: new JobRunner({ library, storage, jobPage, background, device, answers: [] }),
+    jobs: new JobRunner({ library, storage, jobPage, background, device, answers }),
     background,
     showError,
     attempt: (action) => void new Promise((resolve) => resolve(action())).catch(showError),

@@ -27,6 +27,12 @@ export const errors = strings<Record<ErrorCode, string>>({
       'Folio stopped a step that reached for a file it had not been given. Your documents are unchanged.',
     draftDamaged:
       'The unsaved changes can’t be read. Try again and discard them; the document itself is unchanged.',
+    // Scanning and text recognition
+    cameraFailed: 'The camera took no picture. Close other apps that use it, then try again.',
+    notAPhoto: 'This is not a photo. Choose a JPEG, PNG or HEIC picture.',
+    recognitionFailed: 'The phone’s text recognition failed. Please try again.',
+    nothingRecognized: 'No text was recognised. Folio reads upright print in Latin script.',
+    alreadySearchable: 'This document’s text can already be searched and copied.',
     noSuchPage: 'There is no page {{page}}. The last page is {{pageCount}}.',
     layoutFailed:
       'The pages of this file can’t be laid out. You can still read and edit it in the reading view.',
@@ -61,6 +67,14 @@ export const errors = strings<Record<ErrorCode, string>>({
       'Folio hat einen Schritt gestoppt, der auf eine nicht freigegebene Datei zugreifen wollte. Ihre Dokumente sind unverändert.',
     draftDamaged:
       'Die ungespeicherten Änderungen lassen sich nicht lesen. Versuchen Sie es erneut und verwerfen Sie sie; das Dokument selbst ist unverändert.',
+    // Scanning and text recognition
+    cameraFailed:
+      'Die Kamera hat kein Bild aufgenommen. Schließen Sie andere Apps, die sie verwenden, und versuchen Sie es erneut.',
+    notAPhoto: 'Das ist kein Foto. Wählen Sie ein Bild im Format JPEG, PNG oder HEIC.',
+    recognitionFailed: 'Die Texterkennung des Telefons ist fehlgeschlagen. Bitte versuchen Sie es erneut.',
+    nothingRecognized:
+      'Es wurde kein Text erkannt. Folio liest aufrecht stehende Druckschrift in lateinischen Buchstaben.',
+    alreadySearchable: 'Der Text dieses Dokuments lässt sich bereits durchsuchen und kopieren.',
     noSuchPage: 'Seite {{page}} gibt es nicht. Die letzte Seite ist {{pageCount}}.',
     layoutFailed:
       'Die Seiten dieser Datei lassen sich nicht aufbauen. In der Leseansicht können Sie sie trotzdem lesen und bearbeiten.',
