@@ -39,6 +39,15 @@ export function child(parent: XmlElement | undefined, name: string): XmlElement 
   );
 }
 
+/** The first element of this name at any depth. */
+export function descendant(parent: XmlElement | undefined, name: string): XmlElement | undefined {
+  for (const element of childElements(parent)) {
+    const found = localName(element) === name ? element : descendant(element, name);
+    if (found) return found;
+  }
+  return undefined;
+}
+
 export function attribute(element: XmlElement | undefined, name: string): string | undefined {
   if (!element) return undefined;
   const { attributes } = element;

@@ -7,7 +7,11 @@ import type { ParagraphDocument } from './document';
 type OpenParagraphs = (context: CallContext, file: DocumentFile) => Promise<ParagraphDocument>;
 
 /** Each format's code is loaded only when a file needs it. */
-const READERS: Partial<Record<Format, () => Promise<OpenParagraphs>>> = {};
+const READERS: Partial<Record<Format, () => Promise<OpenParagraphs>>> = {
+  docx: async () => (await import('../word/paragraphs')).openWordParagraphs,
+  pptx: async () => (await import('../slides/paragraphs')).openSlideParagraphs,
+  txt: async () => (await import('../text/paragraphs')).openTextParagraphs,
+};
 
 export const openParagraphs: OpenParagraphs = async (context, file) => {
   const load = READERS[formatOf(file)];

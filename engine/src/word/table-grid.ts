@@ -1,0 +1,44 @@
+import { attribute, child, childElements } from '../ooxml/xml';
+import { parseFragment } from './excerpt';
+import { parseFormat, pointsOf } from './format';
+import type { Frame } from './model';
+
+type Shape = Pick<Frame, 'propertiesElement'>;
+export type RowShape = Shape & { cells: Shape[] };
+export type TableShape = Shape & { grid: string; rows: RowShape[] };
+
+/** Where a cell lies on its table's grid. */
+export interface CellPlace {
+  row: number;
+  column: number;
+  columnSpan: number;
+  /** 0 for a cell that only continues the merged cell above it. */
+  rowSpan: number;
+}
+
+export function placeCells(rows: RowShape[]): CellPlace[][] {
+  let merging = new Map<number, CellPlace>();
+  return rows.map(({ propertiesElement, cells }, row) => {
+    const above = merging;
+    merging = new Map();
+    let column = Number(parseFormat(propertiesElement).gridBefore?.val) || 0;
+    return cells.map((cell) => {
+      const { gridSpan, vMerge } = parseFormat(cell.propertiesElement);
+      const columnSpan = Math.max(1, Number(gridSpan?.val) || 1);
+      const candidate = vMerge && vMerge.val !== 'restart' ? above.get(column) : undefined;
+      const top = candidate?.columnSpan === columnSpan ? candidate : undefined;
+      const place = { row, column, columnSpan, rowSpan: top ? 0 : 1 };
+      if (top) top.rowSpan++;
+      if (vMerge) merging.set(column, top ?? place);
+      column += columnSpan;
+      return place;
+    });
+  });
+}
+
+/** In points. */
+export function columnWidths(grid: string): number[] {
+  return childElements(child(parseFragment(grid), 'tblGrid'), 'gridCol').map(
+    (column) => pointsOf(attribute(column, 'w')) ?? 0,
+  );
+}

@@ -1,0 +1,58 @@
+import type { Story } from './document';
+import type { Part } from './excerpt';
+import type { Block, Table, WordParagraph } from './model';
+import { readStretch, readTextBoxes } from './read-blocks';
+import { placeCells } from './table-grid';
+
+interface Surroundings {
+  cell?: { table: Table; row: number; column: number };
+  isInTextBox?: boolean;
+}
+
+export interface FoundParagraph extends Surroundings {
+  paragraph: WordParagraph;
+  /** The copy of a text box's paragraph that Word keeps for older readers. */
+  twin?: WordParagraph;
+}
+
+/** Every paragraph in reading order. Those of a text box follow the one that it is anchored in. */
+export function* paragraphsIn(
+  part: Part,
+  blocks: Block[],
+  around: Surroundings = {},
+): Generator<FoundParagraph> {
+  for (const block of blocks) {
+    if (block.type === 'table') yield* paragraphsInTable(part, block, around);
+    if (block.type !== 'paragraph') continue;
+    yield { paragraph: block, ...around };
+    yield* paragraphsInTextBoxes(part, block);
+  }
+}
+
+function* paragraphsInTable(part: Part, table: Table, around: Surroundings): Generator<FoundParagraph> {
+  const places = placeCells(table.rows);
+  for (const [row, { cells }] of table.rows.entries()) {
+    for (const [index, { blocks }] of cells.entries()) {
+      yield* paragraphsIn(part, blocks, {
+        ...around,
+        cell: { table, row, column: places[row]?.[index]?.column ?? index },
+      });
+    }
+  }
+}
+
+function* paragraphsInTextBoxes(part: Part, { inlines }: WordParagraph): Generator<FoundParagraph> {
+  for (const inline of inlines) {
+    if (inline.type !== 'item' || inline.kind !== 'textBox') continue;
+    const { blocks, fallback } = readTextBoxes(part, inline);
+    const found = [...paragraphsIn(part, blocks, { isInTextBox: true })];
+    const twins = [...paragraphsIn(part, fallback)];
+    yield* twins.length === found.length
+      ? found.map((one, index) => ({ ...one, twin: twins[index]?.paragraph }))
+      : found;
+  }
+}
+
+export function* paragraphsOfStory({ part, stretches }: Story): Generator<FoundParagraph> {
+  for (const stretch of stretches) yield* paragraphsIn(part, readStretch(part, stretch));
+}
