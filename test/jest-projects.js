@@ -29,6 +29,7 @@ const project = (displayName, globs) => ({
 exports.nodeProject = (name, globs) => ({
   ...project(name, globs),
   testEnvironment: 'node',
+  resolver: '<rootDir>/test/resolver.js',
   transform: { '\\.(m?js|tsx?)$': SWC },
   transformIgnorePatterns: compileOnly(ES_MODULE_PACKAGES),
 });
