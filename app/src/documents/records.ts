@@ -99,9 +99,9 @@ export class Records {
   }
 
   /** An index that is full or damaged makes the Library slower, and must not make it fail. */
-  private async tryIndex<T>(use: () => Promise<T>): Promise<T | undefined> {
+  private async tryIndex<T>(access: () => Promise<T>): Promise<T | undefined> {
     try {
-      return await use();
+      return await access();
     } catch (error) {
       console.warn('The document index is not available.', error);
       return undefined;

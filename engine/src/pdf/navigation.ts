@@ -67,7 +67,7 @@ export async function pdfLinks(pdf: PDFDocumentProxy, page: PDFPageProxy): Promi
 export async function pdfBookmarks(pdf: PDFDocumentProxy): Promise<Bookmark[]> {
   const flatten = (items: OutlineItem[], depth: number): (OutlineItem & { depth: number })[] =>
     items.flatMap((item) => [{ ...item, depth }, ...flatten(item.items, depth + 1)]);
-  const items = flatten(((await pdf.getOutline()) as OutlineItem[] | null) ?? [], 0);
+  const items = flatten((await pdf.getOutline()) ?? [], 0);
   return thoseThatLeadSomewhere(
     items.map(async ({ title, depth, dest }) => ({ title, depth, position: await positionOf(pdf, dest) })),
   );

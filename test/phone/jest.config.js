@@ -1,0 +1,3 @@
+const { nodeProject } = require('../jest-projects');
+
+module.exports = { ...nodeProject('phone', ['test/phone/*.test.ts']), testTimeout: 10 * 60_000 };
