@@ -3,6 +3,7 @@ import { EXPO_ENVIRONMENT } from './expo-environment';
 import { gatherStandInFiles } from './node/stand-in-files';
 
 const port = process.env.APP_PORT ?? '8081';
+const relayPort = process.env.PORT ?? '8787';
 
 gatherStandInFiles();
 
@@ -16,8 +17,12 @@ Folio is starting.
 // Documents need no server, so the app goes on if the relay finds no database.
 const { result } = concurrently(
   [
-    { name: 'relay', command: 'npm run -s dev:relay' },
-    { name: 'app', command: `expo start dev --dev-client --port ${port}`, env: EXPO_ENVIRONMENT },
+    { name: 'relay', command: 'npm run -s dev:relay', env: { PORT: relayPort } },
+    {
+      name: 'app',
+      command: `expo start dev --dev-client --port ${port}`,
+      env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_DEV_RELAY_PORT: relayPort },
+    },
   ],
   { successCondition: 'command-app' },
 );

@@ -8,10 +8,12 @@ import { drawnDialogs } from '../stand-ins/dialogs';
 import { browserInbox, browserOutbox } from './exchange';
 import { browserFiles } from './files';
 import { IframeWebView } from './IframeWebView';
+import { browserRelayServices } from './relay-services';
 import { browserTextRecognizer } from './text-recognizer';
 
 const device: Device = {
   locales: () => [...navigator.languages],
+  timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
   randomUuid: () => crypto.randomUUID(),
   keepAwake: (work) => work(),
   openSettings: () => Promise.resolve(alert('On a phone, the system’s settings open here.')),
@@ -37,6 +39,7 @@ export function devPlatform(): Promise<DevPlatform> {
   return Promise.resolve({
     Overlay: DialogHost,
     services: {
+      ...browserRelayServices(),
       clipboard,
       device,
       dialogs,

@@ -2,6 +2,7 @@ import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { BUNDLED_FACES, faceAssetName, type Face } from '../src/fonts/catalogue';
 import type { Asset } from './asset';
+import { licencesAsset } from './licences';
 
 const PACKAGES = path.join(__dirname, '../../node_modules');
 
@@ -16,7 +17,7 @@ export async function libraryAssets(): Promise<Asset[]> {
     folder('pdfjs', 'pdfjs-dist/standard_fonts', /^Foxit/),
     folder('ooxml', '@silurus/ooxml/dist', /\.wasm$/),
   ]);
-  return groups.flat();
+  return [...groups.flat(), licencesAsset()];
 }
 
 async function asset(name: string, file: string): Promise<Asset> {

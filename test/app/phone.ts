@@ -7,6 +7,7 @@ import { writeFile } from 'node:fs/promises';
 import { browser } from '../browser';
 import { tempFolder } from '../temp-folder';
 import { memoryKeyValues } from './key-values';
+import { relayServices, type RelayOptions } from './relay-services';
 import { chromiumWebViewComponent, type MountedWebView } from './web-view';
 
 export type NamedFiles = Record<string, Uint8Array | string>;
@@ -17,7 +18,7 @@ const tesseract = nodeTesseract();
 afterAll(tesseract.stop);
 
 /** A phone with Folio freshly installed: real files and a real engine page, and the rest for a test to set and to look at. */
-export async function testPhone({ locale = 'en-US' } = {}) {
+export async function testPhone({ locale = 'en-US', ...relay }: { locale?: string } & RelayOptions = {}) {
   const root = tempFolder();
   const { dialogs, DialogHost } = drawnDialogs();
   const webViews = new Set<MountedWebView>();
@@ -32,9 +33,11 @@ export async function testPhone({ locale = 'en-US' } = {}) {
     }));
 
   const services: Services = {
+    ...relayServices(relay),
     clipboard: { read: async () => clipboard, write: async (text) => void (clipboard = text) },
     device: {
       locales: () => [locale],
+      timeZone: () => 'Europe/Berlin',
       randomUuid: randomUUID,
       keepAwake: (work) => work(),
       openSettings: jest.fn(),

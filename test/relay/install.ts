@@ -1,4 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
+import { nodeFetch } from '../node-fetch';
 
 export interface Reply {
   status: number;
@@ -10,7 +11,7 @@ export function newInstall(url: string, headers: Record<string, string> = {}, se
   const installId = createHash('sha256').update(secret).digest('hex');
 
   async function send(method: string, path: string, body?: object, signal?: AbortSignal): Promise<Reply> {
-    const response = await fetch(url + path, {
+    const response = await nodeFetch(url + path, {
       method,
       signal,
       headers: { Authorization: `Bearer ${secret}`, 'Content-Type': 'application/json', ...headers },

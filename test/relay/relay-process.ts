@@ -52,6 +52,14 @@ export async function startDevRelay(environment: NodeJS.ProcessEnv = {}) {
   };
 }
 
+/** Gives a test file a dev relay, whose `url` is set before the first test. */
+export function devRelayForTests(environment?: NodeJS.ProcessEnv): { url: string } {
+  const relay = { url: '', stop: async () => {} };
+  beforeAll(async () => Object.assign(relay, await startDevRelay(environment)));
+  afterAll(() => relay.stop());
+  return relay;
+}
+
 /** The production entry. It takes the loopback provider for its mail server too, and is given no mail to send. */
 export function spawnProductionRelay(options: { providerUrl: string; schema: string; databaseUrl?: string }) {
   return spawnServer('relay/src/main.ts', {

@@ -62,7 +62,9 @@ class RelayUnderTest {
     this.logLines = [];
     this.services.settings = this.settings();
     const tables = ['unsent_receipts', 'invoices', 'subscriptions', 'jobs', 'installs', 'daily_counts'];
-    await sql.raw(tables.map((table) => `delete from ${table};`).join('')).execute(this.services.database);
+    const deletions = tables.map((table) => `delete from ${table};`).join('');
+    // The lock waits for any request that the last test left running.
+    await sql.raw(`lock installs in exclusive mode; ${deletions}`).execute(this.services.database);
   }
 
   async stop(): Promise<void> {

@@ -13,7 +13,18 @@ const REASONS_FOR_NOT_OPENING: ErrorCode[] = [
   'inflatesTooFar',
 ];
 
-const PASSING_TROUBLES: ErrorCode[] = ['diskFull', 'engineStopped', 'unexpected'];
+const PASSING_TROUBLES: ErrorCode[] = [
+  'offline',
+  'relayUnreachable',
+  'relayUnavailable',
+  'jobClosed',
+  'aiBusy',
+  'aiTimedOut',
+  'aiFailed',
+  'diskFull',
+  'engineStopped',
+  'unexpected',
+];
 
 /** What happened and what to do next, in the user's language. */
 export function describeError(t: Translate, error: unknown): { title: string; message: string } {

@@ -2,11 +2,12 @@ import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Linking } from 'react-native';
-import { getLocales } from 'react-native-localize';
+import { getLocales, getTimeZone } from 'react-native-localize';
 import type { Clipboard, Device } from '../services/device';
 
 export const phoneDevice: Device = {
   locales: () => getLocales().map((locale) => locale.languageTag),
+  timeZone: getTimeZone,
   randomUuid: randomUUID,
   async keepAwake(work) {
     const tag = randomUUID();

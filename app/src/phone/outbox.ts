@@ -6,10 +6,11 @@ import { Linking } from 'react-native';
 import type { Outbox } from '../services/exchange';
 import { fileUri } from './files';
 import { SHARED_COPIES } from './leftovers';
+import { hasNativeCode } from './native-error';
 
 /** iOS reports a print dialog that the user closed as an error. */
 function ignoreClosedDialog(error: unknown): void {
-  if (!(error instanceof Error && 'code' in error && error.code === 'ERR_PRINT_INCOMPLETE')) throw error;
+  if (!hasNativeCode(error, 'ERR_PRINT_INCOMPLETE')) throw error;
 }
 
 export const phoneOutbox: Outbox = {

@@ -1,26 +1,40 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { relayBilling } from '../billing/provider';
+import { secureRelayUrl } from '../services/network';
 import type { Services } from '../services/services';
 import { phoneClipboard, phoneDevice } from './device';
 import { phoneDialogs } from './dialogs';
 import { phoneEngineAssets } from './engine-assets';
 import { phoneFiles } from './files';
+import { phoneFolders } from './folders';
 import { phoneInbox } from './inbox';
 import { sweepLeftovers } from './leftovers';
+import { phoneNetwork } from './network';
+import { phoneNotifications } from './notifications';
 import { phoneOutbox } from './outbox';
 import { PhoneWebView } from './PhoneWebView';
+import { phoneSecrets } from './secrets';
 import { phoneTextRecognizer } from './text-recognizer';
+
+/** Expo writes this variable into the bundle when it is built. */
+declare const process: { env: { EXPO_PUBLIC_RELAY_URL?: string } };
 
 export function phoneServices(): Services {
   sweepLeftovers();
   return {
+    billing: relayBilling,
     clipboard: phoneClipboard,
     device: phoneDevice,
     dialogs: phoneDialogs,
     engineAssets: phoneEngineAssets,
     files: phoneFiles(),
+    folders: phoneFolders,
     inbox: phoneInbox,
     keyValues: AsyncStorage,
+    network: phoneNetwork(secureRelayUrl(process.env.EXPO_PUBLIC_RELAY_URL)),
+    notifications: phoneNotifications(),
     outbox: phoneOutbox,
+    secrets: phoneSecrets,
     textRecognizer: phoneTextRecognizer,
     WebView: PhoneWebView,
   };

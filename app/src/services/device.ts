@@ -1,6 +1,8 @@
 export interface Device {
   /** The user's languages as BCP 47 tags, the preferred one first. */
   locales: () => string[];
+  /** An IANA name, like "Europe/Berlin". */
+  timeZone: () => string;
   /** From a secure source. */
   randomUuid: () => string;
   /** Keeps the screen on until `work` has ended. */

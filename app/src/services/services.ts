@@ -1,22 +1,34 @@
 import type { ComponentType } from 'react';
+import type { BillingProvider } from '../billing/provider';
+import type { RelayClient } from '../relay/client';
 import type { Clipboard, Device } from './device';
 import type { Dialogs } from './dialogs';
 import type { Inbox, Outbox } from './exchange';
 import type { FileStore } from './files';
+import type { Folders } from './folders';
 import type { KeyValueStore } from './key-values';
+import type { Network } from './network';
+import type { Notifications } from './notifications';
+import type { Secrets } from './secrets';
 import type { TextRecognizer } from './text-recognizer';
 import type { EngineAssets, WebViewProps } from './web-view';
 
 /** All that the app needs of the phone. An entry point hands these in. */
 export interface Services {
+  billing: (relay: RelayClient) => BillingProvider;
   clipboard: Clipboard;
   device: Device;
   dialogs: Dialogs;
   engineAssets: EngineAssets;
   files: FileStore;
+  /** Only where the system lets an app keep its access to a folder. */
+  folders?: Folders;
   inbox: Inbox;
   keyValues: KeyValueStore;
+  network: Network;
+  notifications: Notifications;
   outbox: Outbox;
+  secrets: Secrets;
   textRecognizer: TextRecognizer;
   WebView: ComponentType<WebViewProps>;
 }

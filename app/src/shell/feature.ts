@@ -44,6 +44,8 @@ export interface Feature {
   documentActions?: DocumentAction[];
   libraryActions?: LibraryAction[];
   selectionActions?: SelectionAction[];
+  /** A `Section` of the Settings screen. */
+  SettingsSection?: ComponentType;
   /** Lives as long as the app, beside the screens: for a sheet that any screen can call up, or work that starts at launch. */
   Resident?: ComponentType;
 }

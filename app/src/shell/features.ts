@@ -1,5 +1,7 @@
 import { library } from '../features/library';
 import { print } from '../features/print';
+import { settings } from '../features/settings';
+import { subscription } from '../features/subscription';
 import { viewer } from '../features/viewer';
 import type { Feature } from './feature';
 
@@ -13,4 +15,6 @@ export const FEATURES: Feature[] = [
   // Scanning and tools
   // Translation and AI
   // The app itself
+  subscription,
+  settings,
 ];

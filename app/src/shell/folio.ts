@@ -1,5 +1,7 @@
 import { hasCode } from '@folio/contract/errors';
 import type { i18n } from 'i18next';
+import { Ai } from '../ai/ai';
+import { Subscription } from '../billing/subscription';
 import { Library } from '../documents/library';
 import { Passwords } from '../documents/passwords';
 import { EnginePage } from '../engine/engine-page';
@@ -9,6 +11,8 @@ import { createI18n, type Translate } from '../i18n/i18n';
 import { resolveLocale, type LanguageChoice } from '../i18n/locale';
 import { BackgroundWork } from '../jobs/background';
 import { JobRunner } from '../jobs/runner';
+import { RelayClient } from '../relay/client';
+import type { PickedFolder } from '../services/folders';
 import type { Services } from '../services/services';
 import { Storage } from '../storage/storage';
 import { storedState, type StoredState } from '../storage/stored-state';
@@ -17,6 +21,8 @@ import type { Feature } from './feature';
 interface Preferences {
   language: LanguageChoice;
   hasSeenBackupNote: boolean;
+  wantsTrialReminder: boolean;
+  saveFolder: PickedFolder | null;
 }
 
 /** The parts that exist once in the app and that every feature may use. */
@@ -34,6 +40,9 @@ export interface Folio {
   jobPage: EnginePage;
   jobs: JobRunner;
   background: BackgroundWork;
+  relay: RelayClient;
+  subscription: Subscription;
+  ai: Ai;
   /** Tells the user what went wrong, unless they cancelled it themselves. */
   showError: (error: unknown) => void;
   /** Starts what a tap asked for, and shows the error if it fails. */
@@ -45,6 +54,8 @@ export function createFolio(services: Services, features: Feature[]): Folio {
   const preferences = storedState<Preferences>(keyValues, 'preferences', {
     language: 'system',
     hasSeenBackupNote: false,
+    wantsTrialReminder: true,
+    saveFolder: null,
   });
   const languageNow = (): string => resolveLocale(preferences.getState().language, device.locales()).language;
   const i18n = createI18n(languageNow());
@@ -56,6 +67,8 @@ export function createFolio(services: Services, features: Feature[]): Folio {
   const jobPage = new EnginePage(services, 'jobs');
   const background = new BackgroundWork();
   const answers = [answerRecognition(services.textRecognizer)];
+  const relay = new RelayClient(services);
+  const subscription = new Subscription(services.billing(relay), relay, keyValues);
 
   function showError(error: unknown): void {
     if (hasCode(error, 'cancelled')) return;
@@ -74,6 +87,9 @@ export function createFolio(services: Services, features: Feature[]): Folio {
     jobPage,
     jobs: new JobRunner({ library, storage, jobPage, background, device, answers }),
     background,
+    relay,
+    subscription,
+    ai: new Ai(services, relay, subscription),
     showError,
     attempt: (action) => void new Promise((resolve) => resolve(action())).catch(showError),
   };

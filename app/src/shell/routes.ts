@@ -1,4 +1,5 @@
 import type { Passage } from '@folio/contract/engine/viewer';
+import type { Meter, PaidTier } from '@folio/contract/relay/tiers';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Document } from '../documents/document';
@@ -6,6 +7,12 @@ import type { Document } from '../documents/document';
 export type Routes = {
   Library: undefined;
   RecentlyDeleted: undefined;
+  Settings: undefined;
+  Privacy: undefined;
+  Licences: undefined;
+  /** With what a job has just been refused for. */
+  Subscription: { meter: Meter; cost: number } | undefined;
+  Plans: { tier: PaidTier } | undefined;
   Results: { documentIds: string[] };
   /** Opens at `passage`, or with `query` found, or else where the reader left off. */
   Viewer: { documentId: string; query?: string; passage?: Passage };

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
+import { Text } from './Text';
 import { FormTextField, type TextFieldProps } from './TextField';
 
 interface PromptProps {
@@ -15,11 +16,13 @@ interface PromptProps {
 /** A sheet that asks for one line of text. */
 export function PromptSheet({
   title,
+  message,
   onClose,
   ...prompt
-}: PromptProps & { title: string; onClose: () => void }): ReactNode {
+}: PromptProps & { title: string; message?: string; onClose: () => void }): ReactNode {
   return (
     <Sheet title={title} onClose={onClose}>
+      {message !== undefined && <Text variant="detail">{message}</Text>}
       <Prompt {...prompt} />
     </Sheet>
   );

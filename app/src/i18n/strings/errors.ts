@@ -16,6 +16,22 @@ export const errors = strings<Record<ErrorCode, string>>({
     textNotUtf8:
       'Its text is not saved as UTF-8, so letters like ä and € would come out wrong. Save it as UTF-8 first.',
     inflatesTooFar: 'Unpacked, it would take more than {{limit}} MB.',
+    offline: 'You are offline. Connect to the internet, then try again.',
+    noRelay:
+      'This build of Folio has no secure server address, so AI, subscriptions and downloads are not available.',
+    relayUnreachable: 'Folio’s server can’t be reached. Check your connection, then try again.',
+    relayUnavailable: 'Folio’s server is not available right now. Please try again.',
+    unknownRecoveryCode: 'No subscription has this code. Check it for typing errors.',
+    dailyCeiling: 'Today’s limit on requests is reached. Please try again tomorrow.',
+    needsConsent: 'AI needs your consent to its current terms. Update Folio, then try again.',
+    overQuota: 'An interrupted job still holds your remaining uses. Try again in three minutes.',
+    jobClosed: 'The job was interrupted for too long. Please try again.',
+    aiBusy: 'AI is busy, try again',
+    aiTimedOut: 'AI took too long. Nothing was counted. Please try again.',
+    aiFailed: 'AI gave no usable answer. Nothing was counted. Please try again.',
+    aiDeclined: 'AI declined to work on this text. Nothing was counted. Try another part of it.',
+    noTextForAi: 'There is no text here for AI to work on.',
+    tooMuchTextForAi: 'This is too much text for one AI job. Choose a smaller part.',
     needsPassword: 'This file needs its password.',
     wrongPassword: 'Incorrect password',
     diskFull: 'The phone’s storage is full. Free some space, then try again. Your documents are unchanged.',
@@ -55,6 +71,27 @@ export const errors = strings<Record<ErrorCode, string>>({
     textNotUtf8:
       'Ihr Text ist nicht als UTF-8 gespeichert, Zeichen wie ä und € kämen falsch heraus. Speichern Sie sie zuerst als UTF-8.',
     inflatesTooFar: 'Entpackt wäre sie größer als {{limit}} MB.',
+    offline: 'Sie sind offline. Stellen Sie eine Verbindung her und versuchen Sie es erneut.',
+    noRelay:
+      'Diese Version von Folio hat keine sichere Serveradresse. KI, Abos und Downloads sind daher nicht verfügbar.',
+    relayUnreachable:
+      'Der Server von Folio ist nicht erreichbar. Prüfen Sie Ihre Verbindung und versuchen Sie es erneut.',
+    relayUnavailable: 'Der Server von Folio ist gerade nicht verfügbar. Bitte versuchen Sie es erneut.',
+    unknownRecoveryCode: 'Zu diesem Code gibt es kein Abo. Prüfen Sie ihn auf Tippfehler.',
+    dailyCeiling: 'Das heutige Limit für Anfragen ist erreicht. Bitte versuchen Sie es morgen erneut.',
+    needsConsent:
+      'KI braucht Ihre Einwilligung in die aktuellen Bedingungen. Aktualisieren Sie Folio und versuchen Sie es erneut.',
+    overQuota:
+      'Ein unterbrochener Auftrag belegt noch Ihr restliches Kontingent. Versuchen Sie es in drei Minuten erneut.',
+    jobClosed: 'Der Auftrag war zu lange unterbrochen. Bitte versuchen Sie es erneut.',
+    aiBusy: 'Die KI ist ausgelastet. Versuchen Sie es erneut.',
+    aiTimedOut: 'Die KI hat zu lange gebraucht. Es wurde nichts angerechnet. Bitte versuchen Sie es erneut.',
+    aiFailed:
+      'Die KI hat keine brauchbare Antwort gegeben. Es wurde nichts angerechnet. Bitte versuchen Sie es erneut.',
+    aiDeclined:
+      'Die KI hat diesen Text abgelehnt. Es wurde nichts angerechnet. Versuchen Sie es mit einem anderen Teil.',
+    noTextForAi: 'Hier gibt es keinen Text, den die KI bearbeiten könnte.',
+    tooMuchTextForAi: 'Das ist zu viel Text für einen KI-Auftrag. Wählen Sie einen kleineren Teil.',
     needsPassword: 'Für diese Datei wird das Passwort benötigt.',
     wrongPassword: 'Falsches Passwort',
     diskFull:

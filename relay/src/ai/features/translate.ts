@@ -1,11 +1,7 @@
-import {
-  glossaryEntrySchema,
-  MAX_GLOSSARY_TERMS,
-  type AiParams,
-  type GlossaryEntry,
-} from '@folio/contract/relay/ai-requests';
+import type { AiParams } from '@folio/contract/relay/ai-requests';
 import type { AiResult } from '@folio/contract/relay/ai-results';
 import { isBlank, paragraphsIn } from '@folio/contract/relay/chunks';
+import { extendGlossary } from '@folio/contract/relay/glossary';
 import * as v from 'valibot';
 import { unusableAnswer, type Ask } from '../model';
 import { numbered, numberedParagraphsSchema, rewritesOf } from './paragraphs';
@@ -48,12 +44,4 @@ export async function translate(
   });
   const found = answer.glossary.filter(({ term }) => params.terms.includes(term) || text.includes(term));
   return { paragraphs, glossary: extendGlossary(params.glossary, found) };
-}
-
-/** A term's first translation stands. */
-function extendGlossary(glossary: GlossaryEntry[], found: GlossaryEntry[]): GlossaryEntry[] {
-  const entries = [...glossary, ...found.filter((entry) => v.is(glossaryEntrySchema, entry))];
-  return entries
-    .filter((entry) => entry === entries.find(({ term }) => term === entry.term))
-    .slice(0, MAX_GLOSSARY_TERMS);
 }

@@ -1,0 +1,43 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useFolio } from '../shell/folio-context';
+import { useAppNavigation } from '../shell/routes';
+import { Button } from '../ui/Button';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+import { WhereTextGoes } from './WhereTextGoes';
+
+/** Shows what has stopped an AI job: the consent sheet, the offline message or the Subscription screen. */
+export function AiGate(): ReactNode {
+  const folio = useFolio();
+  const navigation = useAppNavigation();
+  const obstacle = useStore(folio.ai.gate, (state) => state.obstacle);
+
+  useEffect(() => {
+    if (!obstacle || obstacle.kind === 'needsConsent') return;
+    const { ai, services, t } = folio;
+    ai.gate.setState({ obstacle: undefined });
+    if (obstacle.kind === 'offline') {
+      void services.dialogs.ask({ title: t('aiGate.offline'), choices: [{ value: 'ok', label: t('ok') }] });
+    } else {
+      navigation.navigate('Subscription', { meter: obstacle.meter, cost: obstacle.cost });
+    }
+  }, [obstacle, folio, navigation]);
+
+  return obstacle?.kind === 'needsConsent' && <ConsentSheet onAnswer={obstacle.answer} />;
+}
+
+function ConsentSheet({ onAnswer }: { onAnswer: (agrees: boolean) => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t('aiGate.title')} onClose={() => onAnswer(false)}>
+      <WhereTextGoes />
+      <Text variant="detail" color="mutedText">
+        {t('aiGate.note')}
+      </Text>
+      <Button label={t('aiGate.agree')} onPress={() => onAnswer(true)} />
+      <Button kind="secondary" label={t('aiGate.notNow')} onPress={() => onAnswer(false)} />
+    </Sheet>
+  );
+}
