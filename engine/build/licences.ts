@@ -57,7 +57,8 @@ function licenceIn(folder: string): Licence {
   const notices = ['.', ...(NOTICE_FOLDERS[name] ?? [])].flatMap((inner) =>
     noticesIn(path.join(folder, inner)),
   );
-  return { name, spdxId, text: [source, ...(notices.length > 0 ? notices : [spdxId])].join('\n\n').trim() };
+  if (notices.length === 0 && spdxId) notices.push(`https://spdx.org/licenses/${spdxId}`);
+  return { name, spdxId, text: [source?.replace(/^git\+/, ''), ...notices].join('\n\n').trim() };
 }
 
 function noticesIn(folder: string): string[] {

@@ -1,5 +1,5 @@
 import { FolioError } from '@folio/contract/errors';
-import { MAX_JOB_CHUNKS, type AiFeature, type AiParamsInput } from '@folio/contract/relay/ai-requests';
+import { maxChunksOf, type AiFeature, type AiParamsInput } from '@folio/contract/relay/ai-requests';
 import { splitIntoChunks, type Chunk } from '@folio/contract/relay/chunks';
 import { sizeOf, unitsOf } from '@folio/contract/relay/cost';
 
@@ -24,7 +24,7 @@ export function planAiJob<Feature extends AiFeature>(
   return { feature, chunks, cost: chunks.length === 0 ? 0 : unitsOf(feature, sizes) };
 }
 
-export function requireSendable({ chunks }: AiJob): void {
+export function requireSendable({ feature, chunks }: AiJob): void {
   if (chunks.length === 0) throw new FolioError('noTextForAi');
-  if (chunks.length > MAX_JOB_CHUNKS) throw new FolioError('tooMuchTextForAi');
+  if (chunks.length > maxChunksOf(feature)) throw new FolioError('tooMuchTextForAi');
 }

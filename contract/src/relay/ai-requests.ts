@@ -7,9 +7,14 @@ export const AI_FEATURES = ['translate', 'slides', 'diagram', 'polish', 'check']
 export type AiFeature = (typeof AI_FEATURES)[number];
 
 export const MAX_CHUNK_CHARS = 4000;
-export const MAX_JOB_CHUNKS = 500;
+const MAX_JOB_CHUNKS = 500;
 export const MAX_RESENDS = 2;
 export const RESEND_WINDOW_MS = 60 * 60 * 1000;
+
+/** A deck or a diagram is whole after one chunk, so a job that claimed more would never have to be paid for. */
+export function maxChunksOf(feature: AiFeature): number {
+  return feature === 'slides' || feature === 'diagram' ? 1 : MAX_JOB_CHUNKS;
+}
 
 export const MIN_SLIDES = 3;
 export const MAX_SLIDES = 20;
@@ -79,7 +84,7 @@ const jobClaimSchema = v.pipe(
     id: jobIdSchema,
     /** From 0: which of the job's chunks this request carries. */
     chunk: v.optional(v.pipe(wholeNumber, v.minValue(0)), 0),
-    chunks: v.optional(v.pipe(wholeNumber, v.maxValue(MAX_JOB_CHUNKS)), 1),
+    chunks: v.optional(wholeNumber, 1),
     /** What the whole job costs. Left out, it is what this request's text costs. */
     units: v.optional(v.pipe(wholeNumber, v.minValue(1))),
   }),

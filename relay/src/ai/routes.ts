@@ -4,6 +4,7 @@ import {
   aiRequestSchema,
   CONSENT_VERSION,
   jobIdSchema,
+  maxChunksOf,
   type AiFeature,
   type AiRequest,
 } from '@folio/contract/relay/ai-requests';
@@ -16,8 +17,6 @@ import { badRequest, parseBody, parseInput, Refusal } from '../refusal';
 import type { RelayServices } from '../services';
 import { askerOf } from './model';
 import { prepareTask } from './tasks';
-
-const ONE_CHUNK_FEATURES: AiFeature[] = ['slides', 'diagram'];
 
 export function aiRoutes(services: RelayServices): Hono {
   const routes = new Hono();
@@ -46,8 +45,7 @@ export function aiRoutes(services: RelayServices): Hono {
 
 function claimOf(feature: AiFeature, { text, params }: AiRequest, secret: string): ChunkClaim {
   const { job = { id: randomUUID(), chunk: 0, chunks: 1 }, ...options } = params;
-  if (job.chunks > 1 && ONE_CHUNK_FEATURES.includes(feature))
-    throw badRequest('This feature takes one chunk');
+  if (job.chunks > maxChunksOf(feature)) throw badRequest('params.job has too many chunks');
 
   const size = sizeOf(text, options.markup === true);
   // A job that is taken up again can arrive at another glossary for the same chunk.

@@ -24,7 +24,9 @@ export function TrialButton({ product, onDone }: CheckoutProps): ReactNode {
   const notifications = useNotificationPermission();
   const trial = useMutation({
     async mutationFn() {
-      await subscription.checkOut(product);
+      // After a lost reply the trial may be running already, and a second checkout would be an order.
+      const { trialOffers } = await subscription.refresh();
+      if (trialOffers.includes(product.tier)) await subscription.checkOut(product);
       onDone();
       if (preferences.getState().wantsTrialReminder) await notifications.ask();
     },

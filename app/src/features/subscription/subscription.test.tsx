@@ -114,6 +114,19 @@ describe('the trial reminder', () => {
   });
 });
 
+test('"Start free trial" orders nothing when the trial has already started', async () => {
+  const { folio } = await start();
+  await openSubscription();
+  await tap('See plans');
+  await folio.subscription.refresh();
+  await folio.subscription.provider.startCheckout(await folio.relay.installId(), 'plus', 'month');
+
+  await tap('Start free trial');
+
+  await screen.findByText(/^Free trial until/);
+  expect((await folio.subscription.refresh()).invoice).toBeNull();
+});
+
 test('ordering gives an invoice whose reference can be copied', async () => {
   const { folio, phone } = await start();
   await openSubscription();

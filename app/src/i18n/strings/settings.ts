@@ -31,7 +31,7 @@ export const settings = strings({
       },
       quota: {
         title: 'A random id',
-        text: 'Folio asks our relay in Germany for your plan and your remaining uses, with a random id and your time zone. When you use AI or choose a plan, the relay keeps your network address until the day’s end, to limit abuse.',
+        text: 'Folio asks our relay in Germany for your plan and your remaining uses, with a random id and your time zone. The relay counts your AI uses under that id. When you use AI or choose a plan, the relay keeps your network address until the day’s end, to limit abuse.',
       },
       billing: {
         title: 'When you subscribe',
@@ -83,7 +83,7 @@ export const settings = strings({
       },
       quota: {
         title: 'Eine zufällige Kennung',
-        text: 'Folio fragt unseren Server in Deutschland mit einer zufälligen Kennung und Ihrer Zeitzone nach Tarif und Kontingent. Wenn Sie KI nutzen oder einen Tarif wählen, behält der Server Ihre Netzwerkadresse bis zum Tagesende, um Missbrauch zu begrenzen.',
+        text: 'Folio fragt unseren Server in Deutschland mit einer zufälligen Kennung und Ihrer Zeitzone nach Tarif und Kontingent. Unter dieser Kennung zählt er Ihre KI-Nutzung. Wenn Sie KI nutzen oder einen Tarif wählen, behält der Server Ihre Netzwerkadresse bis zum Tagesende, um Missbrauch zu begrenzen.',
       },
       billing: {
         title: 'Wenn Sie ein Abo abschließen',
