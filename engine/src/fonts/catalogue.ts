@@ -27,7 +27,7 @@ export const BUNDLED_FACES: Face[] = [
 
 /** The first rule that fits a font's name wins. */
 const SUBSTITUTES: [RegExp, Family][] = [
-  [/calibri|carlito|candara|corbel/i, 'Carlito'],
+  [/calibri|carlito|candara|corbel|aptos narrow/i, 'Carlito'],
   [/cambria|caladea/i, 'Caladea'],
   [/courier|cousine|consol|mono(?!type)|menlo|monaco|typewriter/i, 'Cousine'],
   [/verdana|segoe|noto sans|open sans|dejavu sans/i, 'Noto Sans'],

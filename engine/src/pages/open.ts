@@ -11,6 +11,8 @@ export async function openPages(context: CallContext, file: DocumentFile): Promi
       return (await import('../pdf/pages')).openPdfPages(context, file);
     case 'docx':
       return (await import('./word')).openWordPages(context, file);
+    case 'xlsx':
+      return (await import('../sheet/screen/pages')).openSheetPages(context, file);
     case 'pptx':
       return (await import('./slides')).openSlidePages(context, file);
     case 'image':

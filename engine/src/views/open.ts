@@ -7,6 +7,7 @@ type OpenView = (request: ViewRequest) => Promise<DocumentView>;
 
 /** Each view's code is loaded only when a file needs it. */
 const VIEWS: Partial<Record<ViewMode, () => Promise<OpenView>>> = {
+  grid: async () => (await import('./grid/open')).openGridView,
   pages: async () => (await import('./pages/open')).openPagesView,
 };
 

@@ -1,0 +1,69 @@
+import { getFormatFromId, parseBool, parseDate, parseNumber, parseTime } from 'numfmt';
+import type { NumberFormat } from '../model/style';
+import { DAYS_FROM_1900_TO_1904 } from '../model/values';
+import { localeData, type Conventions } from './locale';
+
+/** A value, with the format that its spelling asks for. */
+export interface TypedValue {
+  value: number | string | boolean;
+  numberFormat?: NumberFormat;
+}
+
+const CURRENCY_SIGN = /[€$£¥]/;
+const WHOLE_CURRENCY_FORMAT = 5;
+const CURRENCY_FORMAT = 7;
+
+/** Reads a number, percentage, amount, date, time or truth value as Excel does in the locale. All else is text. */
+export function parseTypedValue(text: string, conventions: Conventions): TypedValue {
+  return parseTypedNumber(text, conventions) ?? { value: parseBool(text, conventions)?.value ?? text };
+}
+
+export function parseTypedNumber(
+  text: string,
+  conventions: Conventions,
+): (TypedValue & { value: number }) | undefined {
+  if (!/\d/.test(text)) return undefined;
+  const { locale } = conventions;
+  const plain = plainSpelling(text, locale);
+  const number = parseAmount(plain, locale);
+  if (number) return number;
+
+  const time = parseTime(plain, { locale });
+  if (time) return { value: time.value, numberFormat: time.formatId };
+  // Germans close a day and month with a full stop, as in "7.1.".
+  const date = parseDate(plain.replace(/^(\d\d?\.\d\d?)\.$/, '$1'), { locale });
+  if (!date) return undefined;
+  const value = date.value - (conventions.uses1904Dates ? DAYS_FROM_1900_TO_1904 : 0);
+  return value >= 0 ? { value, numberFormat: date.formatId } : undefined;
+}
+
+/** Phones and documents use typographic spaces, dashes and apostrophes. */
+function plainSpelling(text: string, locale: string): string {
+  const { group, decimal } = localeData(locale);
+  return text
+    .replace(/[\u00a0\u202f\u2009]/g, ' ')
+    .replace(/[−–]/g, '-')
+    .replace(/['’]/g, group === '’' ? group : "'")
+    .replace(/(?<=\d),--?(?= ?€?$)/, decimal === ',' ? ',00' : '$&')
+    .trim();
+}
+
+function parseAmount(
+  text: string,
+  locale: string,
+): { value: number; numberFormat?: NumberFormat } | undefined {
+  const { currency, decimal } = localeData(locale);
+  const sign = text.includes(currency) ? currency : CURRENCY_SIGN.exec(text)?.[0];
+  const number = parseNumber(sign ? text.split(sign).join(currency) : text, { locale });
+  if (!number) return undefined;
+  return {
+    value: number.value,
+    numberFormat: sign ? currencyFormat(locale, sign, text.includes(decimal)) : number.formatId,
+  };
+}
+
+/** Spells the sign out. A built-in format would show the reader's own currency instead. */
+export function currencyFormat(locale: string, sign = localeData(locale).currency, hasCents = true): string {
+  const code = getFormatFromId(hasCents ? CURRENCY_FORMAT : WHOLE_CURRENCY_FORMAT, locale);
+  return code.replaceAll('"', '').split(localeData(locale).currency).join(`"${sign}"`);
+}

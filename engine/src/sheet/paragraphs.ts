@@ -1,0 +1,74 @@
+import type { DocumentFile } from '@folio/contract/engine/files';
+import { textOf, type Paragraph, type Span } from '@folio/contract/engine/paragraphs';
+import { writeOffice } from '../ooxml/office-file';
+import type { CallContext } from '../page/context';
+import type { ParagraphDocument } from '../paragraphs/document';
+import { listedCells, type ListedCell } from './listed-cells';
+import { MAX_TEXT_LENGTH, newCell } from './model/cell';
+import { putCell, refitRow } from './model/changes';
+import type { Workbook } from './model/workbook';
+import { openWorkbook, textOfCell } from './open';
+import { findFixedText } from './fixed-text';
+import { saveWorkbook } from './write/save';
+
+/** A paragraph for each cell that shows something. All but freely changeable text is locked. */
+export async function openSheetParagraphs(
+  context: CallContext,
+  file: DocumentFile,
+): Promise<ParagraphDocument> {
+  const open = await openWorkbook(context, file);
+  const { workbook } = open;
+  const cells = listedCells(workbook);
+  const isFixed = await findFixedText(open);
+  const isLocked = (listed: ListedCell): boolean =>
+    typeof listed.cell.value !== 'string' ||
+    listed.cell.formula !== undefined ||
+    isFixed(listed.sheet, listed);
+
+  const spansOf = (listed: ListedCell): Span[] => {
+    const { value, runs } = listed.cell;
+    if (typeof value !== 'string' || isLocked(listed))
+      return [{ text: textOfCell(open, listed.cell), style: 0, locked: true }];
+    const styleOf = (properties: string): number =>
+      runs?.findIndex((run) => run.properties === properties) ?? 0;
+    return (
+      runs?.map(({ text, properties }) => ({ text, style: styleOf(properties) })) ?? [
+        { text: value, style: 0 },
+      ]
+    );
+  };
+  const paragraphs = cells.map((listed, paragraph): Paragraph => {
+    const { page, row, column } = listed;
+    return {
+      location: { page, paragraph },
+      role: 'body',
+      spans: spansOf(listed),
+      cell: { table: page - 1, row, column },
+    };
+  });
+
+  return {
+    paragraphs,
+    writeCopy: async (replacements, out) => {
+      const zip = await workbook.journal.tryOut(() => {
+        for (const { paragraph, spans } of replacements) {
+          const listed = cells[paragraph];
+          if (listed && !isLocked(listed)) replaceText(workbook, listed, spans);
+        }
+        return saveWorkbook(workbook);
+      });
+      return writeOffice(context, out, { zip, extension: file.extension, password: file.password });
+    },
+  };
+}
+
+function replaceText(workbook: Workbook, listed: ListedCell, spans: Span[]): void {
+  const { sheet, cell } = listed;
+  const text = textOf({ spans });
+  if (text.length > MAX_TEXT_LENGTH) return;
+  const runs =
+    cell.runs &&
+    spans.map((span) => ({ text: span.text, properties: cell.runs?.[span.style]?.properties ?? '' }));
+  putCell(workbook, sheet, listed, { ...newCell(text, cell.style), runs });
+  if (workbook.styles.at(cell.style).wraps) refitRow(workbook, sheet, listed.row);
+}

@@ -1,0 +1,74 @@
+import type { Relationship } from '../../ooxml/relationships';
+import { attribute, child, childElements, parsePart, type XmlElement } from '../../ooxml/xml';
+import { COLUMN_COUNT, parseArea } from '../model/address';
+import type { ColumnRange, Link, SheetSetup } from '../model/setup';
+import type { Styles } from '../model/style';
+import { flag, isTrue, numberOf } from './attributes';
+import { readFormatRules, readValidations } from './rules';
+
+const DEFAULT_COLUMN_DIGITS = 8;
+/** What Excel adds to a default column for its margins and its rounding. */
+const COLUMN_MARGIN_DIGITS = 1.14;
+
+export function readSetup(frame: string, styles: Styles, relationships: Relationship[]): SheetSetup {
+  const root = parsePart(frame);
+  const view = child(child(root, 'sheetViews'), 'sheetView');
+  const defaults = child(root, 'sheetFormatPr');
+  const filter = child(root, 'autoFilter');
+  return {
+    columns: childElements(root, 'cols').flatMap((list) => childElements(list).map(readColumnRange)),
+    defaultColumnWidth:
+      numberOf(defaults, 'defaultColWidth') ??
+      (numberOf(defaults, 'baseColWidth') ?? DEFAULT_COLUMN_DIGITS) + COLUMN_MARGIN_DIGITS,
+    defaultRowHeight: numberOf(defaults, 'defaultRowHeight') || undefined,
+    hasFixedRowHeights: flag(defaults, 'customHeight'),
+    merges: childElements(child(root, 'mergeCells')).flatMap(
+      (merge) => parseArea(attribute(merge, 'ref')) ?? [],
+    ),
+    frozen: readFrozen(view),
+    showsGridLines: flag(view, 'showGridLines', child(root, 'sheetData') !== undefined),
+    showsZeros: flag(view, 'showZeros', true),
+    filter: child(filter, 'filterColumn') && parseArea(attribute(filter, 'ref')),
+    protection: readProtection(child(root, 'sheetProtection')),
+    formatRules: readFormatRules(root, styles),
+    validations: readValidations(root),
+    links: readLinks(child(root, 'hyperlinks'), relationships),
+  };
+}
+
+function readColumnRange(element: XmlElement): ColumnRange {
+  const width = numberOf(element, 'width');
+  return {
+    first: Math.max(0, (numberOf(element, 'min') ?? 1) - 1),
+    last: Math.min(COLUMN_COUNT, numberOf(element, 'max') ?? 1) - 1,
+    width,
+    isHidden: flag(element, 'hidden') || width === 0,
+    style: numberOf(element, 'style'),
+  };
+}
+
+function readFrozen(view: XmlElement | undefined): SheetSetup['frozen'] {
+  const pane = child(view, 'pane');
+  if (!attribute(pane, 'state')?.startsWith('frozen')) return { rows: 0, columns: 0 };
+  const corner = parseArea(attribute(view, 'topLeftCell'));
+  const [rows, columns] = [numberOf(pane, 'ySplit'), numberOf(pane, 'xSplit')];
+  return {
+    rows: rows ? Math.floor(rows) + (corner?.top ?? 0) : 0,
+    columns: columns ? Math.floor(columns) + (corner?.left ?? 0) : 0,
+  };
+}
+
+/** An attribute that is false allows what it names. */
+function readProtection(element: XmlElement | undefined): SheetSetup['protection'] {
+  if (!element || !flag(element, 'sheet')) return undefined;
+  return { allows: Object.keys(element.attributes).filter((name) => !isTrue(element.attributes[name])) };
+}
+
+function readLinks(list: XmlElement | undefined, relationships: Relationship[]): Link[] {
+  const targets = new Map(relationships.map(({ id, target }) => [id, target]));
+  return childElements(list).flatMap((link) => {
+    const area = parseArea(attribute(link, 'ref'));
+    const url = targets.get(attribute(link, 'id') ?? '');
+    return area ? { area, url, location: attribute(link, 'location') } : [];
+  });
+}
