@@ -50,7 +50,11 @@ export async function serveRequest(
     }
     case 'read': {
       const [store, name] = locate(request.source);
-      return store.readBase64(name, request.offset, Math.min(request.length, CHUNK_BYTES));
+      return Promise.all(
+        request.ranges.map(({ offset, length }) =>
+          store.readBase64(name, offset, Math.min(length, CHUNK_BYTES)),
+        ),
+      );
     }
     case 'write':
       if (!mayWrite(grantsOf(request.callId), request.path)) throw denied(request.path);

@@ -14,9 +14,14 @@ export type Outcome = { ok: true; value?: unknown } | { ok: false; failure: Fail
 
 export type Source = { asset: string } | { callId: number; path: string };
 
+export interface ByteRange {
+  offset: number;
+  length: number;
+}
+
 export type PageRequest =
   | { kind: 'size'; source: Source }
-  | { kind: 'read'; source: Source; offset: number; length: number }
+  | { kind: 'read'; source: Source; ranges: ByteRange[] }
   | { kind: 'write'; callId: number; path: string; base64: string; append: boolean }
   | { kind: 'ask'; callId: number; question: string; params: unknown };
 

@@ -1,45 +1,74 @@
-import { CHUNK_BYTES, type PageRequest, type Source } from '@folio/contract/engine/protocol';
+import { CHUNK_BYTES, type ByteRange, type PageRequest, type Source } from '@folio/contract/engine/protocol';
 import { FolioError } from '@folio/contract/errors';
 import { decodeBase64, encodeBase64 } from './base64';
 import type { Bytes, ByteSource } from './context';
 
-const CHUNKS_IN_FLIGHT = 4;
+const MESSAGES_IN_FLIGHT = 4;
 
 export type Request = (request: PageRequest) => Promise<unknown>;
 
-export async function openSource(request: Request, source: Source): Promise<ByteSource> {
-  const sizeBytes = (await request({ kind: 'size', source })) as number;
-  return {
-    sizeBytes,
-    read: (offset, length) =>
-      readRange(request, source, offset, Math.max(0, Math.min(length, sizeBytes - offset))),
+interface WantedChunk extends ByteRange {
+  resolve: (base64: string) => void;
+  reject: (error: unknown) => void;
+}
+
+/** Reads one file in chunks. Small reads that pile up while others are in flight share a message. */
+class ChunkReader implements ByteSource {
+  private readonly waiting: WantedChunk[] = [];
+  private inFlight = 0;
+
+  constructor(
+    private readonly request: Request,
+    private readonly source: Source,
+    readonly sizeBytes: number,
+  ) {}
+
+  readonly read = async (start: number, wanted: number): Promise<Bytes> => {
+    const bytes = new Uint8Array(Math.max(0, Math.min(wanted, this.sizeBytes - start)));
+    const chunks: Promise<void>[] = [];
+    for (let at = 0; at < bytes.length; at += CHUNK_BYTES) {
+      chunks.push(this.fill(bytes.subarray(at, at + CHUNK_BYTES), start + at));
+    }
+    await Promise.all(chunks);
+    return bytes;
   };
+
+  private async fill(target: Bytes, offset: number): Promise<void> {
+    const { promise, resolve, reject } = Promise.withResolvers<string>();
+    this.waiting.push({ offset, length: target.length, resolve, reject });
+    if (this.inFlight < MESSAGES_IN_FLIGHT) void this.askWhileAnyWait();
+    const chunk = decodeBase64(await promise);
+    if (chunk.length !== target.length) throw new FolioError('fileUnreadable', 'A read came back short.');
+    target.set(chunk);
+  }
+
+  private async askWhileAnyWait(): Promise<void> {
+    this.inFlight++;
+    while (this.waiting.length > 0) {
+      const chunks = this.takeOneMessageWorth();
+      const ranges = chunks.map(({ offset, length }) => ({ offset, length }));
+      await this.request({ kind: 'read', source: this.source, ranges }).then(
+        (answers) => chunks.forEach((chunk, index) => chunk.resolve((answers as string[])[index] ?? '')),
+        (error: unknown) => chunks.forEach((chunk) => chunk.reject(error)),
+      );
+    }
+    this.inFlight--;
+  }
+
+  private takeOneMessageWorth(): WantedChunk[] {
+    let bytes = 0;
+    const firstThatOverflows = this.waiting.findIndex(({ length }) => (bytes += length) > CHUNK_BYTES);
+    return this.waiting.splice(0, firstThatOverflows < 0 ? Infinity : firstThatOverflows);
+  }
+}
+
+export async function openSource(request: Request, source: Source): Promise<ByteSource> {
+  return new ChunkReader(request, source, (await request({ kind: 'size', source })) as number);
 }
 
 export async function readWhole(request: Request, source: Source): Promise<Bytes> {
   const { read, sizeBytes } = await openSource(request, source);
   return read(0, sizeBytes);
-}
-
-async function readRange(request: Request, source: Source, start: number, total: number): Promise<Bytes> {
-  const bytes = new Uint8Array(total);
-  let next = 0;
-
-  async function readChunks(): Promise<void> {
-    while (next < total) {
-      const offset = next;
-      const length = Math.min(CHUNK_BYTES, total - offset);
-      next += length;
-      const chunk = decodeBase64(
-        (await request({ kind: 'read', source, offset: start + offset, length })) as string,
-      );
-      if (chunk.length !== length) throw new FolioError('fileUnreadable', 'A read came back short.');
-      bytes.set(chunk, offset);
-    }
-  }
-
-  await Promise.all(Array.from({ length: CHUNKS_IN_FLIGHT }, readChunks));
-  return bytes;
 }
 
 /** Chunks must land in order, so one is in flight while the next is being encoded. */

@@ -3,7 +3,6 @@ import { FolioError, withCode } from '@folio/contract/errors';
 import {
   getDocument,
   GlobalWorkerOptions,
-  PDFDataRangeTransport,
   PDFWorker,
   VerbosityLevel,
   type PDFDocumentProxy,
@@ -11,6 +10,7 @@ import {
 import { faceAssetName } from '../fonts/catalogue';
 import type { Assets, Bytes, ByteSource, CallContext } from '../page/context';
 import { scriptUrl } from '../page/modules';
+import { rangeChunkSizeFor, RangeTransport } from './range-transport';
 
 let sharedWorker: Promise<PDFWorker> | undefined;
 
@@ -20,20 +20,6 @@ async function startWorker(assets: Assets): Promise<PDFWorker> {
   const port = new Worker(script, { type: 'module' });
   GlobalWorkerOptions.workerPort = port;
   return PDFWorker.create({ port, verbosity: VerbosityLevel.ERRORS });
-}
-
-/** Hands pdf.js only the ranges that it asks for. */
-class RangeTransport extends PDFDataRangeTransport {
-  /** pdf.js has no way to hear of a failed read, and would wait for ever. */
-  readonly failure = Promise.withResolvers<never>();
-
-  constructor(private readonly source: ByteSource) {
-    super(source.sizeBytes, null);
-  }
-
-  override requestDataRange(begin: number, end: number): void {
-    this.source.read(begin, end - begin).then((bytes) => this.onDataRange(begin, bytes), this.failure.reject);
-  }
 }
 
 function dataFactory(assets: Assets): new () => { fetch: (request: { filename: string }) => Promise<Bytes> } {
@@ -56,6 +42,7 @@ export async function openPdfSource(
   const task = getDocument({
     worker: await (sharedWorker ??= startWorker(assets)),
     range,
+    rangeChunkSize: rangeChunkSizeFor(source),
     password,
     disableAutoFetch: true,
     disableStream: true,
