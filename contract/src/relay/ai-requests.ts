@@ -19,7 +19,7 @@ export function maxChunksOf(feature: AiFeature): number {
 export const MIN_SLIDES = 3;
 export const MAX_SLIDES = 20;
 export const MAX_GLOSSARY_TERMS = 100;
-export const MAX_TERM_CHARS = 80;
+const MAX_TERM_CHARS = 80;
 export const MAX_TABLES_CHARS = 8000;
 
 export const DIAGRAM_TYPES = ['flow', 'comparison', 'mindmap'] as const;

@@ -36,7 +36,6 @@ const usageCounterSchema = v.object({
   used: v.number(),
   limit: v.number(),
 });
-export type UsageCounter = v.InferOutput<typeof usageCounterSchema>;
 
 /** The reply to `GET /entitlement`, and to checkout, cancel and restore. */
 export const entitlementSchema = v.object({

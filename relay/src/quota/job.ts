@@ -3,7 +3,7 @@ import { unitsOf, type TextSize } from '@folio/contract/relay/cost';
 import { badRequest, Refusal } from '../refusal';
 
 /** Longer than the slowest model call: two attempts of 60 seconds with 5 between. */
-export const HOLD_MS = 3 * 60 * 1000;
+const HOLD_MS = 3 * 60 * 1000;
 
 /** What a request says about its job, and what the relay measured of its text. */
 export interface ChunkClaim {
