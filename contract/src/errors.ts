@@ -41,6 +41,15 @@ export type ErrorCode =
   | 'recognitionFailed'
   | 'nothingRecognized'
   | 'alreadySearchable'
+  // PDF tools
+  | 'mergeCount'
+  | 'mergeTooLarge'
+  | 'pdfTooComplex'
+  | 'rangeMissing'
+  | 'rangeUnreadable'
+  | 'rangeOutside'
+  | 'rangeBackwards'
+  | 'doesNotFit'
   // Any call
   | 'noSuchPage'
   | 'layoutFailed'

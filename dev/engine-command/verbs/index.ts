@@ -1,1 +1,2 @@
 export { inspect, render } from './document';
+export { merge, protect, shrink, split, watermark } from './pdf-tools';

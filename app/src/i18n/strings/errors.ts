@@ -49,6 +49,18 @@ export const errors = strings<Record<ErrorCode, string>>({
     recognitionFailed: 'The phone’s text recognition failed. Please try again.',
     nothingRecognized: 'No text was recognised. Folio reads upright print in Latin script.',
     alreadySearchable: 'This document’s text can already be searched and copied.',
+    // PDF tools
+    mergeCount: 'Choose {{min}} to {{max}} documents.',
+    mergeTooLarge:
+      'Together these documents are larger than {{limit}} MB, which is more than a phone can merge. Shrink some first.',
+    pdfTooComplex:
+      'This has too many parts for a phone’s memory. Use fewer documents, or split a long one on a computer.',
+    rangeMissing: 'Enter pages, like 1-3, 5.',
+    rangeUnreadable: '“{{range}}” is not a page or a range. Write it like 1-3, 5.',
+    rangeOutside: '“{{range}}” is outside the document, which has pages 1 to {{pageCount}}.',
+    rangeBackwards: '“{{range}}” runs backwards. Put the lower page first.',
+    doesNotFit:
+      'The smallest version that stays legible has {{size}}. To get below that, split the document.',
     noSuchPage: 'There is no page {{page}}. The last page is {{pageCount}}.',
     layoutFailed:
       'The pages of this file can’t be laid out. You can still read and edit it in the reading view.',
@@ -112,6 +124,18 @@ export const errors = strings<Record<ErrorCode, string>>({
     nothingRecognized:
       'Es wurde kein Text erkannt. Folio liest aufrecht stehende Druckschrift in lateinischen Buchstaben.',
     alreadySearchable: 'Der Text dieses Dokuments lässt sich bereits durchsuchen und kopieren.',
+    // PDF tools
+    mergeCount: 'Wählen Sie {{min}} bis {{max}} Dokumente.',
+    mergeTooLarge:
+      'Zusammen sind diese Dokumente größer als {{limit}} MB. So viel kann ein Telefon nicht zusammenfügen. Verkleinern Sie zuerst einige.',
+    pdfTooComplex:
+      'Das sind zu viele Bestandteile für den Arbeitsspeicher eines Telefons. Nehmen Sie weniger Dokumente oder teilen Sie ein langes am Computer auf.',
+    rangeMissing: 'Geben Sie Seiten an, etwa 1-3, 5.',
+    rangeUnreadable: '„{{range}}“ ist weder eine Seite noch ein Bereich. Schreiben Sie etwa 1-3, 5.',
+    rangeOutside: '„{{range}}“ liegt außerhalb des Dokuments. Es hat die Seiten 1 bis {{pageCount}}.',
+    rangeBackwards: '„{{range}}“ läuft rückwärts. Nennen Sie die kleinere Seitenzahl zuerst.',
+    doesNotFit:
+      'Die kleinste noch lesbare Fassung hat {{size}}. Um darunter zu kommen, teilen Sie das Dokument auf.',
     noSuchPage: 'Seite {{page}} gibt es nicht. Die letzte Seite ist {{pageCount}}.',
     layoutFailed:
       'Die Seiten dieser Datei lassen sich nicht aufbauen. In der Leseansicht können Sie sie trotzdem lesen und bearbeiten.',

@@ -55,3 +55,9 @@ export function boundsOf(points: Point[]): Rect {
 export function transformRect(matrix: Matrix, rect: Rect): Rect {
   return boundsOf(cornersOf(rect).map((corner) => transformPoint(matrix, corner)));
 }
+
+/** The transform that moves and stretches one box onto another. */
+export function between(from: Rect, to: Rect): Matrix {
+  const [scaleX, scaleY] = [to.width / from.width, to.height / from.height];
+  return [scaleX, 0, 0, scaleY, to.x - from.x * scaleX, to.y - from.y * scaleY];
+}

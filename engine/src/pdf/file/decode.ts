@@ -6,9 +6,10 @@ import {
   PdfNull,
   PdfNumber,
   PdfStream,
+  PdfString,
   type PdfObject,
 } from '@libpdf/core';
-import { isDict, type PdfValue, type Stream } from './objects';
+import { isDict, isStream, isString, type PdfValue, type Stream } from './objects';
 
 /** A stream's data with its filters undone. The formats of photos and faxes are not for this. */
 export function decodedData(stream: Stream): Uint8Array {
@@ -17,6 +18,15 @@ export function decodedData(stream: Stream): Uint8Array {
     DecodeParms: forLibrary(stream.list('DecodeParms')),
   };
   return PdfStream.fromDict(filters, stream.data).getDecodedData();
+}
+
+/** The text of a string or a stream that people read. Any other value has none. */
+export function decodedText(value: PdfValue | undefined): string {
+  const bytes = isStream(value) ? decodedData(value) : value;
+  if (!isString(bytes)) return '';
+  // PDF 2.0 added this third encoding.
+  const isUtf8 = bytes[0] === 0xef && bytes[1] === 0xbb && bytes[2] === 0xbf;
+  return isUtf8 ? new TextDecoder().decode(bytes) : new PdfString(bytes).asString();
 }
 
 function forLibrary(value: PdfValue): PdfObject {

@@ -7,12 +7,29 @@ import type { Pdf, Protection } from './pdf';
 
 const INHERITED_ENTRIES = ['Resources', 'MediaBox', 'CropBox', 'Rotate'];
 
+/** What a phone's WebView can hold at once. docs/pdf.md has the measurements behind it. */
+export const MAX_OBJECTS = 250_000;
+
+/** Counts the objects of the PDFs that one job holds. Many small ones take far more memory than their file. */
+export class ObjectBudget {
+  private left = MAX_OBJECTS;
+
+  spendOne(): void {
+    if (--this.left < 0)
+      throw new FolioError('pdfTooComplex', `The job has more than ${MAX_OBJECTS} objects.`);
+  }
+}
+
 /** Reads a whole PDF in order to change it. `savePdf` writes it under the protection that it had. */
 export async function loadPdf(context: CallContext, file: InputFile & { password?: string }): Promise<Pdf> {
   return parsePdf(await context.read(file), file.password);
 }
 
-export async function parsePdf(bytes: Uint8Array, password?: string): Promise<Pdf> {
+export async function parsePdf(
+  bytes: Uint8Array,
+  password?: string,
+  budget = new ObjectBudget(),
+): Promise<Pdf> {
   const parsed = await PDF.load(bytes, { credentials: password }).catch((error: unknown) => {
     if (!(error instanceof Error && error.name === 'AuthenticationError'))
       throw withCode(error, 'fileCorrupt');
@@ -20,7 +37,7 @@ export async function parsePdf(bytes: Uint8Array, password?: string): Promise<Pd
   });
   if (!parsed.isAuthenticated) throw new FolioError('unknownEncryption');
 
-  const trailer = readGraph(parsed);
+  const trailer = readGraph(parsed, budget);
   const catalog = trailer.dict('Root');
   const pages = listPages(catalog?.dict('Pages'));
   if (!catalog || pages.length === 0) throw new FolioError('fileCorrupt', 'The PDF has no pages.');
@@ -54,7 +71,7 @@ function protectionOf(parsed: PDF, dictionary?: Dict, fileId?: Uint8Array): Prot
 }
 
 /** Returns the trailer. Containers are filled from a queue, because chains of bookmarks are too long to recurse. */
-function readGraph(parsed: PDF): Dict {
+function readGraph(parsed: PDF, budget: ObjectBudget): Dict {
   const trailer = new Dict();
   const byNumber = new Map<number, PdfValue>();
   const unfilled: [PdfObject, Dict | PdfValue[]][] = [[parsed.context.info.trailer, trailer]];
@@ -69,6 +86,7 @@ function readGraph(parsed: PDF): Dict {
       case 'ref': {
         const known = byNumber.get(source.objectNumber);
         if (known !== undefined) return known;
+        budget.spendOne();
         byNumber.set(source.objectNumber, null);
         const value = convert(parsed.getObject(source));
         byNumber.set(source.objectNumber, value);

@@ -1,5 +1,6 @@
 import type { OutputFolder, WrittenDocument } from '@folio/contract/engine/files';
-import type { CallContext } from '../../page/context';
+import { concatBytes } from '@noble/hashes/utils.js';
+import type { Bytes, CallContext } from '../../page/context';
 import type { Stream } from './objects';
 import type { Pdf } from './pdf';
 import { PdfWriter } from './writer';
@@ -25,8 +26,6 @@ export function startSaving(
   return {
     writeEarly: (streams) => writer.writeEarly(streams),
     finish: async () => {
-      // These rights are signed for the old bytes. Acrobat locks a form in which they no longer match.
-      pdf.catalog.remove('Perms');
       await writer.finish(pdf);
       const encrypted = pdf.protection?.needsPassword ?? false;
       return { path, extension: 'pdf', encrypted, pageCount: pdf.pages.length };
@@ -42,4 +41,16 @@ export function savePdf(
   name?: string,
 ): Promise<WrittenDocument> {
   return startSaving(context, out, pdf, name).finish();
+}
+
+/** How many bytes `savePdf` would write. */
+export function savedSizeOf(pdf: Pdf): Promise<number> {
+  return new PdfWriter(() => {}, pdf.version, pdf.protection).finish(pdf);
+}
+
+/** A PDF without its protection, in memory, for pdf.js to read. It must not be written to a file. */
+export async function plainBytesOf(pdf: Pdf): Promise<Bytes> {
+  const parts: Uint8Array[] = [];
+  await new PdfWriter((bytes) => parts.push(bytes), pdf.version, undefined).finish(pdf);
+  return concatBytes(...parts);
 }

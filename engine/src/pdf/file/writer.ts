@@ -4,8 +4,8 @@ import { Dict, indirect, isStream, latin1Bytes, Stream, type PdfValue } from './
 import type { Pdf, Protection } from './pdf';
 import { objectSyntax } from './syntax';
 
-/** Takes a file's bytes in order. They are valid only until its promise resolves. */
-export type Sink = (bytes: Uint8Array) => Promise<unknown>;
+/** Takes a file's bytes in order. The writer waits for what it returns. */
+export type Sink = (bytes: Uint8Array) => unknown;
 
 type IndirectObject = Dict | PdfValue[];
 
@@ -49,10 +49,11 @@ export class PdfWriter {
   async finish({ catalog, pages, info, id }: Pdf): Promise<number> {
     const tree = indirect(new Dict({ Type: 'Pages', Count: pages.length, Kids: pages.map(indirect) }));
     for (const page of pages) page.set('Parent', tree);
-    // Acrobat can't find the catalog of an encrypted file in an object stream.
-    const root = indirect(catalog).assign({ Type: 'Catalog', Pages: tree });
+    // The rights in Perms are signed for the old bytes. Acrobat locks a form in which they no longer match.
+    const root = indirect(catalog).assign({ Type: 'Catalog', Pages: tree, Perms: undefined });
     this.numberOf(root);
     if (info) this.numberOf(indirect(info));
+    // Acrobat can't find the catalog of an encrypted file in an object stream.
     await this.writeReferenced(root);
     await this.writePack();
     root.remove('Pages');

@@ -1,0 +1,35 @@
+import { MAX_MERGE_BYTES, MERGE_INPUTS } from '@folio/contract/engine/pdf-tools';
+import { FolioError } from '@folio/contract/errors';
+import { MEGABYTE } from '@folio/contract/formats';
+import { newProtection, ObjectBudget, parsePdf } from '../file/load';
+import type { Pdf } from '../file/pdf';
+import { savePdf } from '../file/save';
+import { joinPdfs } from '../structure/join';
+import type { Tool } from './tool';
+
+export const merge: Tool<'merge'> = async ({ files, out }, context) => {
+  if (files.length < MERGE_INPUTS.min || files.length > MERGE_INPUTS.max) {
+    throw new FolioError(
+      'mergeCount',
+      `Merging takes ${MERGE_INPUTS.min} to ${MERGE_INPUTS.max} files.`,
+      MERGE_INPUTS,
+    );
+  }
+  const sources = await Promise.all(files.map((file) => context.open(file)));
+  if (sources.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0) > MAX_MERGE_BYTES) {
+    throw new FolioError('mergeTooLarge', 'The files are too large together.', {
+      limit: MAX_MERGE_BYTES / MEGABYTE,
+    });
+  }
+
+  const pdfs: Pdf[] = [];
+  const budget = new ObjectBudget();
+  for (const [index, source] of sources.entries()) {
+    context.progress(index, files.length + 1);
+    pdfs.push(await parsePdf(await source.read(0, source.sizeBytes), files[index]?.password, budget));
+  }
+  context.progress(files.length, files.length + 1);
+  const password = files.find((file) => file.password)?.password;
+  const protection = password ? await newProtection(password) : undefined;
+  return savePdf(context, out, { ...joinPdfs(pdfs), protection }, 'merged.pdf');
+};

@@ -1,0 +1,88 @@
+import type { Assets } from '../../page/context';
+import { scaleThatFits } from '../../pages/canvas';
+import { offscreenContext } from '../drawing/pictures';
+import { deflate } from '../file/deflate';
+import { Stream } from '../file/objects';
+import { componentsOf, decodePdfImage, isPlainJpeg } from './image-pixels';
+
+export interface Quality {
+  dotsPerInch: number;
+  /** From 0 to 1. */
+  jpeg: number;
+}
+
+const POINTS_PER_INCH = 72;
+const SMALLEST_WORTH_SHRINKING_BYTES = 4000;
+
+/** Small pictures are logos, signatures and QR codes, which need the pixels that they have. */
+const FEWEST_PIXELS_ACROSS = 400;
+
+/** Black-and-white scans are smaller than any JPEG, and some kinds of transparency need the exact pixels. */
+export function canShrink(image: Stream): boolean {
+  const needsExactPixels =
+    Array.isArray(image.get('Mask')) || image.dict('SMask')?.get('Matte') || image.get('SMaskInData');
+  const isBilevel = image.get('ImageMask') === true || image.number('BitsPerComponent') === 1;
+  return !needsExactPixels && !isBilevel && image.data.length >= SMALLEST_WORTH_SHRINKING_BYTES;
+}
+
+/** An image of a PDF, for which smaller versions can be tried. */
+export class ShrinkableImage {
+  private readonly original: Stream;
+
+  static async of(image: Stream, pixelSizePoints: number): Promise<ShrinkableImage> {
+    // Saving would compress it anyway, and that is the size to beat.
+    if (!image.get('Filter'))
+      image.assign({ Filter: 'FlateDecode', DecodeParms: undefined }).data = await deflate(image.data);
+    return new ShrinkableImage(image, pixelSizePoints);
+  }
+
+  private constructor(
+    private readonly image: Stream,
+    private readonly pixelSizePoints: number,
+  ) {
+    this.original = new Stream(image.data, Object.fromEntries(image.entries));
+  }
+
+  get originalBytes(): number {
+    return this.original.data.length;
+  }
+
+  /** The image as a JPEG of this quality, or as it was if that is smaller or it can't be decoded. */
+  async versionAt(assets: Assets, quality: Quality): Promise<Stream> {
+    const { original } = this;
+    const bitmap = await decodePdfImage(assets, original);
+    if (!bitmap) return original;
+    const wanted = (quality.dotsPerInch * this.pixelSizePoints) / POINTS_PER_INCH;
+    const least = FEWEST_PIXELS_ACROSS / Math.max(bitmap.width, bitmap.height);
+    const scale = scaleThatFits(bitmap, Math.min(1, Math.max(wanted, least)));
+    const [width, height] = [Math.ceil(bitmap.width * scale), Math.ceil(bitmap.height * scale)];
+
+    const context = offscreenContext(width, height);
+    context.imageSmoothingQuality = 'medium';
+    context.drawImage(bitmap, 0, 0, width, height);
+    bitmap.close();
+    const jpeg = await context.canvas.convertToBlob({ type: 'image/jpeg', quality: quality.jpeg });
+    context.canvas.width = 0;
+    if (jpeg.size >= original.data.length) return original;
+
+    const hasSameColors = isPlainJpeg(original) && componentsOf(original) === 3;
+    return new Stream(new Uint8Array(await jpeg.arrayBuffer()), {
+      ...Object.fromEntries(original.entries),
+      ...{
+        Width: width,
+        Height: height,
+        BitsPerComponent: 8,
+        Filter: 'DCTDecode',
+        DecodeParms: undefined,
+        Decode: undefined,
+      },
+      ColorSpace: hasSameColors ? original.get('ColorSpace') : 'DeviceRGB',
+    });
+  }
+
+  /** Puts a version into the document. */
+  use(version: Stream): void {
+    this.image.entries.clear();
+    this.image.assign(Object.fromEntries(version.entries)).data = version.data;
+  }
+}
