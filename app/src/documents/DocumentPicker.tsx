@@ -1,7 +1,8 @@
 import { foldForSearch } from '@folio/contract/text/find';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Button } from '../ui/Button';
 import { SearchField } from '../ui/SearchField';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
@@ -13,11 +14,13 @@ import { useDocuments } from './use-documents';
 interface DocumentPickerProps {
   title: string;
   accepts: (document: Document) => boolean;
+  /** With these, several can be picked: the sheet stays open, and a tap on one of them takes it back. */
+  selectedIds?: string[];
   onPick: (document: Document) => void;
   onClose: () => void;
 }
 
-/** A sheet in which the user picks one Document of the Library. */
+/** A sheet in which the user picks a Document of the Library. */
 export function DocumentPicker({ title, ...props }: DocumentPickerProps): ReactNode {
   return (
     <Sheet title={title} onClose={props.onClose} holdsList>
@@ -26,7 +29,7 @@ export function DocumentPicker({ title, ...props }: DocumentPickerProps): ReactN
   );
 }
 
-function Choices({ accepts, onPick, onClose }: Omit<DocumentPickerProps, 'title'>): ReactNode {
+function Choices({ accepts, selectedIds, onPick, onClose }: Omit<DocumentPickerProps, 'title'>): ReactNode {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const wanted = foldForSearch(query).trim();
@@ -35,7 +38,7 @@ function Choices({ accepts, onPick, onClose }: Omit<DocumentPickerProps, 'title'
   );
 
   function pick(document: Document): void {
-    onClose();
+    if (!selectedIds) onClose();
     onPick(document);
   }
 
@@ -45,18 +48,30 @@ function Choices({ accepts, onPick, onClose }: Omit<DocumentPickerProps, 'title'
       <FlatList
         data={documents}
         keyboardShouldPersistTaps="handled"
-        renderItem={({ item }) => <DocumentRow document={item} onPress={() => pick(item)} />}
+        renderItem={({ item }) => (
+          <DocumentRow
+            document={item}
+            isSelected={selectedIds?.includes(item.id)}
+            onPress={() => pick(item)}
+          />
+        )}
         ListEmptyComponent={
           <Text color="mutedText" style={styles.none}>
             {t('noFittingDocument')}
           </Text>
         }
       />
+      {selectedIds && (
+        <View style={styles.done}>
+          <Button label={t('done')} onPress={onClose} />
+        </View>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   search: { marginHorizontal: space.l, marginBottom: space.s },
+  done: { paddingHorizontal: space.l, paddingVertical: space.m },
   none: { padding: space.xl, textAlign: 'center' },
 });

@@ -2,6 +2,7 @@ import { library } from '../features/library';
 import { print } from '../features/print';
 import { settings } from '../features/settings';
 import { subscription } from '../features/subscription';
+import { tools } from '../features/tools';
 import { viewer } from '../features/viewer';
 import type { Feature } from './feature';
 
@@ -13,6 +14,7 @@ export const FEATURES: Feature[] = [
   print,
   // Editing
   // Scanning and tools
+  tools,
   // Translation and AI
   // The app itself
   subscription,

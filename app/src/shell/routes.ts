@@ -13,6 +13,12 @@ export type Routes = {
   /** With what a job has just been refused for. */
   Subscription: { meter: Meter; cost: number } | undefined;
   Plans: { tier: PaidTier } | undefined;
+  SortPages: { documentId: string };
+  Merge: { documentIds: string[] };
+  Split: { documentId: string };
+  Shrink: { documentId: string };
+  Watermark: { documentId: string };
+  Protect: { documentId: string };
   Results: { documentIds: string[] };
   /** Opens at `passage`, or with `query` found, or else where the reader left off. */
   Viewer: { documentId: string; query?: string; passage?: Passage };

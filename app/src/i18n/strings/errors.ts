@@ -59,8 +59,7 @@ export const errors = strings<Record<ErrorCode, string>>({
     rangeUnreadable: '“{{range}}” is not a page or a range. Write it like 1-3, 5.',
     rangeOutside: '“{{range}}” is outside the document, which has pages 1 to {{pageCount}}.',
     rangeBackwards: '“{{range}}” runs backwards. Put the lower page first.',
-    doesNotFit:
-      'The smallest version that stays legible has {{size}}. To get below that, split the document.',
+    doesNotFit: 'It can’t be made that small and stay legible. Take the closest size, or split the document.',
     noSuchPage: 'There is no page {{page}}. The last page is {{pageCount}}.',
     layoutFailed:
       'The pages of this file can’t be laid out. You can still read and edit it in the reading view.',
@@ -135,7 +134,7 @@ export const errors = strings<Record<ErrorCode, string>>({
     rangeOutside: '„{{range}}“ liegt außerhalb des Dokuments. Es hat die Seiten 1 bis {{pageCount}}.',
     rangeBackwards: '„{{range}}“ läuft rückwärts. Nennen Sie die kleinere Seitenzahl zuerst.',
     doesNotFit:
-      'Die kleinste noch lesbare Fassung hat {{size}}. Um darunter zu kommen, teilen Sie das Dokument auf.',
+      'So klein wäre es nicht mehr lesbar. Nehmen Sie die nächstmögliche Größe oder teilen Sie das Dokument auf.',
     noSuchPage: 'Seite {{page}} gibt es nicht. Die letzte Seite ist {{pageCount}}.',
     layoutFailed:
       'Die Seiten dieser Datei lassen sich nicht aufbauen. In der Leseansicht können Sie sie trotzdem lesen und bearbeiten.',
