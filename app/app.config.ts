@@ -18,6 +18,41 @@ const APPLE_TYPES = [
   'public.data',
 ];
 
+// These paths hold from the dev workspace too, which shares this configuration.
+const ICON = '../app/assets/images/icon.png';
+const MARK = '../app/assets/images/mark.png';
+
+const PERMISSION_TEXTS = {
+  en: {
+    NSCameraUsageDescription: 'Folio uses the camera to scan paper. The pictures stay on this phone.',
+    NSPhotoLibraryUsageDescription: 'Folio imports the photos that you choose.',
+    NSFaceIDUsageDescription: 'Folio uses Face ID for its app lock.',
+  },
+  de: {
+    NSCameraUsageDescription:
+      'Folio nutzt die Kamera, um Papier zu scannen. Die Bilder bleiben auf diesem Telefon.',
+    NSPhotoLibraryUsageDescription: 'Folio importiert die Fotos, die Sie auswählen.',
+    NSFaceIDUsageDescription: 'Folio nutzt Face ID für die App-Sperre.',
+  },
+};
+
+/** Apple's reason codes, as our libraries declare them, and 1C8F.1 for the share extension's app group. */
+const REASONS_BY_API = {
+  FileTimestamp: ['C617.1', '3B52.1'],
+  DiskSpace: ['E174.1'],
+  SystemBootTime: ['35F9.1'],
+  UserDefaults: ['CA92.1', '1C8F.1'],
+};
+
+/** The install id, the subscription, an address for receipts, and text for AI, which the model provider keeps for a time. */
+const COLLECTED_DATA = [
+  'UserID',
+  'PurchaseHistory',
+  'ProductInteraction',
+  'EmailAddress',
+  'OtherUserContent',
+];
+
 const config: ExpoConfig = {
   name: 'Folio',
   slug: 'folio',
@@ -27,11 +62,27 @@ const config: ExpoConfig = {
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   primaryColor: ACCENT,
+  icon: ICON,
+  locales: { en: { ios: PERMISSION_TEXTS.en }, de: { ios: PERMISSION_TEXTS.de } },
   ios: {
     bundleIdentifier: IDENTIFIER,
     deploymentTarget: '18.0',
     supportsTablet: true,
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyAccessedAPITypes: Object.entries(REASONS_BY_API).map(([api, reasons]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${api}`,
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      })),
+      NSPrivacyCollectedDataTypes: COLLECTED_DATA.map((type) => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
+        NSPrivacyCollectedDataTypeLinked: type !== 'OtherUserContent',
+        NSPrivacyCollectedDataTypeTracking: false,
+        NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+      })),
+    },
     infoPlist: {
+      ...PERMISSION_TEXTS.en,
       CFBundleDocumentTypes: [
         {
           CFBundleTypeName: 'Document',
@@ -47,7 +98,9 @@ const config: ExpoConfig = {
   android: {
     package: IDENTIFIER,
     allowBackup: false,
+    adaptiveIcon: { foregroundImage: MARK, monochromeImage: MARK, backgroundColor: ACCENT },
     blockedPermissions: [
+      'ACCESS_WIFI_STATE',
       'RECORD_AUDIO',
       'SYSTEM_ALERT_WINDOW',
       'READ_EXTERNAL_STORAGE',
@@ -62,21 +115,20 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    '../app/plugins/without-push',
+    ['expo-notifications', { icon: MARK, color: ACCENT }],
+    ['expo-splash-screen', { image: MARK, imageWidth: 220, backgroundColor: ACCENT }],
     ['react-native-localize', { locales: ['en', 'de'] }],
     [
       'expo-camera',
       {
-        cameraPermission: 'Folio uses the camera to scan paper. The pictures stay on this phone.',
         microphonePermission: false,
         recordAudioAndroid: false,
         barcodeScannerEnabled: false,
       },
     ],
     ['expo-mlkit-ocr', { iosEngine: 'vision' }],
-    [
-      'expo-image-picker',
-      { photosPermission: 'Folio imports the photos that you choose.', microphonePermission: false },
-    ],
+    ['expo-image-picker', { microphonePermission: false }],
     [
       'expo-sharing',
       {

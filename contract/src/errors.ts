@@ -35,6 +35,7 @@ export type ErrorCode =
   | 'webViewTooOld'
   | 'accessDenied'
   | 'draftDamaged'
+  | 'notALibraryArchive'
   // Scanning and text recognition
   | 'cameraFailed'
   | 'notAPhoto'

@@ -1,5 +1,6 @@
 import { bundledEngineAssets } from '@folio/app/src/phone/engine-assets';
 import type { Clipboard, Device } from '@folio/app/src/services/device';
+import type { DeviceLock } from '@folio/app/src/services/device-lock';
 import type { EngineAssets } from '@folio/app/src/services/web-view';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { DevPlatform } from '../app/platform';
@@ -17,6 +18,12 @@ const device: Device = {
   randomUuid: () => crypto.randomUUID(),
   keepAwake: (work) => work(),
   openSettings: () => Promise.resolve(alert('On a phone, the system’s settings open here.')),
+};
+
+const deviceLock: DeviceLock = {
+  isSetUp: () => Promise.resolve(true),
+  authenticate: (reason) => Promise.resolve(confirm(`${reason}? A phone asks for its biometrics here.`)),
+  hideInTaskSwitcher: () => Promise.resolve(),
 };
 
 const clipboard: Clipboard = {
@@ -42,6 +49,7 @@ export function devPlatform(): Promise<DevPlatform> {
       ...browserRelayServices(),
       clipboard,
       device,
+      deviceLock,
       dialogs,
       engineAssets: fetchedEngineAssets(),
       files,

@@ -42,6 +42,11 @@ export async function testPhone({ locale = 'en-US', ...relay }: { locale?: strin
       keepAwake: (work) => work(),
       openSettings: jest.fn(),
     },
+    deviceLock: {
+      isSetUp: async () => true,
+      authenticate: jest.fn(async () => true),
+      hideInTaskSwitcher: jest.fn(),
+    },
     dialogs,
     engineAssets: builtEngineAssets(),
     files: nodeFiles(root),

@@ -32,6 +32,31 @@ describe('on Android', () => {
     expect(manifest()).toContain('android:allowBackup="false"');
   });
 
+  test('the app and its libraries ask only for permissions that are used', () => {
+    const packages = path.join(APP_FOLDER, '../node_modules');
+    const libraries = Object.keys(
+      JSON.parse(readFileSync(path.join(APP_FOLDER, 'package.json'), 'utf8')).dependencies,
+    )
+      .map((name) => path.join(packages, name, 'android/src/main/AndroidManifest.xml'))
+      .filter((file) => existsSync(file));
+    const elements = [manifest(), ...libraries.map((file) => readFileSync(file, 'utf8'))]
+      .join('')
+      .match(/<uses-permission[^>]*>/g)!;
+    const nameIn = (element: string) => /permission\.(\w+)/.exec(element)![1];
+    const blocked = elements.filter((element) => element.includes('tools:node="remove"')).map(nameIn);
+
+    expect([...new Set(elements.map(nameIn))].filter((name) => !blocked.includes(name)).sort()).toEqual([
+      'ACCESS_NETWORK_STATE',
+      'CAMERA',
+      'INTERNET',
+      'POST_NOTIFICATIONS',
+      'RECEIVE_BOOT_COMPLETED',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
+      'VIBRATE',
+    ]);
+  });
+
   test.each(['VIEW', 'SEND', 'SEND_MULTIPLE'])('files arrive through %s', (action) => {
     const filters = manifest().split('<intent-filter');
 
@@ -46,6 +71,22 @@ describe('on iOS', () => {
     expect(JSON.parse(read('ios/Podfile.properties.json'))['ios.deploymentTarget']).toBe('18.0');
   });
 
+  test.each(['en', 'de'])('every permission that the app can ask for has its text in %s', (language) => {
+    const keysIn = (text: string) => text.match(/NS(?!LocalNetwork)\w+UsageDescription/g)?.sort();
+
+    expect(keysIn(read(`ios/Folio/Supporting/${language}.lproj/InfoPlist.strings`))).toEqual(
+      keysIn(read('ios/Folio/Info.plist')),
+    );
+  });
+
+  test('the privacy manifest says that nobody is tracked', () => {
+    expect(read('ios/Folio/PrivacyInfo.xcprivacy')).toMatch(/NSPrivacyTracking<\/key>\s*<false/);
+  });
+
+  test('the app is not entitled to push messages', () => {
+    expect(read('ios/Folio/Folio.entitlements')).not.toContain('aps-environment');
+  });
+
   test('the app offers to open documents', () => {
     expect(read('ios/Folio/Info.plist')).toContain('com.adobe.pdf');
   });
@@ -57,6 +98,6 @@ describe('on iOS', () => {
 
 test.each(['apple', 'android'])('our own native module is linked for %s', (platform) => {
   expect(inApp('expo-modules-autolinking', 'resolve', '--platform', platform, '--json')).toContain(
-    'FolioFilesModule',
+    'FolioSystemModule',
   );
 });

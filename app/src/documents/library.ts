@@ -65,29 +65,36 @@ export class Library {
 
   /** `sources` are what it was made from. The first is its parent, and it inherits the AI mark of any. */
   add({ name, file, aiGenerated = false }: NewDocument, sources: Document[] = []): Promise<Document> {
-    const { files } = this.storage;
     const { path, extension, encrypted, pageCount } = file;
+    const now = new Date().toISOString();
+    const description = {
+      id: this.storage.newId(),
+      name,
+      extension,
+      pageCount,
+      parentId: sources[0]?.id,
+      encrypted,
+      aiGenerated: aiGenerated || sources.some((source) => source.aiGenerated),
+      createdAt: now,
+      modifiedAt: now,
+    };
+    return this.adopt(description, path);
+  }
+
+  /** Moves a file into the Library as the Document described, with that id and those dates. */
+  adopt(description: Omit<Document, 'format' | 'localPath' | 'sizeBytes'>, path: string): Promise<Document> {
+    const { files } = this.storage;
     return this.storage.inScratch(async (folder) => {
       const sizeBytes = await files.sizeOf(path);
       if (!sizeBytes) throw new FolioError('fileEmpty');
-      const id = this.storage.newId();
-      const now = new Date().toISOString();
-      const document: Document = {
-        id,
-        name,
-        format: formatOf(file),
-        extension,
-        localPath: `${folderOf({ id })}/file.${extension}`,
-        sizeBytes,
-        pageCount,
-        parentId: sources[0]?.id,
-        encrypted,
-        aiGenerated: aiGenerated || sources.some((source) => source.aiGenerated),
-        createdAt: now,
-        modifiedAt: now,
-      };
-      await files.move(path, `${folder}/file.${extension}`);
-      await this.adopt(document, folder);
+      const fileName = `file.${description.extension}`;
+      const localPath = `${folderOf(description)}/${fileName}`;
+      const document = { ...description, format: formatOf(description), localPath, sizeBytes };
+      await files.move(path, `${folder}/${fileName}`);
+      await this.inTurn(async () => {
+        await this.records.create(document, folder);
+        this.state.setState({ documents: [document, ...this.documents].sort(newestFirst) });
+      });
       return document;
     });
   }
@@ -131,13 +138,6 @@ export class Library {
     return this.inTurn(async () => {
       await this.records.delete(document);
       this.state.setState({ documents: this.documents.filter(({ id }) => id !== document.id) });
-    });
-  }
-
-  private adopt(document: Document, finishedFolder: string): Promise<void> {
-    return this.inTurn(async () => {
-      await this.records.create(document, finishedFolder);
-      this.state.setState({ documents: [document, ...this.documents].sort(newestFirst) });
     });
   }
 

@@ -33,7 +33,7 @@ function useAppearance(): Appearance {
 export function useSurface<Opened>(
   open: (page: EnginePage, appearance: Appearance) => Promise<Opened>,
 ): Surface<Opened> {
-  const { services, attempt } = useFolio();
+  const { services } = useFolio();
   const appearance = useAppearance();
   const [page] = useState(() => new EnginePage(services, 'surface'));
   const [state, setState] = useState<SurfaceState<Opened>>({ status: 'opening' });
@@ -61,8 +61,9 @@ export function useSurface<Opened>(
   }, [page, round]);
 
   useEffect(() => {
-    if (isShown) attempt(() => page.call(surfaceEngine, 'restyle', appearance));
-  }, [page, isShown, appearance, attempt]);
+    // This can fail only by the page ending, which is handled below.
+    if (isShown) void Promise.allSettled([page.call(surfaceEngine, 'restyle', appearance)]);
+  }, [page, isShown, appearance]);
 
   // Systems often end WebViews in the background. One that dies twice in use was likely killed by its file.
   useEngineEvent(page, pageKilled, () => {

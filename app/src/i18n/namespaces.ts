@@ -1,4 +1,6 @@
 export { aiGate } from './strings/ai-gate';
+export { appLock } from './strings/app-lock';
+export { archive } from './strings/archive';
 export { errors } from './strings/errors';
 export { general } from './strings/general';
 export { library } from './strings/library';

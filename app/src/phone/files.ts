@@ -3,7 +3,7 @@ import { Directory, Paths } from 'expo-file-system';
 import * as FileSystem from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 import type { FileStore } from '../services/files';
-import { folioFiles } from './folio-files';
+import { folioSystem } from './folio-system';
 
 /** The `file://` address of a path in the app's storage. */
 export function fileUri(path: string): string {
@@ -19,7 +19,7 @@ export async function sizeAt(uri: string): Promise<number | undefined> {
 export function phoneFiles(): FileStore {
   const root = new Directory(fileUri(''));
   root.create({ idempotent: true });
-  if (Platform.OS === 'ios') folioFiles().excludeFromBackup(root.uri);
+  if (Platform.OS === 'ios') folioSystem().excludeFromBackup(root.uri);
 
   return {
     readBase64: (path, position, length) =>

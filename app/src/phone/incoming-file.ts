@@ -3,7 +3,7 @@ import { copyAsync, moveAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 import type { IncomingFile } from '../services/exchange';
 import { fileUri, sizeAt } from './files';
-import { folioFiles } from './folio-files';
+import { folioSystem } from './folio-system';
 
 /** A `file://` address is a copy that the system or a picker made for us, so it is moved and leaves nothing behind. */
 export function incomingFile(uri: string, name: string, sizeBytes: number | undefined): IncomingFile {
@@ -27,7 +27,7 @@ export async function fileFromOtherApp(uri: string): Promise<IncomingFile> {
   const nameInAddress = (): string => decodeURIComponent(uri.slice(uri.lastIndexOf('/') + 1));
   // A provider that refuses these questions will refuse the copy too, and that is when the user hears of it.
   const [name, size] = await Promise.allSettled([
-    Platform.OS === 'android' ? folioFiles().displayName(uri) : nameInAddress(),
+    Platform.OS === 'android' ? folioSystem().displayName(uri) : nameInAddress(),
     sizeAt(uri),
   ]);
   return incomingFile(

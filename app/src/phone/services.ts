@@ -3,6 +3,7 @@ import { relayBilling } from '../billing/provider';
 import { secureRelayUrl } from '../services/network';
 import type { Services } from '../services/services';
 import { phoneClipboard, phoneDevice } from './device';
+import { phoneDeviceLock } from './device-lock';
 import { phoneDialogs } from './dialogs';
 import { phoneEngineAssets } from './engine-assets';
 import { phoneFiles } from './files';
@@ -25,6 +26,7 @@ export function phoneServices(): Services {
     billing: relayBilling,
     clipboard: phoneClipboard,
     device: phoneDevice,
+    deviceLock: phoneDeviceLock,
     dialogs: phoneDialogs,
     engineAssets: phoneEngineAssets,
     files: phoneFiles(),

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { BillingProvider } from '../billing/provider';
 import type { RelayClient } from '../relay/client';
 import type { Clipboard, Device } from './device';
+import type { DeviceLock } from './device-lock';
 import type { Dialogs } from './dialogs';
 import type { Inbox, Outbox } from './exchange';
 import type { FileStore } from './files';
@@ -18,6 +19,7 @@ export interface Services {
   billing: (relay: RelayClient) => BillingProvider;
   clipboard: Clipboard;
   device: Device;
+  deviceLock: DeviceLock;
   dialogs: Dialogs;
   engineAssets: EngineAssets;
   files: FileStore;

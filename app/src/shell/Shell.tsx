@@ -40,14 +40,23 @@ export function Shell({ children }: PropsWithChildren): ReactNode {
       <View style={styles.jobPage} aria-hidden>
         <EnginePageView page={jobPage} />
       </View>
-      <PortalProvider>
-        <Screens />
-        {features.map(({ Resident }, index) => Resident && <Resident key={index} />)}
-        <JobProgress />
-        <PasswordPrompt />
-        {children}
-      </PortalProvider>
+      <Frames>
+        <PortalProvider>
+          <Screens />
+          {features.map(({ Resident }, index) => Resident && <Resident key={index} />)}
+          <JobProgress />
+          <PasswordPrompt />
+          {children}
+        </PortalProvider>
+      </Frames>
     </NavigationContainer>
+  );
+}
+
+function Frames({ children }: PropsWithChildren): ReactNode {
+  return useFolio().features.reduce(
+    (inside, { Frame }) => (Frame ? <Frame>{inside}</Frame> : inside),
+    children,
   );
 }
 

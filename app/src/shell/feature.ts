@@ -1,5 +1,5 @@
 import type { Selection } from '@folio/contract/engine/viewer';
-import type { ComponentType } from 'react';
+import type { ComponentType, PropsWithChildren } from 'react';
 import type { Document } from '../documents/document';
 import type { Translate } from '../i18n/i18n';
 import type { IconShape } from '../ui/Icon';
@@ -48,4 +48,6 @@ export interface Feature {
   SettingsSection?: ComponentType;
   /** Lives as long as the app, beside the screens: for a sheet that any screen can call up, or work that starts at launch. */
   Resident?: ComponentType;
+  /** Goes around all screens and sheets, so that it can cover them. */
+  Frame?: ComponentType<PropsWithChildren>;
 }

@@ -1,3 +1,5 @@
+import { appLock } from '../features/app-lock';
+import { archive } from '../features/archive';
 import { library } from '../features/library';
 import { print } from '../features/print';
 import { settings } from '../features/settings';
@@ -19,4 +21,6 @@ export const FEATURES: Feature[] = [
   // The app itself
   subscription,
   settings,
+  appLock,
+  archive,
 ];

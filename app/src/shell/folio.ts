@@ -21,6 +21,7 @@ import type { Feature } from './feature';
 interface Preferences {
   language: LanguageChoice;
   hasSeenBackupNote: boolean;
+  hasAppLock: boolean;
   wantsTrialReminder: boolean;
   saveFolder: PickedFolder | null;
 }
@@ -54,6 +55,7 @@ export function createFolio(services: Services, features: Feature[]): Folio {
   const preferences = storedState<Preferences>(keyValues, 'preferences', {
     language: 'system',
     hasSeenBackupNote: false,
+    hasAppLock: false,
     wantsTrialReminder: true,
     saveFolder: null,
   });

@@ -18,7 +18,7 @@ export type { FileEntry };
 /** What an entry of a new zip holds: text, bytes, or an entry of another zip, which is copied raw. */
 export type EntryContent = string | Uint8Array | FileEntry;
 
-class SourceReader extends Reader<ByteSource> {
+export class SourceReader extends Reader<ByteSource> {
   constructor(private readonly source: ByteSource) {
     super(source);
     this.size = source.sizeBytes;

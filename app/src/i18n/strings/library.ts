@@ -40,7 +40,7 @@ export const library = strings({
     results_other: '{{count}} new documents',
     backupTitle: 'Your files are only on this phone',
     backupMessage:
-      'They are kept out of iCloud and Google backups. If you lose the phone or remove Folio, they are gone, so keep a copy of what matters elsewhere.',
+      'They are kept out of iCloud and Google backups. If you lose the phone or remove Folio, they are gone, so export your Library in Settings now and then.',
     backupUnderstood: 'Got it',
     trash: {
       title: 'Recently deleted',
@@ -95,7 +95,7 @@ export const library = strings({
     results_other: '{{count}} neue Dokumente',
     backupTitle: 'Ihre Dateien liegen nur auf diesem Telefon',
     backupMessage:
-      'Sie kommen in kein iCloud- oder Google-Backup. Wenn Sie das Telefon verlieren oder Folio entfernen, sind sie weg. Sichern Sie Wichtiges daher auch anderswo.',
+      'Sie kommen in kein iCloud- oder Google-Backup. Wenn Sie das Telefon verlieren oder Folio entfernen, sind sie weg. Exportieren Sie Ihre Bibliothek daher ab und zu in den Einstellungen.',
     backupUnderstood: 'Verstanden',
     trash: {
       title: 'Zuletzt gelöscht',
