@@ -60,8 +60,6 @@ export const errors = strings<Record<ErrorCode, string>>({
     rangeOutside: '“{{range}}” is outside the document, which has pages 1 to {{pageCount}}.',
     rangeBackwards: '“{{range}}” runs backwards. Put the lower page first.',
     doesNotFit: 'It can’t be made that small and stay legible. Take the closest size, or split the document.',
-    doesNotFit:
-      'The smallest version that stays legible has {{size}}. To get below that, split the document.',
     notALibraryArchive:
       'This file is not an exported Library, or it is damaged. Export it again on the other phone.',
     noSuchPage: 'There is no page {{page}}. The last page is {{pageCount}}.',
@@ -139,7 +137,6 @@ export const errors = strings<Record<ErrorCode, string>>({
     rangeBackwards: '„{{range}}“ läuft rückwärts. Nennen Sie die kleinere Seitenzahl zuerst.',
     doesNotFit:
       'So klein wäre es nicht mehr lesbar. Nehmen Sie die nächstmögliche Größe oder teilen Sie das Dokument auf.',
-      'Die kleinste noch lesbare Fassung hat {{size}}. Um darunter zu kommen, teilen Sie das Dokument auf.',
     notALibraryArchive:
       'Diese Datei ist keine exportierte Bibliothek oder ist beschädigt. Exportieren Sie sie auf dem anderen Telefon erneut.',
     noSuchPage: 'Seite {{page}} gibt es nicht. Die letzte Seite ist {{pageCount}}.',
