@@ -9,6 +9,7 @@ type OpenView = (request: ViewRequest) => Promise<DocumentView>;
 const VIEWS: Partial<Record<ViewMode, () => Promise<OpenView>>> = {
   grid: async () => (await import('./grid/open')).openGridView,
   pages: async () => (await import('./pages/open')).openPagesView,
+  reading: async () => (await import('./reading/open-text')).openTextView,
 };
 
 function modeThatSuits({ file }: ViewRequest): ViewMode {
@@ -22,8 +23,10 @@ function modeThatSuits({ file }: ViewRequest): ViewMode {
   }
 }
 
-export async function openView(request: ViewRequest, mode = modeThatSuits(request)): Promise<DocumentView> {
-  const load = VIEWS[mode];
+export async function openView(request: ViewRequest, mode?: ViewMode): Promise<DocumentView> {
+  if (formatOf(request.file) === 'docx')
+    return (await import('./reading/open-word')).openWordView(request, mode);
+  const load = VIEWS[mode ?? modeThatSuits(request)];
   if (!load) throw new FolioError('unknownFormat');
   return (await load())(request);
 }

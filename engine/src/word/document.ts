@@ -1,3 +1,4 @@
+import type { SideText } from '@folio/contract/engine/word-editor';
 import { FolioError } from '@folio/contract/errors';
 import type { OfficePackage } from '../ooxml/package';
 import { namespaceOf, type PackageEdits } from '../ooxml/package-edits';
@@ -15,7 +16,7 @@ import { Numbering } from './numbering';
 import { outline, stretchesOf, type Outlined } from './outline';
 import { Styles } from './styles';
 
-export type StoryKind = 'body' | 'footnote' | 'endnote' | 'header' | 'footer';
+type StoryKind = 'body' | SideText;
 
 /** A flow of text: the body, or one header, footer or note. */
 export interface Story {

@@ -1,5 +1,5 @@
 import type { Relationship } from '../ooxml/relationships';
-import { attribute, child, localName, parsePart, type XmlElement } from '../ooxml/xml';
+import { attribute, child, childElements, localName, parsePart, type XmlElement } from '../ooxml/xml';
 import type { Range, Wrapper } from './model';
 
 export interface Part {
@@ -25,6 +25,13 @@ const WRAPPER_KINDS: Record<string, Wrapper['kind']> = {
   dir: 'other',
   bdo: 'other',
 };
+
+/** A content control's settings by which Word shows its text as a placeholder, or puts a bound value in its place. */
+export function textOverridesOf(control: XmlElement | undefined): XmlElement[] {
+  return childElements(child(control, 'sdtPr')).filter((setting) =>
+    ['showingPlcHdr', 'dataBinding'].includes(localName(setting)),
+  );
+}
 
 /** A parsed piece of a part, which can give each element's XML as it was written. */
 export class Excerpt {
@@ -60,7 +67,7 @@ export class Excerpt {
       : this.outer(element).replace(/\/>$|><\/[^<]+$/, '>');
   }
 
-  rangeInPart({ start, end }: XmlElement): Range {
+  rangeInPart({ start, end }: Range): Range {
     const shift = this.offset - HOLDER.length;
     return { start: start + shift, end: end + shift };
   }
@@ -81,7 +88,7 @@ export class Excerpt {
       close: this.between(content.end, element.end),
     };
     if (kind === 'link') wrapper.target = this.targetOf(element);
-    if (kind === 'control') wrapper.originalText = holder.text;
+    if (textOverridesOf(element).length > 0) wrapper.originalText = holder.text;
     return { wrapper, holder, content };
   }
 

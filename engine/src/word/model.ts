@@ -1,5 +1,6 @@
 // A Word file's text as Folio holds it. Whatever Folio does not understand stays in these values as the
 // XML that it was read from, so writing them back loses nothing.
+import type { ItemKind } from '@folio/contract/engine/word-editor';
 
 /** Offsets in a part's source. */
 export interface Range {
@@ -17,7 +18,7 @@ export interface Wrapper {
   close: string;
   /** A link's address, or "#" and a bookmark's name. */
   target?: string;
-  /** The text that a content control held when it was read. */
+  /** The text that a content control was read with, if that is a placeholder or a bound value. */
   originalText?: string;
 }
 
@@ -39,24 +40,6 @@ export interface Text extends Wrapped {
   text: string;
   run: Run;
 }
-
-export type ItemKind =
-  | 'picture'
-  | 'chart'
-  | 'diagram'
-  | 'textBox'
-  | 'shape'
-  | 'object'
-  | 'equation'
-  | 'field'
-  | 'symbol'
-  | 'footnote'
-  | 'endnote'
-  | 'noteNumber'
-  | 'comment'
-  | 'deletion'
-  | 'pageBreak'
-  | 'columnBreak';
 
 /** Something in a line that can be seen, and that is kept or removed only as a whole. */
 export interface Item extends Wrapped {
@@ -80,6 +63,8 @@ export interface Marker extends Wrapped {
   run?: Run;
   /** It stood between two paragraphs. */
   isOutside?: boolean;
+  /** In the editor a drawing with text boxes is a marker too. This is where it was read. */
+  drawingStart?: number;
   field?: { part: string; code?: string };
 }
 

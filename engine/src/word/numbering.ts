@@ -123,6 +123,10 @@ export class ListCounter {
   private readonly counts = new Map<string, (number | undefined)[]>();
   private readonly begun = new Set<string>();
 
+  skip(places: ListPlace[]): void {
+    for (const place of places) this.count(place);
+  }
+
   next(place: ListPlace): string {
     const { list, level } = place;
     const counts = this.count(place);

@@ -63,3 +63,13 @@ export function stretchesOf(source: string, parent: Outlined): Range[] {
   }
   return stretches;
 }
+
+const PARAGRAPH_PROPERTIES = /<(?:\w+:)?p(?:\s[^<>]*)?>\s*<((?:\w+:)?pPr)>/g;
+
+/** The content of each paragraph's `w:pPr`. */
+export function paragraphPropertiesIn(xml: string): string[] {
+  return Array.from(xml.matchAll(PARAGRAPH_PROPERTIES), ({ 0: tags, 1: name = '', index }) => {
+    const start = index + tags.length;
+    return xml.slice(start, xml.lastIndexOf('<', endOfElement(xml, name, start) - 1));
+  });
+}

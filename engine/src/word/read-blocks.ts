@@ -15,33 +15,45 @@ const ROW_NAMES = new Set(['tr']);
 const CELL_NAMES = new Set(['tc']);
 
 export function readStretch(part: Part, { start, end }: Range): Block[] {
-  const excerpt = new Excerpt(part.source.slice(start, end), start, part);
-  return readBlocks(excerpt, excerpt.root);
+  return readContent(new Excerpt(part.source.slice(start, end), start, part)).blocks;
 }
 
 /** Reads XML that is not yet in any part. */
 export function parseBlocks(xml: string): Block[] {
-  const excerpt = new Excerpt(xml);
-  return readBlocks(excerpt, excerpt.root);
+  return readContent(new Excerpt(xml)).blocks;
 }
 
-/** The text in a drawing. Word saves it a second time for older readers, which is the `fallback`. */
-export function readTextBoxes(part: Part, item: Item): { blocks: Block[]; fallback: Block[] } {
-  const excerpt = new Excerpt(item.xml, item.start, part);
-  const found = { blocks: new Array<Block>(), fallback: new Array<Block>() };
-  const search = (element: XmlElement, into: Block[]): void => {
+interface Content {
+  blocks: Block[];
+  /** Where the blocks lie in the part. */
+  range: Range;
+}
+
+/** Word saves a text box a second time for older readers, which is its `twin`. */
+export type TextBox = Content & { twin?: Content };
+
+export function readTextBoxes(part: Part, drawing: Item): TextBox[] {
+  const excerpt = new Excerpt(drawing.xml, drawing.start, part);
+  const boxes: Content[] = [];
+  const twins: Content[] = [];
+  const search = (element: XmlElement, into: Content[]): void => {
     const name = localName(element);
-    if (name === 'txbxContent') into.push(...readBlocks(excerpt, element));
-    else
-      childElements(element).forEach((member) => search(member, name === 'Fallback' ? found.fallback : into));
+    if (name === 'txbxContent') into.push(readContent(excerpt, element));
+    else childElements(element).forEach((member) => search(member, name === 'Fallback' ? twins : into));
   };
-  search(excerpt.root, found.blocks);
-  return found;
+  search(excerpt.root, boxes);
+  return boxes
+    .map((box, index) => (twins.length === boxes.length ? { ...box, twin: twins[index] } : box))
+    .filter(({ blocks }) => blocks.length > 0);
 }
 
-function readBlocks(excerpt: Excerpt, parent: XmlElement): Block[] {
-  const { members } = membersOf(excerpt, parent, BLOCK_NAMES, parent.children[0]?.start ?? 0);
-  return members.map((member) => readBlock(excerpt, member));
+function readContent(excerpt: Excerpt, parent = excerpt.root): Content {
+  const start = parent.children[0]?.start ?? 0;
+  const { members, end } = membersOf(excerpt, parent, BLOCK_NAMES, start);
+  return {
+    blocks: members.map((member) => readBlock(excerpt, member)),
+    range: excerpt.rangeInPart({ start, end }),
+  };
 }
 
 /** The elements of these names in `parent`, also those in content controls, and where the last one ends. */

@@ -1,7 +1,8 @@
+import type { ItemKind } from '@folio/contract/engine/word-editor';
 import { attribute, child, childElements, descendant, localName, type XmlElement } from '../ooxml/xml';
 import type { Excerpt } from './excerpt';
 import { groupFields } from './fields';
-import { textOfInlines, type Inline, type Item, type ItemKind, type Run, type Wrapper } from './model';
+import { textOfInlines, type Inline, type Item, type Run, type Wrapper } from './model';
 import { symbolAsUnicode } from './symbols';
 
 const CHARACTERS: Record<string, string> = {

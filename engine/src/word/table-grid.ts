@@ -42,3 +42,7 @@ export function columnWidths(grid: string): number[] {
     (column) => pointsOf(attribute(column, 'w')) ?? 0,
   );
 }
+
+export function sum(widths: number[]): number {
+  return widths.reduce((total, width) => total + width, 0);
+}

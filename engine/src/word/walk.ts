@@ -44,12 +44,13 @@ function* paragraphsInTable(part: Part, table: Table, around: Surroundings): Gen
 function* paragraphsInTextBoxes(part: Part, { inlines }: WordParagraph): Generator<FoundParagraph> {
   for (const inline of inlines) {
     if (inline.type !== 'item' || inline.kind !== 'textBox') continue;
-    const { blocks, fallback } = readTextBoxes(part, inline);
-    const found = [...paragraphsIn(part, blocks, { isInTextBox: true })];
-    const twins = [...paragraphsIn(part, fallback)];
-    yield* twins.length === found.length
-      ? found.map((one, index) => ({ ...one, twin: twins[index]?.paragraph }))
-      : found;
+    for (const { blocks, twin } of readTextBoxes(part, inline)) {
+      const found = [...paragraphsIn(part, blocks, { isInTextBox: true })];
+      const twins = [...paragraphsIn(part, twin?.blocks ?? [])];
+      yield* twins.length === found.length
+        ? found.map((one, index) => ({ ...one, twin: twins[index]?.paragraph }))
+        : found;
+    }
   }
 }
 

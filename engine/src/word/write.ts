@@ -1,6 +1,6 @@
 import { freshId } from '../ooxml/package-edits';
-import { child, childElements, escapeXml, localName } from '../ooxml/xml';
-import { Excerpt } from './excerpt';
+import { child, childElements, escapeXml } from '../ooxml/xml';
+import { Excerpt, textOverridesOf } from './excerpt';
 import {
   textOfInlines,
   type Inline,
@@ -9,6 +9,7 @@ import {
   type Wrapped,
   type Wrapper,
 } from './model';
+import { unlessEmpty } from './properties';
 
 /** Writes a wrapper around its content. */
 export type Wrap = (wrapper: Wrapper, content: string) => string;
@@ -29,11 +30,6 @@ export function textXml(text: string): string {
     .replace(/([\t\n\u2011\u00ad])|[^\t\n\u2011\u00ad]+/g, (piece, special?: string) =>
       special ? (CHARACTER_ELEMENTS[special] ?? '') : `<w:t xml:space="preserve">${escapeXml(piece)}</w:t>`,
     );
-}
-
-/** An element around `content`, or nothing if there is none. */
-export function unlessEmpty(name: string, content: string): string {
-  return content === '' ? '' : `<w:${name}>${content}</w:${name}>`;
 }
 
 function endTagOf(startTag: string): string {
@@ -119,9 +115,6 @@ export function wrapEdited(): Wrap {
   };
 }
 
-/** With these, Word would show new text as a placeholder, or put the bound value back in its place. */
-const OVERRIDES_TEXT = new Set(['showingPlcHdr', 'dataBinding']);
-
 function writeControl(control: Wrapper, content: string): string {
   const xml = wrapAsRead(control, content);
   if (control.originalText === undefined) return xml;
@@ -129,7 +122,5 @@ function writeControl(control: Wrapper, content: string): string {
   const element = childElements(excerpt.root, 'sdt').at(-1);
   const withoutSpace = (text = ''): string => text.replace(/\s/g, '');
   if (withoutSpace(child(element, 'sdtContent')?.text) === withoutSpace(control.originalText)) return xml;
-  return childElements(child(element, 'sdtPr'))
-    .filter((setting) => OVERRIDES_TEXT.has(localName(setting)))
-    .reduce((rest, setting) => rest.replace(excerpt.outer(setting), ''), xml);
+  return textOverridesOf(element).reduce((rest, setting) => rest.replace(excerpt.outer(setting), ''), xml);
 }

@@ -1,0 +1,23 @@
+import type { Story } from './document';
+import type { Range } from './model';
+import type { ListPlace, Numbering } from './numbering';
+import { paragraphPropertiesIn } from './outline';
+import { readStretch } from './read-blocks';
+import { paragraphsIn } from './walk';
+
+const known = new WeakMap<Range, ListPlace[]>();
+
+/** The list paragraphs of a stretch that is not shown, which the numbers after it count on from. */
+export function listPlacesIn(numbering: Numbering, { part }: Story, stretch: Range): ListPlace[] {
+  let places = known.get(stretch);
+  if (!places) {
+    const xml = part.source.slice(stretch.start, stretch.end);
+    // Only reading tells a text box from its copy for older readers.
+    const properties = xml.includes('txbxContent')
+      ? Array.from(paragraphsIn(part, readStretch(part, stretch)), ({ paragraph }) => paragraph.properties)
+      : paragraphPropertiesIn(xml);
+    places = properties.flatMap((own) => numbering.placeOf(own) ?? []);
+    known.set(stretch, places);
+  }
+  return places;
+}
