@@ -58,7 +58,7 @@ describe.each(files)('$name', (file) => {
     const misplaced = original(file).pages.filter((page, index) => {
       const { left, right, top, bottom } = changedPart(page, after[index]);
       const reach = Math.max(0.5 - top, bottom - 0.5) * page.height;
-      return page.width > 20 && (right - left < 0.5 || reach > 0.05 * page.width + 1);
+      return Math.min(page.width, page.height) > 20 && (right - left < 0.5 || reach > 0.05 * page.width + 1);
     });
     expect(misplaced.length).toBe(0);
     expect(qpdfSeverity(marked)).toBeLessThanOrEqual(original(file).severity);

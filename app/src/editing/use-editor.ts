@@ -30,6 +30,8 @@ export function useEditor(
   document: Document,
   engine: Engine<EditorCalls>,
   pendingInput?: PendingInput,
+  /** For a last question. Failing with `cancelled` keeps the editor open. */
+  beforeSave?: () => Promise<void>,
 ): Editor {
   const folio = useFolio();
   const navigation = useAppNavigation();
@@ -52,6 +54,7 @@ export function useEditor(
   async function save(): Promise<void> {
     if (session.state.getState().isSaving) return;
     await pendingInput?.commit();
+    await beforeSave?.();
     await session.saveCopy(page.call);
   }
 

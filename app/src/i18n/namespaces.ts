@@ -1,6 +1,7 @@
 export { aiGate } from './strings/ai-gate';
 export { appLock } from './strings/app-lock';
 export { archive } from './strings/archive';
+export { annotate } from './strings/annotate';
 export { errors } from './strings/errors';
 export { general } from './strings/general';
 export { library } from './strings/library';

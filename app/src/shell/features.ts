@@ -1,3 +1,4 @@
+import { annotate } from '../features/annotate';
 import { appLock } from '../features/app-lock';
 import { archive } from '../features/archive';
 import { library } from '../features/library';
@@ -15,6 +16,7 @@ export const FEATURES: Feature[] = [
   viewer,
   print,
   // Editing
+  annotate,
   // Scanning and tools
   tools,
   // Translation and AI

@@ -13,6 +13,8 @@ export type Routes = {
   /** With what a job has just been refused for. */
   Subscription: { meter: Meter; cost: number } | undefined;
   Plans: { tier: PaidTier } | undefined;
+  /** Opens at `page`, counted from 1. A `picture` is put on that page, ready to be moved and resized. */
+  Annotate: { documentId: string; page?: number; picture?: { dataUri: string; aiGenerated: boolean } };
   SortPages: { documentId: string };
   Merge: { documentIds: string[] };
   Split: { documentId: string };

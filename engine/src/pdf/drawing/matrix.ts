@@ -6,6 +6,10 @@ export type Point = [x: number, y: number];
 
 export const IDENTITY: Matrix = [1, 0, 0, 1, 0, 0];
 
+export function matrixOf([a = 1, b = 0, c = 0, d = 1, e = 0, f = 0]: number[]): Matrix {
+  return [a, b, c, d, e, f];
+}
+
 /** The transform that applies `inner` first and `outer` second. */
 export function multiply(outer: Matrix, inner: Matrix): Matrix {
   const [a, b, c, d] = outer;
@@ -60,4 +64,17 @@ export function transformRect(matrix: Matrix, rect: Rect): Rect {
 export function between(from: Rect, to: Rect): Matrix {
   const [scaleX, scaleY] = [to.width / from.width, to.height / from.height];
   return [scaleX, 0, 0, scaleY, to.x - from.x * scaleX, to.y - from.y * scaleY];
+}
+
+export function distance(from: Point, to: Point): number {
+  return Math.hypot(to[0] - from[0], to[1] - from[1]);
+}
+
+export function union(one: Rect, other: Rect): Rect {
+  return boundsOf([...cornersOf(one), ...cornersOf(other)]);
+}
+
+/** A box with a margin on every side. A negative margin makes it smaller. */
+export function grown({ x, y, width, height }: Rect, margin: number): Rect {
+  return { x: x - margin, y: y - margin, width: width + 2 * margin, height: height + 2 * margin };
 }

@@ -1,4 +1,4 @@
-import { between, transformRect, type Matrix } from '../drawing/matrix';
+import { between, matrixOf, transformRect, type Matrix } from '../drawing/matrix';
 import { rectOf } from '../drawing/page-space';
 import { isStream, type Dict, type Stream } from '../file/objects';
 
@@ -8,10 +8,6 @@ const NOT_ON_SCREEN = 32;
 
 export function isShown(annotation: Dict): boolean {
   return ((annotation.number('F') ?? 0) & (HIDDEN | NOT_ON_SCREEN)) === 0;
-}
-
-export function matrixOf([a = 1, b = 0, c = 0, d = 1, e = 0, f = 0]: number[]): Matrix {
-  return [a, b, c, d, e, f];
 }
 
 /** The form that readers draw for an annotation, and the transform that puts it in its place (ISO 32000, 12.5.5). */

@@ -61,8 +61,7 @@ export class PageExtractor {
       if (key === 'Resources' && isDict(value)) return this.resourcesOf(owner, value);
       if (key === 'DR' && isDict(value))
         return new Dict({ Font: value.get('Font'), Encoding: value.get('Encoding') });
-      if (key === 'Annots')
-        return owner.dicts(key).filter((annotation) => !isLeftOut(targetPage(annotation)));
+      if ((key === 'A' || key === 'Dest') && isLeftOut(targetPage(owner))) return null;
       if (key === 'ParentTree')
         return numberTree(this.tagsByContent.filter(([, tags]) => hasAny(tags, kept))) ?? null;
       if (key === 'IDTree') return nameTree(this.tagsById.filter(([, tag]) => hasAny(tag, kept))) ?? null;

@@ -1,6 +1,7 @@
 import { MAX_MERGE_BYTES, MERGE_INPUTS } from '@folio/contract/engine/pdf-tools';
 import { FolioError } from '@folio/contract/errors';
 import { MEGABYTE } from '@folio/contract/formats';
+import type { Assets } from '../../page/context';
 import { newProtection, ObjectBudget, parsePdf } from '../file/load';
 import type { Pdf } from '../file/pdf';
 import { savePdf } from '../file/save';
@@ -29,7 +30,22 @@ export const merge: Tool<'merge'> = async ({ files, out }, context) => {
     pdfs.push(await parsePdf(await source.read(0, source.sizeBytes), files[index]?.password, budget));
   }
   context.progress(files.length, files.length + 1);
+  await drawFieldsLeftToReaders(context.assets, pdfs);
   const password = files.find((file) => file.password)?.password;
   const protection = password ? await newProtection(password) : undefined;
   return savePdf(context, out, { ...joinPdfs(pdfs), protection }, 'merged.pdf');
 };
+
+/** A form can ask readers to draw its fields afresh. In the merged file, that would hold for the other forms too. */
+async function drawFieldsLeftToReaders(assets: Assets, pdfs: Pdf[]): Promise<void> {
+  const forms = pdfs.filter(({ catalog }) => catalog.dict('AcroForm')?.dicts('Fields').length);
+  const undrawn = forms.filter(({ catalog }) => catalog.dict('AcroForm')?.get('NeedAppearances') === true);
+  if (undrawn.length === 0 || undrawn.length === forms.length) return;
+  const [{ withEmbedder }, { fillForm }] = await Promise.all([
+    import('../drawing/embedder'),
+    import('../forms/fill'),
+  ]);
+  await withEmbedder(assets, async (embedder) => {
+    for (const pdf of undrawn) await fillForm(embedder, pdf, new Map());
+  });
+}

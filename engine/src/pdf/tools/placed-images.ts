@@ -1,5 +1,5 @@
-import { multiply, type Matrix } from '../drawing/matrix';
-import { appearanceOf, matrixOf } from '../forms/shown-appearance';
+import { matrixOf, multiply, type Matrix } from '../drawing/matrix';
+import { appearanceOf } from '../forms/shown-appearance';
 import { pageSpace } from '../drawing/page-space';
 import { pageContent, scanContent } from '../file/content';
 import { decodedData } from '../file/decode';

@@ -1,0 +1,70 @@
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Swatches } from '../../ui/Swatches';
+import { Text } from '../../ui/Text';
+import { TextField, type TextFieldProps } from '../../ui/TextField';
+import { space, TOUCH_TARGET } from '../../ui/theme';
+import type { INKS, MARKERS } from './kit';
+
+/** A row of controls above the toolbar. All are equally high, so that the page doesn't jump between them. */
+export function Bar({ children }: PropsWithChildren): ReactNode {
+  return <View style={styles.bar}>{children}</View>;
+}
+
+export function Spacer(): ReactNode {
+  return <View style={styles.spacer} />;
+}
+
+/** Takes the room that the controls of a bar leave. */
+export function Hint({ children }: { children: string }): ReactNode {
+  return (
+    <Text variant="detail" color="mutedText" maxFontSizeMultiplier={1.3} style={styles.hint}>
+      {children}
+    </Text>
+  );
+}
+
+/** Text is typed here, where it is large enough to read, and shows on the page as it comes. */
+export function TypingField({ defaultValue, ...props }: TextFieldProps): ReactNode {
+  // The page's echo of the text comes late, and would undo what has been typed since.
+  const [firstText] = useState(defaultValue);
+  return (
+    <View style={styles.typing}>
+      <TextField autoFocus {...props} defaultValue={firstText} style={styles.input} />
+    </View>
+  );
+}
+
+interface ColorChoiceProps {
+  colors: typeof INKS | typeof MARKERS;
+  value: string;
+  onChange: (color: string) => void;
+}
+
+export function ColorChoice({ colors, ...choice }: ColorChoiceProps): ReactNode {
+  const { t } = useTranslation();
+  const named = Object.entries(colors) as [keyof typeof INKS | keyof typeof MARKERS, string][];
+  const options = named.map(([name, color]) => ({
+    value: color,
+    color,
+    label: t(`annotate.colors.${name}`),
+  }));
+  return <Swatches label={t('annotate.color')} options={options} {...choice} />;
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    minHeight: TOUCH_TARGET + space.s,
+    paddingHorizontal: space.xs,
+  },
+  spacer: { flex: 1 },
+  hint: { flex: 1, paddingHorizontal: space.m, paddingVertical: space.xs },
+  typing: { paddingHorizontal: space.l, paddingTop: space.s },
+  input: { minHeight: TOUCH_TARGET, maxHeight: 2.5 * TOUCH_TARGET },
+});

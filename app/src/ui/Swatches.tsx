@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Tappable } from './Tappable';
+import { useTheme } from './theme';
+
+const DOT_SIZE = 24;
+const RING_SIZE = 34;
+
+interface SwatchesProps<Value> {
+  /** What is being chosen, for screen readers. */
+  label: string;
+  options: { value: Value; label: string; color: string; size?: number }[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+}
+
+/** A row of dots, to choose a colour or a pen's width. */
+export function Swatches<Value>({ label, options, value, onChange }: SwatchesProps<Value>): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.row}>
+      {options.map(({ size = DOT_SIZE, ...option }) => (
+        <Tappable
+          key={option.label}
+          role="radio"
+          aria-label={option.label}
+          aria-checked={option.value === value}
+          onPress={() => onChange(option.value)}
+          style={styles.centred}
+        >
+          <View
+            style={[styles.centred, styles.ring, option.value === value && { borderColor: colors.accent }]}
+          >
+            <View
+              style={[
+                styles.dot,
+                { width: size, height: size, backgroundColor: option.color, borderColor: colors.mutedText },
+              ]}
+            />
+          </View>
+        </Tappable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  centred: { alignItems: 'center', justifyContent: 'center' },
+  ring: {
+    width: RING_SIZE,
+    height: RING_SIZE,
+    borderRadius: RING_SIZE / 2,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+  dot: { borderRadius: DOT_SIZE / 2, borderWidth: StyleSheet.hairlineWidth },
+});
