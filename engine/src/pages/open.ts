@@ -1,5 +1,4 @@
 import type { DocumentFile } from '@folio/contract/engine/files';
-import { FolioError } from '@folio/contract/errors';
 import { formatOf } from '@folio/contract/formats';
 import type { CallContext } from '../page/context';
 import type { PageSource } from './source';
@@ -17,8 +16,8 @@ export async function openPages(context: CallContext, file: DocumentFile): Promi
       return (await import('./slides')).openSlidePages(context, file);
     case 'image':
       return (await import('./image')).openImagePage(context, file);
-    default:
-      throw new FolioError('unknownFormat');
+    case 'txt':
+      return (await import('../text/pages')).openTextPages(context, file);
   }
 }
 

@@ -8,6 +8,7 @@ type OpenParagraphs = (context: CallContext, file: DocumentFile) => Promise<Para
 
 /** Each format's code is loaded only when a file needs it. */
 const READERS: Partial<Record<Format, () => Promise<OpenParagraphs>>> = {
+  pdf: async () => (await import('../pdf/paragraphs')).openPdfParagraphs,
   docx: async () => (await import('../word/paragraphs')).openWordParagraphs,
   xlsx: async () => (await import('../sheet/paragraphs')).openSheetParagraphs,
   pptx: async () => (await import('../slides/paragraphs')).openSlideParagraphs,

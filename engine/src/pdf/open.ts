@@ -37,9 +37,11 @@ export async function openPdfSource(
   assets: Assets,
   source: ByteSource,
   password?: string,
+  options: { fontExtraProperties?: boolean; maxImageSize?: number } = {},
 ): Promise<PDFDocumentProxy> {
   const range = new RangeTransport(source);
   const task = getDocument({
+    ...options,
     worker: await (sharedWorker ??= startWorker(assets)),
     range,
     rangeChunkSize: rangeChunkSizeFor(source),
