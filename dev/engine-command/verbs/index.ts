@@ -1,2 +1,3 @@
 export { inspect, render } from './document';
 export { merge, protect, shrink, split, watermark } from './pdf-tools';
+export { detectPage, scan } from './scan';
