@@ -15,6 +15,7 @@ export interface AnnotateTool {
 export interface FormField {
   /** Its full name in the file. */
   name: string;
+  /** Empty where the form gives it no name that people could read. */
   label: string;
   kind: 'text' | 'choice' | 'checkbox' | 'radio';
   /** The text as one item, or the values of the options that are on. */
@@ -30,7 +31,7 @@ export interface FormField {
 /** What is selected: something that the user has put on a page, or a field of the form. */
 export type Focus =
   | { kind: 'mark'; id: number; color?: string; text?: string; isHighlight: boolean }
-  | { kind: 'field'; field: FormField; hasPrevious: boolean; hasNext: boolean };
+  | { kind: 'field'; id: string; field: FormField; hasPrevious: boolean; hasNext: boolean };
 
 export interface AnnotateState {
   canUndo: boolean;
@@ -50,8 +51,9 @@ export interface AnnotateCalls extends EditorCalls {
   placePicture: Call<{ dataUri: string; aiGenerated: boolean }>;
   /** Goes to the next field or the one before. With none selected, it starts at the page on the screen. */
   stepToField: Call<{ step: 1 | -1 }>;
+  /** A keyboard can send its last correction after something else has been selected, so text names its place. */
+  setText: Call<{ id: Focus['id']; text: string }>;
   /** These work on what is selected. */
-  setText: Call<{ text: string }>;
   toggleOption: Call<{ value: string }>;
   recolor: Call<{ color: string }>;
   resize: Call<{ factor: number }>;

@@ -4,7 +4,6 @@ import type { Handlers } from '../page/context';
 import { decodeImage } from '../pages/image';
 import { applyEdits } from '../pdf/annotate/apply';
 import { pictureBytes } from '../pdf/annotate/shapes';
-import { loadPdf } from '../pdf/file/load';
 import { savePdf } from '../pdf/file/save';
 import { SIGNATURE_SIZE, signatureInk } from '../views/annotate/placing';
 import { AnnotateSession } from '../views/annotate/session';
@@ -30,7 +29,7 @@ export const calls: Handlers<AnnotateCalls> = {
   saveCopy: async ({ out }, context) => {
     const { file, flattens } = session();
     const edits = await session().run((editor) => editor.edits);
-    const pdf = await applyEdits(context.assets, await loadPdf(context, file), edits, flattens);
+    const pdf = await applyEdits(context.assets, await session().loadOriginal(), edits, flattens);
     const aiGenerated = edits.marks.some((mark) => mark.kind === 'picture' && mark.aiGenerated);
     return { ...(await savePdf(context, out, pdf)), aiGenerated };
   },
@@ -67,7 +66,8 @@ export const calls: Handlers<AnnotateCalls> = {
     await session().revealSelection();
   },
 
-  setText: ({ text }) => session().run((editor) => editor.setText(text)),
+  setText: ({ id, text }) =>
+    session().run((editor) => (editor.state.focus?.id === id ? editor.setText(text) : undefined)),
   toggleOption: ({ value }) => session().run((editor) => editor.toggleOption(value)),
   recolor: ({ color }) => session().run((editor) => editor.recolor(color)),
   resize: ({ factor }) => session().run((editor) => editor.resize(factor)),

@@ -12,6 +12,9 @@ import type { Annotate } from './use-annotate';
 /** Some forms put a whole paragraph of instructions into a field's label. */
 const MAX_LABEL_LENGTH = 120;
 
+const shortened = (label: string): string =>
+  label.length > MAX_LABEL_LENGTH ? `${label.slice(0, MAX_LABEL_LENGTH)}…` : label;
+
 type FieldBarProps = Extract<Focus, { kind: 'field' }> & Pick<Annotate, 'send'>;
 
 interface ControlProps extends Pick<Annotate, 'send'> {
@@ -24,8 +27,7 @@ export function FieldBar({ field, hasPrevious, hasNext, send }: FieldBarProps): 
   const { t } = useTranslation();
   const [isChoosing, setIsChoosing] = useState(false);
   const { name, value, options, takesText, takesSeveral } = field;
-  const label =
-    field.label.length > MAX_LABEL_LENGTH ? `${field.label.slice(0, MAX_LABEL_LENGTH)}…` : field.label;
+  const label = shortened(field.label) || t('annotate.field');
   const choose = (): void => setIsChoosing(true);
 
   function pick(option: string): void {
@@ -74,7 +76,11 @@ export function FieldBar({ field, hasPrevious, hasNext, send }: FieldBarProps): 
   );
 }
 
-function TextControl({ field: { value, isMultiline, maxLength }, label, send }: ControlProps): ReactNode {
+function TextControl({
+  field: { name, value, isMultiline, maxLength },
+  label,
+  send,
+}: ControlProps): ReactNode {
   return (
     <TypingField
       label={label}
@@ -85,7 +91,7 @@ function TextControl({ field: { value, isMultiline, maxLength }, label, send }: 
       returnKeyType={isMultiline ? 'default' : 'next'}
       submitBehavior={isMultiline ? 'newline' : 'submit'}
       onSubmitEditing={() => send('stepToField', { step: 1 })}
-      onChangeText={(text) => send('setText', { text })}
+      onChangeText={(text) => send('setText', { id: name, text })}
     />
   );
 }

@@ -15,7 +15,7 @@ const SIZE_STEP = 1.15;
 type MarkBarProps = Extract<Focus, { kind: 'mark' }> & Pick<Annotate, 'send'>;
 
 /** What can be done with the selected mark. */
-export function MarkBar({ text, color, isHighlight, send }: MarkBarProps): ReactNode {
+export function MarkBar({ id, text, color, isHighlight, send }: MarkBarProps): ReactNode {
   const { t } = useTranslation();
   return (
     <>
@@ -25,7 +25,7 @@ export function MarkBar({ text, color, isHighlight, send }: MarkBarProps): React
           defaultValue={text}
           autoFocus={text === ''}
           multiline
-          onChangeText={(typed) => send('setText', { text: typed })}
+          onChangeText={(typed) => send('setText', { id, text: typed })}
         />
       )}
       <Bar>

@@ -52,6 +52,7 @@ export function ShrinkScreen({ route }: ScreenProps<'Shrink'>): ReactNode {
       work: async (input, tools) => {
         const params = { file: await asPdf(input, tools), maxBytes, out: tools.out };
         const { file, sizeBytes } = await tools.call(pdfToolsEngine, 'shrink', params);
+        if (sizeBytes >= document.sizeBytes) throw new FolioError('doesNotFit');
         if (sizeBytes > maxBytes && !(await wantsClosest(sizeBytes))) throw new FolioError('cancelled');
         return [{ name: library.nameForCopy(document, t('pdfTools.shrink.copyLabel')), file }];
       },

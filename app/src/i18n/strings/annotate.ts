@@ -17,6 +17,7 @@ export const annotate = strings({
     hints: {
       select: 'Choose a tool, or tap something that you added to change it.',
       form: 'Tap a tinted field, or go through them all.',
+      write: 'Tap the page.',
       highlight: 'Drag along text. Scroll with two fingers.',
       blackOut: 'Drag over what must go. The copy loses it for good, along with attachments and properties.',
     },
@@ -27,6 +28,7 @@ export const annotate = strings({
     widths: { thin: 'Thin', medium: 'Medium', thick: 'Thick' },
     smaller: 'Smaller',
     larger: 'Larger',
+    field: 'Selected field',
     fillIn: 'Fill in',
     previousField: 'Previous field',
     nextField: 'Next field',
@@ -65,6 +67,7 @@ export const annotate = strings({
     hints: {
       select: 'Wählen Sie ein Werkzeug oder tippen Sie auf etwas Hinzugefügtes, um es zu ändern.',
       form: 'Tippen Sie auf ein getöntes Feld oder gehen Sie alle durch.',
+      write: 'Seite antippen.',
       highlight: 'Über Text ziehen. Mit zwei Fingern scrollen.',
       blackOut:
         'Ziehen Sie über das, was weg soll. Es fehlt in der Kopie endgültig, ebenso Anhänge und Eigenschaften.',
@@ -76,6 +79,7 @@ export const annotate = strings({
     widths: { thin: 'Dünn', medium: 'Mittel', thick: 'Dick' },
     smaller: 'Kleiner',
     larger: 'Größer',
+    field: 'Ausgewähltes Feld',
     fillIn: 'Ausfüllen',
     previousField: 'Vorheriges Feld',
     nextField: 'Nächstes Feld',

@@ -59,7 +59,7 @@ export const errors = strings<Record<ErrorCode, string>>({
     rangeUnreadable: '“{{range}}” is not a page or a range. Write it like 1-3, 5.',
     rangeOutside: '“{{range}}” is outside the document, which has pages 1 to {{pageCount}}.',
     rangeBackwards: '“{{range}}” runs backwards. Put the lower page first.',
-    doesNotFit: 'It can’t be made that small and stay legible. Take the closest size, or split the document.',
+    doesNotFit: 'It can’t be made that small and stay legible. Splitting it gives smaller parts.',
     notALibraryArchive:
       'This file is not an exported Library, or it is damaged. Export it again on the other phone.',
     noSuchPage: 'There is no page {{page}}. The last page is {{pageCount}}.',
@@ -135,8 +135,7 @@ export const errors = strings<Record<ErrorCode, string>>({
     rangeUnreadable: '„{{range}}“ ist weder eine Seite noch ein Bereich. Schreiben Sie etwa 1-3, 5.',
     rangeOutside: '„{{range}}“ liegt außerhalb des Dokuments. Es hat die Seiten 1 bis {{pageCount}}.',
     rangeBackwards: '„{{range}}“ läuft rückwärts. Nennen Sie die kleinere Seitenzahl zuerst.',
-    doesNotFit:
-      'So klein wäre es nicht mehr lesbar. Nehmen Sie die nächstmögliche Größe oder teilen Sie das Dokument auf.',
+    doesNotFit: 'So klein wäre es nicht mehr lesbar. Durch Aufteilen erhalten Sie kleinere Teile.',
     notALibraryArchive:
       'Diese Datei ist keine exportierte Bibliothek oder ist beschädigt. Exportieren Sie sie auf dem anderen Telefon erneut.',
     noSuchPage: 'Seite {{page}} gibt es nicht. Die letzte Seite ist {{pageCount}}.',

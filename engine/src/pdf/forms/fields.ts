@@ -112,10 +112,11 @@ function kindOf(inherited: Dict): FormField['kind'] | undefined {
 
 function factsOf(name: string, kind: FormField['kind'], inherited: Dict): FormField {
   const state = inherited.name('V') ?? inherited.name('AS') ?? OFF;
+  const ownName = decodedText(inherited.get('T'));
   const texts = inherited.list('V').map((item) => decodedText(item).replace(/\r\n?/g, '\n'));
   return {
     name,
-    label: decodedText(inherited.get('TU')) || decodedText(inherited.get('T')),
+    label: decodedText(inherited.get('TU')) || (/[[_\d]/.test(ownName) ? '' : ownName),
     kind,
     value: isToggle({ kind }) ? [state].filter((each) => each !== OFF) : texts.filter(Boolean),
     options: kind === 'choice' ? inherited.list('Opt').map(optionOf) : [],

@@ -175,7 +175,7 @@ export class AnnotateEditor {
     if (!place) return undefined;
     const has = (step: 1 | -1): boolean => this.parts.form.neighbourOf(place, step) !== undefined;
     const field = { ...place.field.facts, value: this.currentValue(place.field) };
-    return { kind: 'field', field, hasPrevious: has(-1), hasNext: has(1) };
+    return { kind: 'field', id: field.name, field, hasPrevious: has(-1), hasNext: has(1) };
   }
 
   private change(mark: Mark, group?: string): void {

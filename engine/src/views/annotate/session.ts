@@ -8,6 +8,7 @@ import type { CallContext } from '../../page/context';
 import { boxOf, textFont, type Edits } from '../../pdf/annotate/marks';
 import { parseFont } from '../../pdf/drawing/typeface';
 import { loadPdf } from '../../pdf/file/load';
+import type { Pdf } from '../../pdf/file/pdf';
 import { readFields } from '../../pdf/forms/fields';
 import { openPdf } from '../../pdf/open';
 import { kindsOfForm } from '../../pdf/tools/cautions';
@@ -47,7 +48,7 @@ export class AnnotateSession {
     let session: AnnotateSession | undefined = undefined;
     const stage = await openStage(pdf, appearance, () => void session?.run(() => {}));
     const editor = new AnnotateEditor({ assets, stage, form, locale: appearance.locale }, edits);
-    session = new AnnotateSession(file, stage, editor, form, context.emit);
+    session = new AnnotateSession(file, stage, editor, form, context);
     await session.run(() => {});
     return session;
   }
@@ -57,7 +58,8 @@ export class AnnotateSession {
     readonly stage: Stage,
     private readonly editor: AnnotateEditor,
     private readonly form: FormLayer,
-    private readonly emit: CallContext['emit'],
+    /** That of the call which opened the file, since no other may read it. */
+    private readonly context: CallContext,
   ) {
     this.reported = { edits: editor.edits };
     listenForFinger(stage.root, stage.overlays, (touch) => this.gestureFor(touch));
@@ -80,6 +82,11 @@ export class AnnotateSession {
     });
     this.lastTurn = turn;
     return turn;
+  }
+
+  /** Read afresh each time, so that a failed save leaves nothing half applied. */
+  loadOriginal(): Promise<Pdf> {
+    return loadPdf(this.context, this.file);
   }
 
   async revealSelection(): Promise<void> {
@@ -133,8 +140,8 @@ export class AnnotateSession {
     const { edits, state } = this.editor;
     const now = { edits, state: JSON.stringify(state) };
     if (edits !== this.reported.edits)
-      this.emit(edited, { hasChanges: edits.marks.length + edits.values.length > 0 });
-    if (now.state !== this.reported.state) this.emit(annotateChanged, state);
+      this.context.emit(edited, { hasChanges: edits.marks.length + edits.values.length > 0 });
+    if (now.state !== this.reported.state) this.context.emit(annotateChanged, state);
     this.reported = now;
   }
 }
