@@ -13,6 +13,8 @@ export interface GreyPage {
   pixels: Uint8Array;
 }
 
+const WORD_LEVEL = 5;
+
 /** 0 is sound, 1 has warnings and 2 has errors. */
 export function qpdfSeverity({ path, password = '' }: PdfFile) {
   const { status } = run('qpdf', `--password=${password}`, '--check', path);
@@ -64,4 +66,29 @@ export function changedPart(before: GreyPage, after: GreyPage) {
     });
   });
   return box;
+}
+
+/** The words of the first page, each with its middle in points. */
+export function popplerWords({ path, password = '' }: PdfFile) {
+  const { stdout } = run(
+    'pdftotext',
+    '-tsv',
+    '-cropbox',
+    '-l',
+    '1',
+    '-upw',
+    password,
+    '-opw',
+    password,
+    path,
+    '-',
+  );
+  const words = stdout
+    .split('\n')
+    .filter((row) => row.startsWith(`${WORD_LEVEL}\t`))
+    .map((row) => row.split('\t'));
+  return words.map((columns) => {
+    const [left, top, width, height] = columns.slice(6, 10).map(Number);
+    return { text: columns[11], x: left + width / 2, y: top + height / 2 };
+  });
 }

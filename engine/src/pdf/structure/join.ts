@@ -4,6 +4,7 @@ import type { Pdf } from '../file/pdf';
 import { outlineOf, readBookmarks } from './bookmarks';
 import { resolveDestinations } from './destinations';
 import { containersOf, unite } from './graph';
+import { groupBy } from './group-by';
 import { pageLabelTree, readPageLabels } from './page-labels';
 import { nameTree, numberTree, readNameTree, readNumberTree } from './trees';
 
@@ -63,7 +64,7 @@ function joinForms(forms: Dict[]): Dict | undefined {
     for (const field of form.dicts('Fields')) {
       for (const key of ['DA', 'Q']) field.set(key, field.get(key) ?? form.get(key));
     }
-    for (const [name, fields] of Map.groupBy(outermostNamed(form), (field) => decodedText(field.get('T')))) {
+    for (const [name, fields] of groupBy(outermostNamed(form), (field) => decodedText(field.get('T')))) {
       const free = claim(name, taken);
       if (free !== name) fields.forEach((field) => field.set('T', textString(free)));
     }

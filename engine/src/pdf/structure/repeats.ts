@@ -4,6 +4,7 @@ import { isDict, isStream, type PdfValue, type Stream } from '../file/objects';
 import type { Pdf } from '../file/pdf';
 import { objectSyntax } from '../file/syntax';
 import { containersOf } from './graph';
+import { groupBy } from './group-by';
 
 /** Keeps one of each set of equal streams, such as the fonts and logos of merged letters. */
 export function shareRepeatedStreams(pdf: Pdf): void {
@@ -13,9 +14,9 @@ export function shareRepeatedStreams(pdf: Pdf): void {
     stream.data.length + objectSyntax(stream, { numberOf: (object) => numbers.get(object) ?? 0 });
 
   const firstOfItsKind = new Map<PdfValue, Stream | undefined>();
-  for (const alike of Map.groupBy(containers.filter(isStream), describe).values()) {
+  for (const alike of groupBy(containers.filter(isStream), describe).values()) {
     if (alike.length === 1) continue;
-    for (const equal of Map.groupBy(alike, ({ data }) => bytesToHex(sha256(data))).values()) {
+    for (const equal of groupBy(alike, ({ data }) => bytesToHex(sha256(data))).values()) {
       for (const stream of equal) firstOfItsKind.set(stream, equal[0]);
     }
   }

@@ -1,9 +1,7 @@
-import { OPS } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { sourceOf, type Assets } from '../../page/context';
 import { readJpeg } from '../drawing/jpeg';
 import { Dict, latin1Bytes, Stream } from '../file/objects';
 import { plainBytesOf } from '../file/save';
-import { openPdfSource } from '../open';
 
 /** An image's colours in sRGB, without its mask. Gives nothing for one that can't be decoded. */
 export async function decodePdfImage(assets: Assets, image: Stream): Promise<ImageBitmap | undefined> {
@@ -37,6 +35,10 @@ async function decodeJpeg(image: Stream): Promise<ImageBitmap> {
 
 /** pdf.js knows every filter and colour space, but decodes only for a page, so the image is given one. */
 async function decodeInPdfJs(assets: Assets, image: Stream): Promise<ImageBitmap | undefined> {
+  const [{ OPS }, { openPdfSource }] = await Promise.all([
+    import('pdfjs-dist/legacy/build/pdf.mjs'),
+    import('../open'),
+  ]);
   const opaque = new Stream(image.data, Object.fromEntries(image.entries));
   opaque.remove('SMask', 'Mask', 'OC', 'Metadata');
   const onlyPage = new Dict({
