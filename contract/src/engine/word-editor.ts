@@ -3,7 +3,8 @@ import type { EditorCalls } from './editor';
 import type { InputFile } from './files';
 import type { FindState, Passage } from './viewer';
 
-export type TextSwitch = 'bold' | 'italic' | 'underline' | 'strike' | 'superscript' | 'subscript';
+export const TEXT_SWITCHES = ['bold', 'italic', 'underline', 'strike', 'superscript', 'subscript'] as const;
+export type TextSwitch = (typeof TEXT_SWITCHES)[number];
 export type Alignment = 'left' | 'center' | 'right' | 'justify';
 export type ListKind = 'bullets' | 'numbers';
 export type TableChange =
@@ -60,7 +61,9 @@ export interface Spacing {
 
 /** Each acts on the selection. Colours are written like "#C00000", and `null` takes one off. */
 export type WordCommand =
-  | { type: 'undo' | 'redo' | 'pageBreak' | 'remove' }
+  | { type: 'undo' }
+  | { type: 'redo' }
+  | { type: 'pageBreak' | 'remove' }
   | { type: 'toggle'; which: TextSwitch }
   | { type: 'font'; name: string }
   | { type: 'size'; points: number }
@@ -121,8 +124,8 @@ export interface WordEditorCalls extends EditorCalls {
   /** `exact` tells capitals, accents and hyphens apart. */
   find: Call<{ query: string; exact?: boolean }, FindState>;
   findNext: Call<{ step: 1 | -1 }, FindState>;
-  /** Replaces the current match or all of them, and shows the next. */
-  replace: Call<{ text: string; all: boolean }, FindState>;
+  /** Replaces the first match from the selection on, or all of them. */
+  replace: Call<{ query: string; exact?: boolean; text: string; all: boolean }>;
 }
 
 export const wordEditorEngine: Engine<WordEditorCalls> = { name: 'word-editor', runsIn: 'page' };

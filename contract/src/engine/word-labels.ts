@@ -1,6 +1,6 @@
 import type { LockedKind, SideText } from './word-editor';
 
-export type WordLabels = Record<LockedKind | SideText, string>;
+export type WordLabels = Record<LockedKind | SideText | 'body' | 'first' | 'even', string>;
 
 /** What the parts of a Word file are called, both on the page and in the app around it. */
 export const WORD_LABELS: Record<'en' | 'de', WordLabels> = {
@@ -24,6 +24,9 @@ export const WORD_LABELS: Record<'en' | 'de', WordLabels> = {
     sectionBreak: 'Section break',
     header: 'Header',
     footer: 'Footer',
+    body: 'Document text',
+    first: 'first page',
+    even: 'even pages',
   },
   de: {
     picture: 'Bild',
@@ -37,7 +40,7 @@ export const WORD_LABELS: Record<'en' | 'de', WordLabels> = {
     symbol: 'Symbol',
     footnote: 'Fußnote',
     endnote: 'Endnote',
-    noteNumber: 'Notenzeichen',
+    noteNumber: 'Fußnotenzeichen',
     comment: 'Kommentar',
     deletion: 'Nachverfolgte Löschung',
     pageBreak: 'Seitenumbruch',
@@ -45,5 +48,8 @@ export const WORD_LABELS: Record<'en' | 'de', WordLabels> = {
     sectionBreak: 'Abschnittswechsel',
     header: 'Kopfzeile',
     footer: 'Fußzeile',
+    body: 'Dokumenttext',
+    first: 'erste Seite',
+    even: 'gerade Seiten',
   },
 };

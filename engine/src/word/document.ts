@@ -2,15 +2,9 @@ import type { SideText } from '@folio/contract/engine/word-editor';
 import { FolioError } from '@folio/contract/errors';
 import type { OfficePackage } from '../ooxml/package';
 import { namespaceOf, type PackageEdits } from '../ooxml/package-edits';
-import {
-  applySplices,
-  attribute,
-  childElements,
-  parsePart,
-  type Splice,
-  type XmlElement,
-} from '../ooxml/xml';
-import { parseFragment, type Part } from './excerpt';
+import { applySplices, attribute, parsePart, type Splice, type XmlElement } from '../ooxml/xml';
+import { parseStartTag, type Part } from './excerpt';
+import { pointsOf, readFormat } from './format';
 import type { Range } from './model';
 import { Numbering } from './numbering';
 import { outline, stretchesOf, type Outlined } from './outline';
@@ -24,6 +18,8 @@ export interface Story {
   part: Part;
   element: Outlined;
   noteId?: string;
+  /** Set for a header or footer that is not the one for most pages. */
+  pages?: 'first' | 'even';
   /** Its content, in pieces that `readStretch` reads one at a time. */
   stretches: Range[];
 }
@@ -67,7 +63,7 @@ export async function readWord(office: OfficePackage): Promise<WordDocument> {
     office,
     isStrict: startTagOf(main, root).includes(namespaceOf('wordprocessingml', 'main', true)),
     body,
-    stories: [body, ...others.flat()],
+    stories: [body, ...withPages(main, others.flat())],
     styles,
     numbering: new Numbering(numberingRoot, styles),
   };
@@ -116,10 +112,26 @@ function storiesIn(part: Part, kind: StoryKind): Story[] {
   const root = rootOf(part);
   if (kind === 'header' || kind === 'footer') return [storyOf(kind, part, root)];
   return outline(part.source, root).flatMap((element) => {
-    const [note] = childElements(parseFragment(startTagOf(part, element).replace(/\/?>$/, '/>')));
+    const note = parseStartTag(startTagOf(part, element));
     const isSeparator = (attribute(note, 'type') ?? 'normal') !== 'normal';
     return isSeparator ? [] : [{ ...storyOf(kind, part, element), noteId: attribute(note, 'id') }];
   });
+}
+
+const HEADER_REFERENCE = /<(?:\w+:)?(?:header|footer)Reference\s[^<>]*>/g;
+
+/** Tells headers and footers which pages they are for, and puts those for most pages first. */
+function withPages(main: Part, stories: Story[]): Story[] {
+  const pagesByPart = new Map<string | undefined, Story['pages']>();
+  for (const [tag] of main.source.matchAll(HEADER_REFERENCE)) {
+    const reference = parseStartTag(tag);
+    const type = attribute(reference, 'type');
+    if (type === 'first' || type === 'even')
+      pagesByPart.set(main.relationships.get(attribute(reference, 'id') ?? '')?.target, type);
+  }
+  return stories
+    .map((story) => ({ ...story, pages: pagesByPart.get(story.part.name) }))
+    .sort((a, b) => Number(a.pages !== undefined) - Number(b.pages !== undefined));
 }
 
 /** Changes a part. Our XML uses the prefix `w`, so a part that has another one is given that too. */
@@ -142,4 +154,17 @@ export function splicePart(
     });
   }
   edits.setPart(part.name, applySplices(part.source, changes));
+}
+
+const USUAL_TEXT_WIDTH_POINTS = 450;
+
+/** The width of a line in the last section, in points. */
+export function textWidthOf({ body: { part, element, stretches } }: WordDocument): number {
+  const [last] = outline(part.source, {
+    ...element,
+    contentStart: stretches.at(-1)?.end ?? element.contentStart,
+  }).filter(({ name }) => name === 'sectPr');
+  const { pgSz, pgMar } = readFormat(last && parsePart(part.source.slice(last.start, last.end)));
+  const width = (pointsOf(pgSz?.w) ?? 0) - (pointsOf(pgMar?.left) ?? 0) - (pointsOf(pgMar?.right) ?? 0);
+  return pgMar && width > 0 ? width : USUAL_TEXT_WIDTH_POINTS;
 }

@@ -15,6 +15,11 @@ export function parseFragment(xml: string): XmlElement {
   return parsePart(`${HOLDER}${xml}</x>`);
 }
 
+/** Parses a start tag as an empty element. */
+export function parseStartTag(tag: string): XmlElement {
+  return parsePart(tag.replace(/\/?>$/, '/>'));
+}
+
 const WRAPPER_KINDS: Record<string, Wrapper['kind']> = {
   hyperlink: 'link',
   sdt: 'control',

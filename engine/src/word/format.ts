@@ -76,7 +76,7 @@ export function isOn(property: Attributes | undefined): boolean {
   return property !== undefined && !['0', 'false', 'off', 'none'].includes(property.val ?? '');
 }
 
-export const TWIPS_PER_POINT = 20;
+const TWIPS_PER_POINT = 20;
 const POINTS_PER_UNIT: Record<string, number> = {
   pt: 1,
   in: 72,
@@ -93,4 +93,9 @@ export function pointsOf(length: string | undefined, perPoint = TWIPS_PER_POINT)
   if (length === undefined || Number.isNaN(amount)) return undefined;
   const unit = POINTS_PER_UNIT[length.slice(-2)];
   return unit === undefined ? amount / perPoint : amount * unit;
+}
+
+/** A length as Word writes it. */
+export function twips(points: number): string {
+  return String(Math.round(points * TWIPS_PER_POINT));
 }

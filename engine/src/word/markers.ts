@@ -7,6 +7,8 @@ export interface PlacedMarker {
   /** In the paragraph's characters. An item counts as one. */
   offset: number;
   marker: Marker;
+  /** Its wrapper holds nothing to see, so only markers keep that wrapper in the file. */
+  isAloneInWrapper?: boolean;
 }
 
 const lengthOf = (inline: Visible): number => (inline.type === 'text' ? inline.text.length : 1);
@@ -23,6 +25,10 @@ export function withoutMarkers(inlines: Inline[]): { content: Visible[]; markers
       offset += lengthOf(inline);
     }
   }
+  const withText = new Set(content.flatMap(({ wrappers }) => wrappers.map(({ id }) => id)));
+  for (const placed of markers) {
+    if (placed.marker.wrappers.some(({ id }) => !withText.has(id))) placed.isAloneInWrapper = true;
+  }
   return { content, markers };
 }
 
@@ -30,9 +36,8 @@ export function withoutMarkers(inlines: Inline[]): { content: Visible[]; markers
 export function withMarkers(content: Visible[], markers: readonly PlacedMarker[]): Inline[] {
   const inlines: Inline[] = [];
   const waiting = content.toReversed();
-  const inUse = new Set(content.flatMap(({ wrappers }) => wrappers.map(({ id }) => id)));
   let at = 0;
-  for (const { offset, marker } of markers) {
+  for (const { offset, marker, isAloneInWrapper } of markers) {
     while (at < offset) {
       const next = waiting.pop();
       if (!next) break;
@@ -42,7 +47,7 @@ export function withMarkers(content: Visible[], markers: readonly PlacedMarker[]
       at += lengthOf(taken);
     }
     const neighbours = [inlines.at(-1)?.wrappers ?? [], waiting.at(-1)?.wrappers ?? []] as const;
-    inlines.push({ ...marker, wrappers: wrappersBetween(marker, neighbours, inUse) });
+    inlines.push(isAloneInWrapper ? marker : { ...marker, wrappers: wrappersBetween(marker, ...neighbours) });
   }
   return inlines.concat(waiting.reverse());
 }
@@ -59,15 +64,8 @@ function cut(inline: Visible, length: number): [Visible, Visible?] {
 }
 
 /** A marker never cuts a wrapper in two, and never brings back one whose text has moved or gone. */
-function wrappersBetween(
-  { wrappers, field }: Marker,
-  [before, after]: readonly [Wrapper[], Wrapper[]],
-  inUse: Set<number>,
-): Wrapper[] {
+function wrappersBetween({ wrappers }: Marker, before: Wrapper[], after: Wrapper[]): Wrapper[] {
   const shared = before.filter(({ id }, depth) => after[depth]?.id === id);
-  const own = wrappers.filter(({ id, kind }, depth) => {
-    const isTrackedFieldCode = field && kind === 'insertion' && !inUse.has(id);
-    return isTrackedFieldCode || before[depth]?.id === id || after[depth]?.id === id;
-  });
+  const own = wrappers.filter(({ id }, depth) => before[depth]?.id === id || after[depth]?.id === id);
   return own.length > shared.length ? own : shared;
 }

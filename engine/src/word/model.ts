@@ -65,6 +65,8 @@ export interface Marker extends Wrapped {
   isOutside?: boolean;
   /** In the editor a drawing with text boxes is a marker too. This is where it was read. */
   drawingStart?: number;
+  /** So is a comment's own mark. */
+  isComment?: boolean;
   field?: { part: string; code?: string };
 }
 

@@ -1,10 +1,10 @@
-import { attribute, childElements } from '../ooxml/xml';
+import { attribute } from '../ooxml/xml';
 import type { Story, WordDocument } from './document';
-import { parseFragment } from './excerpt';
+import { parseStartTag } from './excerpt';
 import { isTrue } from './format';
 import { formatNumber } from './number-formats';
 
-const REFERENCE = /<(?:\w+:)?(footnote|endnote)Reference\s[^<>]*?(?=\/?>)/g;
+const REFERENCE = /<(?:\w+:)?(footnote|endnote)Reference\s[^<>]*>/g;
 
 export interface NoteMark {
   kind: string;
@@ -25,7 +25,7 @@ function numberFormatIn(source: string, kind: string): string {
 export function noteMarksIn(source: string): NoteMark[] {
   const series = new Map<string, { count: number; format: string }>();
   return Array.from(source.matchAll(REFERENCE), ({ 0: tag, 1: kind = '', index }) => {
-    const [element] = childElements(parseFragment(`${tag}/>`));
+    const element = parseStartTag(tag);
     const numbers = series.get(kind) ?? { count: 0, format: numberFormatIn(source, kind) };
     series.set(kind, numbers);
     const label = isTrue(attribute(element, 'customMarkFollows'))

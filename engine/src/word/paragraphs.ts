@@ -14,7 +14,7 @@ import { ListCounter } from './numbering';
 import { roleOf } from './roles';
 import { firstWordsOf, SavedPages } from './saved-pages';
 import { spansOf, withSpans } from './spans';
-import { paragraphsOfStory, type FoundParagraph } from './walk';
+import { allParagraphs, type FoundParagraph } from './walk';
 import { splitLead, wrapEdited, writeParagraph } from './write';
 
 type Entry = FoundParagraph & { story: Story };
@@ -22,13 +22,6 @@ type Entry = FoundParagraph & { story: Story };
 interface Change {
   paragraph: WordParagraph;
   spans: Span[];
-}
-
-/** Every paragraph of a document. The order is that of `TextLocation.paragraph`. */
-export function* allParagraphs({ stories }: WordDocument): Generator<Entry> {
-  for (const story of stories) {
-    for (const found of paragraphsOfStory(story)) yield { ...found, story };
-  }
 }
 
 export async function openWordParagraphs(

@@ -1,4 +1,4 @@
-import type { Story } from './document';
+import type { Story, WordDocument } from './document';
 import type { Part } from './excerpt';
 import type { Block, Table, WordParagraph } from './model';
 import { readStretch, readTextBoxes } from './read-blocks';
@@ -54,6 +54,10 @@ function* paragraphsInTextBoxes(part: Part, { inlines }: WordParagraph): Generat
   }
 }
 
-export function* paragraphsOfStory({ part, stretches }: Story): Generator<FoundParagraph> {
-  for (const stretch of stretches) yield* paragraphsIn(part, readStretch(part, stretch));
+/** Every paragraph of a document. The order is that of `TextLocation.paragraph`. */
+export function* allParagraphs({ stories }: WordDocument): Generator<FoundParagraph & { story: Story }> {
+  for (const story of stories) {
+    const blocks = story.stretches.flatMap((stretch) => readStretch(story.part, stretch));
+    for (const found of paragraphsIn(story.part, blocks)) yield { ...found, story };
+  }
 }

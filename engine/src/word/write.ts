@@ -14,7 +14,7 @@ import { unlessEmpty } from './properties';
 /** Writes a wrapper around its content. */
 export type Wrap = (wrapper: Wrapper, content: string) => string;
 
-const wrapAsRead: Wrap = ({ open, close }, content) => open + content + close;
+export const wrapAsRead: Wrap = ({ open, close }, content) => open + content + close;
 
 const CHARACTER_ELEMENTS: Record<string, string> = {
   '\t': '<w:tab/>',

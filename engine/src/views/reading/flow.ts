@@ -79,11 +79,17 @@ export class Flow {
     const top = this.topPiece();
     const anchor =
       [...this.drawn.values()].find((box) => this.paper.screensAway(box) === 0) ?? this.boxes[top];
-    this.paper.keepingPlace(anchor, () => {
-      for (let index = top; this.isNear(index); index++) this.draw(index);
-    });
+    this.paper.keepingPlace(
+      () => anchor,
+      () => {
+        for (let index = top; this.isNear(index); index++) this.draw(index);
+      },
+    );
     for (let index = top - 1; this.isNear(index); index--)
-      this.paper.keepingPlace(anchor, () => this.draw(index));
+      this.paper.keepingPlace(
+        () => anchor,
+        () => this.draw(index),
+      );
     this.emptyFarPieces();
   }
 
@@ -115,7 +121,11 @@ export class Flow {
   /** Draws all that is selected, so that a copy leaves nothing out. */
   drawSelection(): void {
     const selected = this.boxes.flatMap((box, index) => (isSelected(box) ? [index] : []));
-    this.paper.keepingPlace(this.boxes[this.topPiece()], () => selected.forEach((index) => this.draw(index)));
+    const anchor = this.boxes[this.topPiece()];
+    this.paper.keepingPlace(
+      () => anchor,
+      () => selected.forEach((index) => this.draw(index)),
+    );
   }
 
   private emptyFarPieces(): void {

@@ -27,6 +27,10 @@ export class ItemPainter {
     this.notes = new NoteMarks(looks.word);
   }
 
+  nameOf({ kind, pages }: Story): string {
+    return pages ? `${this.labels[kind]} (${this.labels[pages]})` : this.labels[kind];
+  }
+
   run(properties: string, text = ''): HTMLElement {
     const element = span('run');
     element.style.cssText = this.looks.runCss(properties);

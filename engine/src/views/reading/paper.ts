@@ -36,11 +36,12 @@ export class Paper {
     return Math.max(0, top - height, -bottom) / height;
   }
 
-  /** Makes a change without `anchor` moving on the screen. */
-  keepingPlace(anchor: Element | null | undefined, change: () => void): void {
-    const before = anchor?.getBoundingClientRect().top ?? 0;
+  /** Makes a change without the element that `anchor` gives before and after it moving on the screen. */
+  keepingPlace(anchor: () => Element | undefined, change: () => void): void {
+    const top = (): number => anchor()?.getBoundingClientRect().top ?? 0;
+    const before = top();
     change();
-    const shift = anchor?.isConnected ? anchor.getBoundingClientRect().top - before : 0;
+    const shift = top() - before;
     // Setting the position stops a fling on iOS, so it is left alone where it can be.
     if (Math.abs(shift) >= 1) this.scroller.scrollTop += shift;
   }
@@ -56,7 +57,10 @@ export class Paper {
     const anchor = Array.from(this.sheet.querySelectorAll('p')).find(
       (line) => line.getBoundingClientRect().bottom > from.y,
     );
-    this.keepingPlace(anchor, () => this.sheet.style.setProperty('--zoom', String(zoom)));
+    this.keepingPlace(
+      () => anchor,
+      () => this.sheet.style.setProperty('--zoom', String(zoom)),
+    );
     return zoom;
   }
 }

@@ -28,7 +28,7 @@ class WordPiece implements Piece {
     const { items, story, stretch } = this;
     const earlier = story.stretches.slice(0, story.stretches.indexOf(stretch));
     if (story.kind !== 'body' && earlier.length === 0)
-      addBox(into, 'side-text').dataset.label = items.labels[story.kind];
+      addBox(into, 'side-text').dataset.label = items.nameOf(story);
 
     const counter = new ListCounter();
     for (const skipped of earlier) counter.skip(listPlacesIn(items.looks.word.numbering, story, skipped));

@@ -8,7 +8,6 @@ import { brightnessOf, type Theme } from './theme';
 export type Declarations = Record<string, string | undefined>;
 
 export const HALF_POINTS = 2;
-export const SINGLE_LINE = 240;
 const EIGHTH_POINTS = 8;
 const SINGLE_LINE_HEIGHT = 1.25;
 const AUTO_SPACING_POINTS = 14;

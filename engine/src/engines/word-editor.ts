@@ -1,0 +1,87 @@
+import type { DocumentFile } from '@folio/contract/engine/files';
+import type { FindState } from '@folio/contract/engine/viewer';
+import type { WordEditorCalls } from '@folio/contract/engine/word-editor';
+import { readDraftFile, writeDraftFile } from '../drafts/draft-file';
+import { openOffice, writeOffice } from '../ooxml/office-file';
+import type { Handlers } from '../page/context';
+import { EditorSurface } from '../views/word-editor/editor-surface';
+import { preparePicture } from '../word/build/prepare-picture';
+import { readWord } from '../word/document';
+import { selectedText } from '../word/editing/clipboard';
+import { goToStory, runCommand } from '../word/editing/commands';
+import { describeChoices } from '../word/editing/describe';
+import { draftOf, restoreDraft } from '../word/editing/draft';
+import { WordEditor } from '../word/editing/editor';
+import { holdsAiPicture, insertPicture } from '../word/editing/insert';
+import { save } from '../word/editing/save';
+import { reveal, Search } from '../word/editing/search';
+import { Looks } from '../word/look/looks';
+
+interface Opened {
+  file: DocumentFile;
+  editor: WordEditor;
+  surface: EditorSurface;
+}
+
+let opened: Opened | undefined;
+
+function current(): Opened {
+  if (!opened) throw new Error('No document is open.');
+  return opened;
+}
+
+function showMatch(direction: 0 | 1 | -1): FindState {
+  const { surface } = current();
+  const found = surface.search.step(direction);
+  if (found.total > 0) surface.showSelection();
+  return found;
+}
+
+export const calls: Handlers<WordEditorCalls> = {
+  open: async ({ file, draft, appearance }, context) => {
+    const looks = await Looks.of(await readWord(await openOffice(context, file)));
+    const editor = draft
+      ? restoreDraft(looks, await readDraftFile(context, draft, file.password))
+      : new WordEditor(looks);
+    opened = { file, editor, surface: new EditorSurface(editor, context, appearance) };
+    await opened.surface.start();
+  },
+  writeDraft: ({ out }, context) =>
+    writeDraftFile(context, out, draftOf(current().editor), current().file.password),
+  saveCopy: async ({ out }, context) => {
+    const {
+      editor,
+      file: { extension, password },
+    } = current();
+    const written = await writeOffice(context, out, { zip: await save(editor), extension, password });
+    return { ...written, aiGenerated: holdsAiPicture(editor) };
+  },
+
+  run: (command) => runCommand(current().editor, command),
+  focus: () => current().surface.focus(),
+  choices: () => describeChoices(current().editor),
+  selectedText: () => selectedText(current().editor),
+  insertPicture: async ({ picture, below, description, aiGenerated }, context) => {
+    const prepared = await preparePicture(await context.read(picture), description);
+    current().editor.edit(insertPicture({ ...prepared, aiGenerated }, below));
+  },
+  reveal: (passage) => {
+    reveal(current().editor, passage);
+    current().surface.showSelection();
+  },
+  goTo: ({ text }) => {
+    goToStory(current().editor, text);
+    current().surface.showSelection();
+  },
+
+  find: ({ query, exact }) => {
+    current().surface.search = new Search(current().editor, query, exact);
+    return showMatch(0);
+  },
+  findNext: ({ step }) => showMatch(step),
+  replace: ({ query, exact, text, all }) => {
+    const search = new Search(current().editor, query, exact);
+    if (all) search.replaceAll(text);
+    else search.replaceNext(text);
+  },
+};

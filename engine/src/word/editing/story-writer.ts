@@ -1,0 +1,154 @@
+import type { Node } from 'prosemirror-model';
+import { applySplices } from '../../ooxml/xml';
+import type { Part } from '../excerpt';
+import { withMarkers, type PlacedMarker, type Visible } from '../markers';
+import type { Range, Wrapped, Wrapper } from '../model';
+import { withProperties } from '../properties';
+import { readStretch } from '../read-blocks';
+import { splitLead, wrapAsRead, wrapEdited, writeParagraph, writeWrapped } from '../write';
+import {
+  foldedOf,
+  frameOf,
+  itemOf,
+  keptOf,
+  paragraphOf,
+  runOf,
+  textBoxOf,
+  types,
+  wrappersOf,
+  type StretchId,
+} from './schema';
+
+/** What the editor's nodes refer to without holding it. */
+export interface References {
+  rangeOf: (id: StretchId) => Range;
+  /** Gives a new link its XML. */
+  savedWrapper: (wrapper: Wrapper) => Wrapper;
+  /** Gives a new picture its relationship. */
+  savedItem: (xml: string) => string;
+}
+
+interface WrittenBlock extends Wrapped {
+  node: Node;
+  /** The settings of the section that ends with this paragraph. */
+  section?: string;
+}
+
+/** Writes a story's nodes as XML. What was not changed comes out as it was read, character for character. */
+export class StoryWriter {
+  private readonly wrap = wrapEdited();
+  private readonly textBoxes: Node[] = [];
+
+  constructor(
+    private readonly part: Part,
+    private readonly story: Node,
+    private readonly references: References,
+  ) {
+    story.descendants((node) => {
+      if (node.type === types.textBox) this.textBoxes.push(node);
+      return !node.isTextblock;
+    });
+  }
+
+  write(): string {
+    return this.content(this.story);
+  }
+
+  private content(parent: Node): string {
+    return writeWrapped(
+      writtenBlocksOf(parent),
+      (blocks) => blocks.map((block) => this.block(block)).join(''),
+      this.wrap,
+    );
+  }
+
+  private block({ node, section }: WrittenBlock): string {
+    switch (node.type) {
+      case types.paragraph:
+        return this.paragraph(node, section);
+      case types.locked:
+        return keptOf(node).xml;
+      case types.folded:
+        return this.sourceOf(this.references.rangeOf(foldedOf(node)));
+      default: {
+        const { open, propertiesElement, grid = '', close } = frameOf(node);
+        return open + propertiesElement + grid + this.content(node) + close;
+      }
+    }
+  }
+
+  private paragraph(node: Node, section: string | undefined): string {
+    const { source, open, properties, markers } = paragraphOf(node);
+    const visible = node.children.map((inline) => this.inline(inline));
+    const { lead, content } = splitLead(
+      withMarkers(
+        visible,
+        markers.flatMap((placed) => this.withTextBoxes(placed)),
+      ),
+    );
+    const paragraph = {
+      open,
+      properties: section ? withProperties('pPr', properties, { sectPr: section }) : properties,
+      inlines: content,
+    };
+    const isUnchanged = source && isSameXml(writeParagraph(paragraph, wrapAsRead), this.rewritten(source));
+    return lead + (isUnchanged ? this.sourceOf(source) : writeParagraph(paragraph, this.wrap));
+  }
+
+  /** How a paragraph of the file would be written if nothing in it was changed. */
+  private rewritten(source: Range): string {
+    const [original] = readStretch(this.part, source);
+    return original?.type === 'paragraph' ? writeParagraph(original, wrapAsRead) : '';
+  }
+
+  private inline(node: Node): Visible {
+    const wrappers = wrappersOf(node.marks).map(this.references.savedWrapper);
+    if (node.type !== types.item)
+      return { type: 'text', text: node.textContent, run: runOf(node.marks), wrappers };
+    return { ...itemOf(node), xml: this.references.savedItem(itemOf(node).xml), wrappers };
+  }
+
+  /** Puts a drawing's text back into it. The drawing goes once all its boxes have been deleted. */
+  private withTextBoxes(placed: PlacedMarker): PlacedMarker[] {
+    const { drawingStart, xml } = placed.marker;
+    if (drawingStart === undefined) return [placed];
+    const splices = this.textBoxes
+      .filter((box) => textBoxOf(box).drawingStart === drawingStart)
+      .flatMap((box) => {
+        const { ranges } = textBoxOf(box);
+        const edited = this.content(box);
+        const isUnchanged = ranges.slice(0, 1).every((range) => this.sourceOf(range) === edited);
+        return ranges.map((range) => ({
+          start: range.start - drawingStart,
+          end: range.end - drawingStart,
+          text: isUnchanged ? this.sourceOf(range) : edited,
+        }));
+      });
+    return splices.length === 0
+      ? []
+      : [{ ...placed, marker: { ...placed.marker, xml: applySplices(xml, splices) } }];
+  }
+
+  private sourceOf({ start, end }: Range): string {
+    return this.part.source.slice(start, end);
+  }
+}
+
+/** Line breaks and indents between properties mean nothing. In text, a line break is never written as one. */
+function isSameXml(a: string, b: string): boolean {
+  const compact = (xml: string): string => xml.replace(/>\s*\n\s*</g, '><');
+  return a === b || compact(a) === compact(b);
+}
+
+function writtenBlocksOf(parent: Node): WrittenBlock[] {
+  const blocks: WrittenBlock[] = [];
+  for (const node of parent.children) {
+    if (node.type === types.textBox) continue;
+    const { xml, wrappers = [] } = keptOf(node);
+    const last = blocks.at(-1);
+    if (node.type !== types.sectionBreak) blocks.push({ node, wrappers });
+    else if (last?.node.isTextblock && !last.section) last.section = xml;
+    else blocks.push({ node: types.paragraph.create(), wrappers, section: xml });
+  }
+  return blocks;
+}
