@@ -51,6 +51,8 @@ export type ErrorCode =
   | 'rangeOutside'
   | 'rangeBackwards'
   | 'doesNotFit'
+  // The Word editor
+  | 'textNotFound'
   // Any call
   | 'noSuchPage'
   | 'layoutFailed'

@@ -76,7 +76,8 @@ export type WordCommand =
   | { type: 'link'; url: string | null }
   | { type: 'insertTable'; rows: number; columns: number }
   | { type: 'table'; change: TableChange }
-  | { type: 'pictureWidth'; percent: number };
+  | { type: 'pictureWidth'; percent: number }
+  | { type: 'goTo'; text: SideText };
 
 /** How the selection looks, with all that it inherits. */
 export interface WordSelection {
@@ -112,20 +113,22 @@ export type SideText = 'footnote' | 'endnote' | 'header' | 'footer';
 
 export interface WordEditorCalls extends EditorCalls {
   run: Call<WordCommand>;
-  /** Brings the keyboard back. */
-  focus: Call<NoParams>;
+  /** Gives the text the keyboard, or takes it away. The selection stays either way. */
+  setTyping: Call<{ isTyping: boolean }>;
   choices: Call<NoParams, WordChoices>;
   /** Puts a picture at the cursor, or with `below` into a paragraph of its own after the selected one. */
   insertPicture: Call<{ picture: InputFile; below?: boolean; description?: string; aiGenerated?: boolean }>;
   /** The selected text, or else that of the paragraph with the cursor. */
   selectedText: Call<NoParams, string>;
   reveal: Call<Passage>;
-  goTo: Call<{ text: SideText | 'body' }>;
-  /** `exact` tells capitals, accents and hyphens apart. */
-  find: Call<{ query: string; exact?: boolean }, FindState>;
+  /** Goes by the page marks that Word saved. */
+  goToPage: Call<{ page: number }>;
+  find: Call<{ query: string }, FindState>;
+  /** An exact search tells capitals, accents and hyphens apart. */
+  searchExactly: Call<{ exact: boolean }>;
   findNext: Call<{ step: 1 | -1 }, FindState>;
   /** Replaces the first match from the selection on, or all of them. */
-  replace: Call<{ query: string; exact?: boolean; text: string; all: boolean }>;
+  replace: Call<{ query: string; exact: boolean; text: string; all: boolean }>;
 }
 
 export const wordEditorEngine: Engine<WordEditorCalls> = { name: 'word-editor', runsIn: 'page' };

@@ -8,13 +8,14 @@ import { EditorSurface } from '../views/word-editor/editor-surface';
 import { preparePicture } from '../word/build/prepare-picture';
 import { readWord } from '../word/document';
 import { selectedText } from '../word/editing/clipboard';
-import { goToStory, runCommand } from '../word/editing/commands';
+import { runCommand } from '../word/editing/commands';
 import { describeChoices } from '../word/editing/describe';
 import { draftOf, restoreDraft } from '../word/editing/draft';
 import { WordEditor } from '../word/editing/editor';
+import { goToPage, reveal } from '../word/editing/go-to';
 import { holdsAiPicture, insertPicture } from '../word/editing/insert';
 import { save } from '../word/editing/save';
-import { reveal, Search } from '../word/editing/search';
+import { Search } from '../word/editing/search';
 import { Looks } from '../word/look/looks';
 
 interface Opened {
@@ -58,7 +59,7 @@ export const calls: Handlers<WordEditorCalls> = {
   },
 
   run: (command) => runCommand(current().editor, command),
-  focus: () => current().surface.focus(),
+  setTyping: ({ isTyping }) => current().surface.setTyping(isTyping),
   choices: () => describeChoices(current().editor),
   selectedText: () => selectedText(current().editor),
   insertPicture: async ({ picture, below, description, aiGenerated }, context) => {
@@ -69,14 +70,19 @@ export const calls: Handlers<WordEditorCalls> = {
     reveal(current().editor, passage);
     current().surface.showSelection();
   },
-  goTo: ({ text }) => {
-    goToStory(current().editor, text);
+  goToPage: ({ page }) => {
+    goToPage(current().editor, page);
     current().surface.showSelection();
   },
 
-  find: ({ query, exact }) => {
-    current().surface.search = new Search(current().editor, query, exact);
+  find: ({ query }) => {
+    const { editor, surface } = current();
+    surface.search = new Search(editor, query, surface.search.isExact);
     return showMatch(0);
+  },
+  searchExactly: ({ exact }) => {
+    const { editor, surface } = current();
+    surface.search = new Search(editor, surface.search.query, exact);
   },
   findNext: ({ step }) => showMatch(step),
   replace: ({ query, exact, text, all }) => {

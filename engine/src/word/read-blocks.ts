@@ -32,7 +32,7 @@ interface Content {
 /** Word saves a text box a second time for older readers, which is its `twin`. */
 export type TextBox = Content & { twin?: Content };
 
-export function readTextBoxes(part: Part, drawing: Item): TextBox[] {
+export function readTextBoxes(part: Part, drawing: Pick<Item, 'xml' | 'start'>): TextBox[] {
   const excerpt = new Excerpt(drawing.xml, drawing.start, part);
   const boxes: Content[] = [];
   const twins: Content[] = [];

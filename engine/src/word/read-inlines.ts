@@ -128,7 +128,12 @@ function describeItem(element: XmlElement, name: string): Pick<Item, 'kind' | 't
     case 'AlternateContent':
       // Word saves an emoji as a choice between its own element and plain text.
       if (descendant(element, 'symEx')) return { kind: 'symbol', text: element.text.trim() };
-      return { kind: DRAWING_KINDS.find(([sign]) => descendant(element, sign))?.[1] ?? 'shape', text: '' };
+      return {
+        kind:
+          DRAWING_KINDS.find(([sign]) => descendant(child(element, 'Choice') ?? element, sign))?.[1] ??
+          'shape',
+        text: '',
+      };
     default:
       return ITEM_KINDS[name] && { kind: ITEM_KINDS[name], text: '' };
   }

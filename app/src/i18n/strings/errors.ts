@@ -62,6 +62,8 @@ export const errors = strings<Record<ErrorCode, string>>({
     doesNotFit: 'It can’t be made that small and stay legible. Splitting it gives smaller parts.',
     notALibraryArchive:
       'This file is not an exported Library, or it is damaged. Export it again on the other phone.',
+    // The Word editor
+    textNotFound: 'These words are not in the text that can be edited.',
     noSuchPage: 'There is no page {{page}}. The last page is {{pageCount}}.',
     layoutFailed:
       'The pages of this file can’t be laid out. You can still read and edit it in the reading view.',
@@ -138,6 +140,8 @@ export const errors = strings<Record<ErrorCode, string>>({
     doesNotFit: 'So klein wäre es nicht mehr lesbar. Durch Aufteilen erhalten Sie kleinere Teile.',
     notALibraryArchive:
       'Diese Datei ist keine exportierte Bibliothek oder ist beschädigt. Exportieren Sie sie auf dem anderen Telefon erneut.',
+    // The Word editor
+    textNotFound: 'Diese Wörter stehen nicht im bearbeitbaren Text.',
     noSuchPage: 'Seite {{page}} gibt es nicht. Die letzte Seite ist {{pageCount}}.',
     layoutFailed:
       'Die Seiten dieser Datei lassen sich nicht aufbauen. In der Leseansicht können Sie sie trotzdem lesen und bearbeiten.',

@@ -61,8 +61,7 @@ export class EditorSurface {
     const { paper, view, context } = this;
     this.showSelection();
     paper.onMove(() => foldAroundScreen(this.editor, view, paper));
-    // The keyboard makes the page shorter.
-    window.addEventListener('resize', () => view.hasFocus() && view.dispatch(view.state.tr.scrollIntoView()));
+    this.keepSelectionUncovered();
     for (const type of ['focus', 'blur'])
       view.dom.addEventListener(type, () => this.markSelection(type === 'blur'));
     this.report();
@@ -79,8 +78,9 @@ export class EditorSurface {
     this.view.updateState(this.editor.state);
   }
 
-  focus(): void {
-    this.view.focus();
+  setTyping(isTyping: boolean): void {
+    if (isTyping) this.view.focus();
+    else this.view.dom.blur();
   }
 
   /** Scrolls the selection to the upper middle of the screen. */
@@ -92,6 +92,17 @@ export class EditorSurface {
       () => view.coordsAtPos(editor.state.selection.from).top,
     );
     foldAroundScreen(editor, view, paper);
+  }
+
+  /** The keyboard and the format panels make the page shorter. */
+  private keepSelectionUncovered(): void {
+    let height = window.innerHeight;
+    window.addEventListener('resize', () => {
+      const { top, bottom } = this.view.coordsAtPos(this.view.state.selection.from);
+      const coveredPx = bottom + CURSOR_MARGIN_PX - window.innerHeight;
+      if (top < height && coveredPx > 0) this.paper.scroller.scrollTop += coveredPx;
+      height = window.innerHeight;
+    });
   }
 
   private show(transactions: Transaction[]): void {

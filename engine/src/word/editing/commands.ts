@@ -1,23 +1,23 @@
 import type { WordCommand } from '@folio/contract/engine/word-editor';
 import { redo, undo } from 'prosemirror-history';
-import type { Story } from '../document';
-import { clearSelection, putCursor } from './clear';
+import { clearSelection } from './clear';
 import type { Edit, WordEditor } from './editor';
+import { goToStory } from './go-to';
 import { breakPage, insertTable, setPictureWidth } from './insert';
 import { setLink } from './links';
 import { toggleList } from './lists';
 import { align, indent, setSpacing, setStyle } from './paragraph-format';
-import { childrenOf } from './schema';
 import { changeTable } from './tables';
 import { setColor, setFont, setHighlight, setSize, toggle } from './text-format';
 
 export function runCommand(editor: WordEditor, command: WordCommand): void {
   if (command.type === 'undo') undo(editor.state, editor.dispatch);
   else if (command.type === 'redo') redo(editor.state, editor.dispatch);
+  else if (command.type === 'goTo') goToStory(editor, command.text);
   else editor.edit(editFor(command));
 }
 
-function editFor(command: Exclude<WordCommand, { type: 'undo' | 'redo' }>): Edit {
+function editFor(command: Exclude<WordCommand, { type: 'undo' | 'redo' | 'goTo' }>): Edit {
   switch (command.type) {
     case 'toggle':
       return toggle(command.which);
@@ -52,13 +52,4 @@ function editFor(command: Exclude<WordCommand, { type: 'undo' | 'redo' }>): Edit
     case 'remove':
       return clearSelection;
   }
-}
-
-/** Puts the cursor at the start of the body, or of the first header, footer or note. */
-export function goToStory(editor: WordEditor, kind: Story['kind']): void {
-  const index = editor.state.doc.children.findIndex((node) => editor.storyOf(node).kind === kind);
-  if (index < 0) return;
-  const { firstChild } = editor.state.doc.child(index);
-  editor.refold((tr) => editor.folding.unfold(tr, ({ node }) => node === firstChild));
-  editor.edit((tr) => putCursor(tr, childrenOf({ node: tr.doc, at: -1 })[index]?.at ?? 0));
 }

@@ -8,7 +8,7 @@ import type { Story, WordDocument } from '../document';
 import { parseFragment } from '../excerpt';
 import type { Looks } from '../look/looks';
 import { Folding } from './folding';
-import { shareContainer, storyIndexOf, topBlocksOf, type Located } from './schema';
+import { shareContainer, storyIndexOf, topBlocksOf } from './schema';
 import { changeOf, settle } from './settle';
 import { prepareTyping } from './typing-look';
 
@@ -88,6 +88,10 @@ export class WordEditor {
       tr.setSelection(TextSelection.between(tr.selection.$from, tr.selection.$to));
     edit(tr, this);
     this.dispatch(tr.scrollIntoView());
+  }
+
+  select(from: number, to = from): void {
+    this.dispatch(this.state.tr.setSelection(TextSelection.create(this.state.doc, from, to)));
   }
 
   /** Folds or unfolds, which is no edit. */

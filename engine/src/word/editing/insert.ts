@@ -4,7 +4,7 @@ import { freshId } from '../../ooxml/package-edits';
 import { paragraphXml, tableXml } from '../build/elements';
 import { CENTRED, fittedDrawing, type NewPicture } from '../build/pictures';
 import { textWidthOf } from '../document';
-import { PLAIN_RUN, type Item } from '../model';
+import { PLAIN_RUN, type Item, type Wrapper } from '../model';
 import { readPicture, scalePicture } from '../picture';
 import { parseBlocks } from '../read-blocks';
 import { putCursor } from './clear';
@@ -32,6 +32,14 @@ export const breakPage: Edit = (tr, editor) => {
   splitParagraph(tr, editor);
 };
 
+/** Nodes that were read from our own XML have no place in the file's source. */
+function asNew(node: Node, wrappers: Wrapper[] = []): Node {
+  return node.type.create(
+    { ...node.attrs, source: null, wrappers },
+    node.children.map((child) => asNew(child)),
+  );
+}
+
 /** The table takes the place above an empty paragraph, and otherwise follows the cursor's paragraph. */
 export const insertTable =
   (rows: number, columns: number): Edit =>
@@ -43,11 +51,10 @@ export const insertTable =
     );
     const widths = Array<number>(columns).fill(widthAtCursor(tr, editor) / columns);
     const { wrappers } = paragraphOf($to.parent);
-    const blocks = parseBlocks(tableXml(cells, widths, editor.word.isStrict)).map((block) => ({
-      ...block,
-      wrappers,
-    }));
-    const table = toNodes(editor.storyAt($to).part, blocks);
+    const table = toNodes(
+      editor.storyAt($to).part,
+      parseBlocks(tableXml(cells, widths, editor.word.isStrict)),
+    ).map((node) => asNew(node, wrappers));
 
     // Word makes one table of two that touch.
     const above = tr.doc.resolve($to.before()).nodeBefore;

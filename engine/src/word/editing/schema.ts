@@ -34,7 +34,7 @@ const KEPT_BLOCK = { group: 'block', atom: true, attrs: withDefaults({ xml: '', 
 export const schema = new Schema({
   nodes: {
     doc: { content: 'story+' },
-    story: { content: 'block+', isolating: true, selectable: false, attrs: { index: {} } },
+    story: { content: 'block+', isolating: true, selectable: false, attrs: { index: { default: 0 } } },
     paragraph: {
       group: 'block',
       content: 'inline*',
@@ -61,7 +61,7 @@ export const schema = new Schema({
       content: 'block+',
       isolating: true,
       selectable: false,
-      attrs: { drawingStart: {}, ranges: {} },
+      attrs: { drawingStart: {}, index: {} },
     },
     sectionBreak: KEPT_BLOCK,
     locked: KEPT_BLOCK,
@@ -98,9 +98,9 @@ export const keptOf = (node: Node): Wrapped & { xml: string } => node.attrs as W
 export const itemOf = (node: Node): Item => node.attrs.item as Item;
 export const foldedOf = (node: Node): StretchId & { heightPx: number | null } =>
   node.attrs as StretchId & { heightPx: number | null };
-/** `ranges` are where the box's content and that of its twin were read. */
-export const textBoxOf = (node: Node): { drawingStart: number; ranges: Range[] } =>
-  node.attrs as { drawingStart: number; ranges: Range[] };
+/** A drawing can hold several boxes, which `index` tells apart. */
+export const textBoxOf = (node: Node): { drawingStart: number; index: number } =>
+  node.attrs as { drawingStart: number; index: number };
 export const storyIndexOf = (node: Node): number => node.attrs.index as number;
 
 export function runOf(marks: readonly Mark[]): Run {

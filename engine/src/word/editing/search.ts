@@ -1,13 +1,12 @@
-import type { FindState, Passage } from '@folio/contract/engine/viewer';
+import type { FindState } from '@folio/contract/engine/viewer';
 import { FolioError } from '@folio/contract/errors';
 import { findMatches, type Match } from '@folio/contract/text/find';
 import type { Node } from 'prosemirror-model';
 import { TextSelection } from 'prosemirror-state';
 import { Transform } from 'prosemirror-transform';
 import type { Styles } from '../styles';
-import { allParagraphs } from '../walk';
 import type { WordEditor } from './editor';
-import { foldedOf, paragraphOf, paragraphsBetween, types, type Located } from './schema';
+import { paragraphOf, paragraphsBetween, types } from './schema';
 import { swapParagraphs } from './settle';
 import { textNodes } from './to-nodes';
 import { marksForTyping } from './typing-look';
@@ -33,8 +32,8 @@ export class Search {
 
   constructor(
     private readonly editor: WordEditor,
-    private readonly query: string,
-    private readonly isExact = false,
+    readonly query: string,
+    readonly isExact = false,
   ) {}
 
   /** In the document's order. */
@@ -46,20 +45,20 @@ export class Search {
   step(direction: 0 | 1 | -1): FindState {
     const { editor } = this;
     const hits = [...this.hits()];
-    const { from } = editor.state.selection;
+    const { from, to } = editor.state.selection;
     const found =
       direction < 0
         ? hits.findLastIndex((hit) => hit.from < from)
         : Math.max(
             0,
-            hits.findIndex((hit) => hit.from >= from + direction),
+            hits.findIndex((hit) => hit.from >= (direction > 0 ? to : from)),
           );
     const index = (found + hits.length) % hits.length;
     if (hits.length === 0) return { current: 0, total: 0 };
 
     editor.refold((tr) => editor.folding.unfold(tr, ({ at }) => at === hits[index]?.from));
     const hit = [...this.hits()][index];
-    if (hit) select(editor, hit);
+    if (hit) editor.select(hit.from, hit.to);
     return { current: index + 1, total: hits.length };
   }
 
@@ -127,11 +126,6 @@ export class Search {
   }
 }
 
-function select(editor: WordEditor, { from, to }: Hit): void {
-  const { tr, doc } = editor.state;
-  editor.dispatch(tr.setSelection(TextSelection.create(doc, from, to)).scrollIntoView());
-}
-
 /** New text takes the look and the link of the first character that it replaces. */
 function replaceIn(paragraph: Node, matches: Match[], text: string, styles: Styles): Node {
   const change = new Transform(paragraph);
@@ -144,28 +138,4 @@ function replaceIn(paragraph: Node, matches: Match[], text: string, styles: Styl
     offset: change.mapping.map(placed.offset, -1),
   }));
   return types.paragraph.create({ ...paragraph.attrs, markers }, change.doc.content);
-}
-
-/** Selects words in a paragraph of the file, or all of it if they are not there. */
-export function reveal(editor: WordEditor, { location, text }: Passage): void {
-  const wanted = [...allParagraphs(editor.word)][location.paragraph];
-  if (!wanted) return;
-  const { start } = wanted.paragraph;
-  const holdsIt = ({ node }: Located): boolean => {
-    const { story, range } = editor.folding.locate(foldedOf(node));
-    return story === wanted.story && range.start <= start && start < range.end;
-  };
-  editor.refold((tr) => editor.folding.unfold(tr, holdsIt));
-
-  const { doc } = editor.state;
-  const paragraph = paragraphsBetween(doc, 0, doc.content.size).find(
-    ({ node, at }) =>
-      paragraphOf(node).source?.start === start && editor.storyAt(doc.resolve(at)) === wanted.story,
-  );
-  if (!paragraph) return;
-  const [match = { start: 0, end: paragraph.node.content.size }] = findMatches(
-    paragraph.node.textContent,
-    text,
-  );
-  select(editor, { from: paragraph.at + 1 + match.start, to: paragraph.at + 1 + match.end });
 }

@@ -1,10 +1,11 @@
 import type { Node } from 'prosemirror-model';
 import { applySplices } from '../../ooxml/xml';
+import { paragraphXml } from '../build/elements';
 import type { Part } from '../excerpt';
 import { withMarkers, type PlacedMarker, type Visible } from '../markers';
 import type { Range, Wrapped, Wrapper } from '../model';
 import { withProperties } from '../properties';
-import { readStretch } from '../read-blocks';
+import { readStretch, readTextBoxes } from '../read-blocks';
 import { splitLead, wrapAsRead, wrapEdited, writeParagraph, writeWrapped } from '../write';
 import {
   foldedOf,
@@ -112,21 +113,21 @@ export class StoryWriter {
   private withTextBoxes(placed: PlacedMarker): PlacedMarker[] {
     const { drawingStart, xml } = placed.marker;
     if (drawingStart === undefined) return [placed];
-    const splices = this.textBoxes
-      .filter((box) => textBoxOf(box).drawingStart === drawingStart)
-      .flatMap((box) => {
-        const { ranges } = textBoxOf(box);
-        const edited = this.content(box);
-        const isUnchanged = ranges.slice(0, 1).every((range) => this.sourceOf(range) === edited);
-        return ranges.map((range) => ({
-          start: range.start - drawingStart,
-          end: range.end - drawingStart,
-          text: isUnchanged ? this.sourceOf(range) : edited,
-        }));
-      });
-    return splices.length === 0
-      ? []
-      : [{ ...placed, marker: { ...placed.marker, xml: applySplices(xml, splices) } }];
+    const read = readTextBoxes(this.part, { xml, start: drawingStart });
+    const kept = this.textBoxes.filter((node) => textBoxOf(node).drawingStart === drawingStart);
+    if (kept.length === 0 && read.length > 0) return [];
+
+    const splices = read.flatMap(({ range, twin }, index) => {
+      const node = kept.find((box) => textBoxOf(box).index === index);
+      const text = node ? this.content(node) : paragraphXml();
+      if (text === this.sourceOf(range)) return [];
+      return (twin ? [range, twin.range] : [range]).map(({ start, end }) => ({
+        start: start - drawingStart,
+        end: end - drawingStart,
+        text,
+      }));
+    });
+    return [{ ...placed, marker: { ...placed.marker, xml: applySplices(xml, splices) } }];
   }
 
   private sourceOf({ start, end }: Range): string {

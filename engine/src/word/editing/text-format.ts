@@ -64,8 +64,8 @@ function restyleItem(item: Item, restyle: Restyle): Item {
     const [first] = element.children;
     if (localName(element) !== 'r' || !first) return childElements(element).flatMap(splicesIn);
     const properties = child(element, 'rPr');
-    const { start, end } = properties ?? { start: first.start, end: first.start };
-    return [{ start, end, text: unlessEmpty('rPr', restyle(excerpt.inner(properties))) }];
+    const range = excerpt.rangeInPart(properties ?? { start: first.start, end: first.start });
+    return [{ ...range, text: unlessEmpty('rPr', restyle(excerpt.inner(properties))) }];
   };
   const shown = item.shown?.map((text) => ({
     ...text,

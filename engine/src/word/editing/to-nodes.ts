@@ -63,11 +63,8 @@ function anchorAsMarker(inline: Inline): Inline {
 }
 
 function textBoxNodes(part: Part, drawing: Item): Node[] {
-  return readTextBoxes(part, drawing).map(({ blocks, range, twin }) =>
-    types.textBox.create(
-      { drawingStart: drawing.start, ranges: twin ? [range, twin.range] : [range] },
-      toNodes(part, blocks),
-    ),
+  return readTextBoxes(part, drawing).map(({ blocks }, index) =>
+    types.textBox.create({ drawingStart: drawing.start, index }, toNodes(part, blocks)),
   );
 }
 
