@@ -9,3 +9,4 @@ export { pdfTools } from './strings/pdf-tools';
 export { settings } from './strings/settings';
 export { subscription } from './strings/subscription';
 export { viewer } from './strings/viewer';
+export { wordEditor } from './strings/word-editor';

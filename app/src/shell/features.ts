@@ -7,6 +7,7 @@ import { settings } from '../features/settings';
 import { subscription } from '../features/subscription';
 import { tools } from '../features/tools';
 import { viewer } from '../features/viewer';
+import { wordEditor } from '../features/word-editor';
 import type { Feature } from './feature';
 
 /** Their actions are offered in this order. */
@@ -16,6 +17,7 @@ export const FEATURES: Feature[] = [
   viewer,
   print,
   // Editing
+  wordEditor,
   annotate,
   // Scanning and tools
   tools,

@@ -24,6 +24,8 @@ export type Routes = {
   Results: { documentIds: string[] };
   /** Opens at `passage`, or with `query` found, or else where the reader left off. */
   Viewer: { documentId: string; query?: string; passage?: Passage };
+  /** Opens at `passage`, or else on `page`. `isNew` marks an empty document that is kept only if it is saved. */
+  WordEditor: { documentId: string; passage?: Passage; page?: number; isNew?: boolean };
 };
 
 export type Navigation = NativeStackNavigationProp<Routes>;

@@ -1,7 +1,7 @@
 import type { Bytes } from '../page/context';
 import { CONTENT_TYPES_PART, type OfficePackage } from './package';
 import { relationshipsPartOf } from './relationships';
-import { escapeXml, parsePart } from './xml';
+import { attribute, childElements, escapeXml, parsePart } from './xml';
 
 const NO_RELATIONSHIPS =
   '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n' +
@@ -21,11 +21,18 @@ export function freshId(): number {
   return 2 ** 24 + Math.floor(Math.random() * 2 ** 30);
 }
 
+/** A relationship, by the part that has it and its id there. */
+interface Link {
+  from: string;
+  id: string;
+}
+
 /** Collects changes to a package, and keeps its relationships and content types in step with them. */
 export class PackageEdits {
   private readonly parts = new Map<string, string | Uint8Array | null>();
   private readonly contentTypes: string[] = [];
-  private readonly links: { from: string; id: string; kind: string; targetAttributes: string }[] = [];
+  private readonly cutLinks: Link[] = [];
+  private readonly links: (Link & { kind: string; targetAttributes: string })[] = [];
 
   constructor(private readonly office: OfficePackage) {}
 
@@ -51,23 +58,47 @@ export class PackageEdits {
     return this.link(from, 'hyperlink', `Target="${escapeXml(url)}" TargetMode="External"`);
   }
 
-  /** The new file. Entries that nothing changed are copied raw. */
-  async zip(): Promise<Bytes> {
-    const changes = new Map(this.parts);
-    const append = async (part: string, element: string, rows: string[]): Promise<void> => {
-      changes.set(part, withRows(await this.currentText(part), element, rows));
-    };
+  /** Removes a relationship, and with it every part that nothing else leads to. */
+  unrelate(from: string, id: string): void {
+    this.cutLinks.push({ from, id });
+  }
 
-    if (this.contentTypes.length > 0) await append(CONTENT_TYPES_PART, 'Override', this.contentTypes);
+  /** The new file. Entries that nothing changed are copied raw. Call it once. */
+  async zip(): Promise<Bytes> {
+    await this.removeCutLinks();
+    if (this.contentTypes.length > 0) await this.addRows(CONTENT_TYPES_PART, 'Override', this.contentTypes);
     for (const from of new Set(this.links.map((link) => link.from))) {
-      const isStrict = (await this.office.readText(relationshipsPartOf(''))).includes(STRICT_BASE);
+      const isStrict = (await this.currentText(relationshipsPartOf(''))).includes(STRICT_BASE);
       const types = namespaceOf('officeDocument', 'relationships', isStrict);
       const rows = this.links
         .filter((link) => link.from === from)
         .map(({ id, kind, targetAttributes }) => `Id="${id}" Type="${types}/${kind}" ${targetAttributes}`);
-      await append(relationshipsPartOf(from), 'Relationship', rows);
+      await this.addRows(relationshipsPartOf(from), 'Relationship', rows);
     }
-    return this.office.zipWith(changes);
+    return this.office.zipWith(this.parts);
+  }
+
+  private async removeCutLinks(): Promise<void> {
+    if (this.cutLinks.length === 0) return;
+    for (const { from, id } of this.cutLinks) await this.removeRow(relationshipsPartOf(from), 'Id', id);
+    const stillReached = await reachedParts(this.office, this.cutLinks);
+    for (const part of await reachedParts(this.office, [])) {
+      if (stillReached.has(part)) continue;
+      this.parts.set(part, null).set(relationshipsPartOf(part), null);
+      await this.removeRow(CONTENT_TYPES_PART, 'PartName', `/${part}`);
+    }
+  }
+
+  private async addRows(listing: string, element: string, rows: string[]): Promise<void> {
+    this.parts.set(listing, withRows(await this.currentText(listing), element, rows));
+  }
+
+  private async removeRow(listing: string, key: string, value: string): Promise<void> {
+    const source = await this.currentText(listing);
+    const row = childElements(parsePart(source)).find(
+      (one) => attribute(one, key)?.toLowerCase() === value.toLowerCase(),
+    );
+    if (row) this.parts.set(listing, source.slice(0, row.start) + source.slice(row.end));
   }
 
   private link(from: string, kind: string, targetAttributes: string): string {
@@ -91,4 +122,16 @@ function withRows(listing: string, element: string, rows: string[]): string {
   const whole = listing.slice(0, end);
   const opened = whole.endsWith('/>') ? `${whole.slice(0, -2)}>` : whole.slice(0, whole.lastIndexOf('<'));
   return `${opened}${added}</${name}>`;
+}
+
+/** The names, in lower case, of the parts that relationships lead to from the package's root. */
+async function reachedParts(office: OfficePackage, cut: Link[]): Promise<Set<string>> {
+  const reached = new Set(['']);
+  for (const part of reached) {
+    for (const { id, target, isExternal } of await office.relationships(part)) {
+      const isCut = cut.some((link) => link.id === id && link.from.toLowerCase() === part);
+      if (!isExternal && !isCut) reached.add(target.toLowerCase());
+    }
+  }
+  return reached;
 }

@@ -109,10 +109,19 @@ export class EditorSurface {
     const { editor, view, context } = this;
     this.decorations.follow(transactions);
     view.updateState(editor.state);
-    if (!view.hasFocus()) this.markSelection(true);
+    if (!view.hasFocus()) this.followSelection(transactions);
     const wasEdited = transactions.some((tr) => tr.docChanged && tr.getMeta('addToHistory') !== false);
     if (wasEdited) context.emit(edited, { hasChanges: editor.hasChanges });
     this.report();
+  }
+
+  /** ProseMirror scrolls to a change only while the text has the keyboard. */
+  private followSelection(transactions: Transaction[]): void {
+    this.markSelection(true);
+    if (!transactions.some((tr) => tr.scrolledIntoView)) return;
+    const { from, to } = this.view.state.selection;
+    if (this.view.coordsAtPos(to).top < 0 || this.view.coordsAtPos(from).bottom > window.innerHeight)
+      this.showSelection();
   }
 
   /** The system hides its selection while a sheet has taken the keyboard away, although commands still act on it. */

@@ -11,9 +11,10 @@ interface Moved {
 }
 
 /** Carries the markers of the changed paragraphs to where their places are now, in their order. */
-export function keepMarkers(tr: Transaction, { from, to, oldTo }: Change): void {
+export function keepMarkers(tr: Transaction, change: Change): void {
+  const { from, to, oldTo } = change;
   const moved = paragraphsBetween(tr.before, from, oldTo).flatMap((paragraph) =>
-    moveMarkersOf(tr, paragraph),
+    moveMarkersOf(tr, change, paragraph),
   );
   const byParagraph = new Map(
     paragraphsBetween(tr.doc, from, to).map(({ at }) => [at, new Array<PlacedMarker>()]),
@@ -38,13 +39,15 @@ export function keepMarkers(tr: Transaction, { from, to, oldTo }: Change): void 
   }
 }
 
-function moveMarkersOf(tr: Transaction, { node, at }: Located): Moved[] {
+function moveMarkersOf(tr: Transaction, change: Change, { node, at }: Located): Moved[] {
   const { markers } = paragraphOf(node);
   const textBox = markers.length > 0 ? around(tr.before.resolve(at), 'textBox') : undefined;
   if (textBox && tr.mapping.mapResult(textBox.at + 1).deletedAcross) return [];
 
   return markers.map((placed) => {
     const from = at + 1 + placed.offset;
+    // Text that is typed over a bookmark's text stays inside the bookmark.
+    if (from === change.oldTo && from > change.from) return { placed, from, to: change.to };
     const $before = tr.doc.resolve(tr.mapping.map(from, -1));
     // Enter at the start of a heading must not leave its bookmark on the empty line above.
     const isLeftBehind = node.childCount > 0 && $before.parent.childCount === 0;

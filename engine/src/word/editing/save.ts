@@ -1,5 +1,5 @@
 import { PackageEdits } from '../../ooxml/package-edits';
-import { escapeXml, type Splice } from '../../ooxml/xml';
+import { applySplices, escapeXml, type Splice } from '../../ooxml/xml';
 import type { Bytes } from '../../page/context';
 import { paragraphXml, relationshipAttribute } from '../build/elements';
 import { addLists } from '../build/lists';
@@ -10,6 +10,8 @@ import { noteMarksIn } from '../note-marks';
 import { propertyXml } from '../properties';
 import type { WordEditor } from './editor';
 import { StoryWriter, type References } from './story-writer';
+
+const CONTENT_RELATIONSHIPS = ['image', 'hyperlink', 'chart', 'oleObject', 'package'];
 
 /** The edited file. Parts and paragraphs that were not changed keep their bytes. */
 export async function save(editor: WordEditor): Promise<Bytes> {
@@ -28,6 +30,7 @@ export async function save(editor: WordEditor): Promise<Bytes> {
         isOrphan(story) ? { ...story.element, text: '' } : spliceFor(story, xml),
       );
     splicePart(word, edits, part, splices);
+    dropRemovedContent(edits, part, applySplices(part.source, splices));
   }
   const isUsed = (id: number): boolean =>
     written.some(({ xml }) => xml.includes(propertyXml('numId', { val: String(id) })));
@@ -37,6 +40,15 @@ export async function save(editor: WordEditor): Promise<Bytes> {
     additions.lists.filter(({ id }) => isUsed(id)),
   );
   return edits.zip();
+}
+
+/** A picture or a link's address that was deleted must not stay hidden in the file. */
+function dropRemovedContent(edits: PackageEdits, part: Part, sourceNow: string): void {
+  for (const { id, kind } of part.relationships.values()) {
+    const isNamedIn = (source: string): boolean => source.includes(`"${id}"`) || source.includes(`'${id}'`);
+    if (CONTENT_RELATIONSHIPS.includes(kind) && !isNamedIn(sourceNow) && isNamedIn(part.source))
+      edits.unrelate(part.name, id);
+  }
 }
 
 /** A note whose mark was deleted must go too, or its text would travel on unseen. */
