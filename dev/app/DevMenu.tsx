@@ -4,6 +4,7 @@ import { Sheet } from '@folio/app/src/ui/Sheet';
 import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { addSamples } from '../samples/add-samples';
+import { DenyCameraRow } from './dev-camera';
 import { RelayRows } from './RelayRows';
 
 /** A tab on the left edge, which opens what only developers need. */
@@ -27,6 +28,7 @@ export function DevMenu(): ReactNode {
               label="Add sample documents"
               onPress={() => folio.attempt(() => addSamples(folio).then(close))}
             />
+            <DenyCameraRow />
             <RelayRows onDone={close} />
           </View>
         </Sheet>

@@ -6,10 +6,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { DevPlatform } from '../app/platform';
 import { blobToBase64 } from '../stand-ins/blobs';
 import { drawnDialogs } from '../stand-ins/dialogs';
+import { browserCamera } from './camera';
 import { browserInbox, browserOutbox } from './exchange';
 import { browserFiles } from './files';
 import { IframeWebView } from './IframeWebView';
 import { browserRelayServices } from './relay-services';
+import { openBrowserDatabase } from './sql';
 import { browserTextRecognizer } from './text-recognizer';
 
 const device: Device = {
@@ -47,6 +49,7 @@ export function devPlatform(): Promise<DevPlatform> {
     Overlay: DialogHost,
     services: {
       ...browserRelayServices(),
+      camera: browserCamera(files),
       clipboard,
       device,
       deviceLock,
@@ -55,6 +58,7 @@ export function devPlatform(): Promise<DevPlatform> {
       files,
       inbox: browserInbox(files),
       keyValues: AsyncStorage,
+      openDatabase: openBrowserDatabase,
       outbox: browserOutbox(files),
       textRecognizer: browserTextRecognizer(files),
       WebView: IframeWebView,

@@ -7,6 +7,8 @@ const PACKAGES = path.join(__dirname, '../../node_modules');
 const FOLDER = path.join(__dirname, '../public/stand-ins');
 
 const FILES = [
+  '@sqlite.org/sqlite-wasm/sqlite-wasm/jswasm/sqlite3.js',
+  '@sqlite.org/sqlite-wasm/sqlite-wasm/jswasm/sqlite3.wasm',
   '@tesseract.js-data/deu/4.0.0_best_int/deu.traineddata.gz',
   '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz',
   'tesseract.js/dist/worker.min.js',

@@ -2,11 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { launch, tap, type } from '../app/launch';
 import { pdf } from '../fixtures/pdf';
 
-test('1. a fresh install shows the empty Library with Import', async () => {
+test('1. a fresh install shows the empty Library with Import and Scan', async () => {
   await launch();
 
   expect(await screen.findByText('No documents yet')).toBeVisible();
   expect(screen.getAllByRole('button', { name: 'Import' })).not.toHaveLength(0);
+  expect(screen.getAllByRole('button', { name: 'Scan' })).not.toHaveLength(0);
 });
 
 test('an imported PDF opens, and its words can be found', async () => {

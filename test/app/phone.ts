@@ -1,6 +1,9 @@
 import type { Services } from '@folio/app/src/services/services';
 import { builtEngineAssets, nodeFiles } from '@folio/dev/node/files';
+import { photoJpeg } from '@folio/dev/node/photos';
+import { nodeDatabases } from '@folio/dev/node/sql';
 import { nodeTesseract } from '@folio/dev/node/tesseract';
+import { sampleCamera } from '@folio/dev/stand-ins/camera';
 import { drawnDialogs } from '@folio/dev/stand-ins/dialogs';
 import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
@@ -34,6 +37,7 @@ export async function testPhone({ locale = 'en-US', ...relay }: { locale?: strin
 
   const services: Services = {
     ...relayServices(relay),
+    camera: sampleCamera(nodeFiles(root), (scene) => Buffer.from(photoJpeg(scene)).toString('base64')),
     clipboard: { read: async () => clipboard, write: async (text) => void (clipboard = text) },
     device: {
       locales: () => [locale],
@@ -57,6 +61,7 @@ export async function testPhone({ locale = 'en-US', ...relay }: { locale?: strin
       convertToJpeg: jest.fn(),
     },
     keyValues: memoryKeyValues(),
+    openDatabase: nodeDatabases(tempFolder()),
     outbox: { share: jest.fn(), printPdf: jest.fn(), openLink: jest.fn() },
     textRecognizer: tesseract.recognizer((path) => `${root}/${path}`),
     WebView: chromiumWebViewComponent(await browser(), webViews),

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { relayBilling } from '../billing/provider';
 import { secureRelayUrl } from '../services/network';
 import type { Services } from '../services/services';
+import { phoneCamera } from './camera';
 import { phoneClipboard, phoneDevice } from './device';
 import { phoneDeviceLock } from './device-lock';
 import { phoneDialogs } from './dialogs';
@@ -15,6 +16,7 @@ import { phoneNotifications } from './notifications';
 import { phoneOutbox } from './outbox';
 import { PhoneWebView } from './PhoneWebView';
 import { phoneSecrets } from './secrets';
+import { openPhoneDatabase } from './sql';
 import { phoneTextRecognizer } from './text-recognizer';
 
 /** Expo writes this variable into the bundle when it is built. */
@@ -24,6 +26,7 @@ export function phoneServices(): Services {
   sweepLeftovers();
   return {
     billing: relayBilling,
+    camera: phoneCamera,
     clipboard: phoneClipboard,
     device: phoneDevice,
     deviceLock: phoneDeviceLock,
@@ -35,6 +38,7 @@ export function phoneServices(): Services {
     keyValues: AsyncStorage,
     network: phoneNetwork(secureRelayUrl(process.env.EXPO_PUBLIC_RELAY_URL)),
     notifications: phoneNotifications(),
+    openDatabase: openPhoneDatabase,
     outbox: phoneOutbox,
     secrets: phoneSecrets,
     textRecognizer: phoneTextRecognizer,

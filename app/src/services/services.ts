@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { BillingProvider } from '../billing/provider';
 import type { RelayClient } from '../relay/client';
+import type { Camera } from './camera';
 import type { Clipboard, Device } from './device';
 import type { DeviceLock } from './device-lock';
 import type { Dialogs } from './dialogs';
@@ -11,12 +12,14 @@ import type { KeyValueStore } from './key-values';
 import type { Network } from './network';
 import type { Notifications } from './notifications';
 import type { Secrets } from './secrets';
+import type { OpenDatabase } from './sql';
 import type { TextRecognizer } from './text-recognizer';
 import type { EngineAssets, WebViewProps } from './web-view';
 
 /** All that the app needs of the phone. An entry point hands these in. */
 export interface Services {
   billing: (relay: RelayClient) => BillingProvider;
+  camera: Camera;
   clipboard: Clipboard;
   device: Device;
   deviceLock: DeviceLock;
@@ -29,6 +32,7 @@ export interface Services {
   keyValues: KeyValueStore;
   network: Network;
   notifications: Notifications;
+  openDatabase: OpenDatabase;
   outbox: Outbox;
   secrets: Secrets;
   textRecognizer: TextRecognizer;

@@ -1,8 +1,10 @@
 import { annotate } from '../features/annotate';
 import { appLock } from '../features/app-lock';
 import { archive } from '../features/archive';
+import { idCopy } from '../features/id-copy';
 import { library } from '../features/library';
 import { print } from '../features/print';
+import { scanner } from '../features/scanner';
 import { settings } from '../features/settings';
 import { subscription } from '../features/subscription';
 import { tools } from '../features/tools';
@@ -21,6 +23,8 @@ export const FEATURES: Feature[] = [
   annotate,
   // Scanning and tools
   tools,
+  scanner,
+  idCopy,
   // Translation and AI
   // The app itself
   subscription,

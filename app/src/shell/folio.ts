@@ -12,6 +12,7 @@ import { resolveLocale, type LanguageChoice } from '../i18n/locale';
 import { BackgroundWork } from '../jobs/background';
 import { JobRunner } from '../jobs/runner';
 import { RelayClient } from '../relay/client';
+import { Search } from '../search/search';
 import type { PickedFolder } from '../services/folders';
 import type { Services } from '../services/services';
 import { Storage } from '../storage/storage';
@@ -41,6 +42,7 @@ export interface Folio {
   jobPage: EnginePage;
   jobs: JobRunner;
   background: BackgroundWork;
+  search: Search;
   relay: RelayClient;
   subscription: Subscription;
   ai: Ai;
@@ -89,6 +91,7 @@ export function createFolio(services: Services, features: Feature[]): Folio {
     jobPage,
     jobs: new JobRunner({ library, storage, jobPage, background, device, answers }),
     background,
+    search: new Search({ library, background, call: jobPage.call, openDatabase: services.openDatabase }),
     relay,
     subscription,
     ai: new Ai(services, relay, subscription),

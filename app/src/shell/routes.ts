@@ -21,6 +21,10 @@ export type Routes = {
   Shrink: { documentId: string };
   Watermark: { documentId: string };
   Protect: { documentId: string };
+  Scanner: undefined;
+  ScanReview: undefined;
+  ScanRetake: { pageId: string };
+  IdCopy: undefined;
   Results: { documentIds: string[] };
   /** Opens at `passage`, or with `query` found, or else where the reader left off. */
   Viewer: { documentId: string; query?: string; passage?: Passage };

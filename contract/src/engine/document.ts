@@ -15,7 +15,8 @@ export interface DocumentCalls {
   identify: Call<{ file: InputFile; name: string; password?: string }, Identity>;
   /** Lays a Word file out, which is slow. */
   countPages: Call<{ file: DocumentFile }, number>;
-  listParagraphs: Call<{ file: DocumentFile }, Paragraph[]>;
+  /** `maxCharacters` ends the list early, so that a huge file's text does not flood the app's memory. */
+  listParagraphs: Call<{ file: DocumentFile; maxCharacters?: number }, Paragraph[]>;
   /** Writes a picture of a page, counted from 1, and returns its path. */
   render: Call<{ file: DocumentFile; page: number; widthPx: number; out: OutputFolder }, string>;
   /** Writes a small JPEG of the document's beginning, without laying it out, and returns its path. */

@@ -1,4 +1,4 @@
-export type Pen = OffscreenCanvasRenderingContext2D;
+export type Pen = CanvasRenderingContext2D;
 
 /** Makes a canvas of this size, in a browser or in Node, and gives its context. */
 export type NewPen = (width: number, height: number) => Pen;

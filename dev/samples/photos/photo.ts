@@ -99,7 +99,7 @@ function drawFromAbove(pen: Pen, scene: FullScene): void {
 }
 
 /** Each row of the photo shows one row of the desk, which is the smaller the farther away it is. */
-function tilt(desk: OffscreenCanvas, photo: Pen, scene: FullScene): void {
+function tilt(desk: HTMLCanvasElement, photo: Pen, scene: FullScene): void {
   const angle = radians(scene.tiltDegrees);
   const slope = Math.sin(angle) / (FOCAL_LENGTH * longerSide(scene));
   const deskRow = (row: number): number => row / (Math.cos(angle) + row * slope);

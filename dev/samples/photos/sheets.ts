@@ -84,9 +84,9 @@ export const CARD_FRONT = card((pen) => {
 });
 
 export const CARD_BACK = card((pen) => {
-  write(pen, 'Anschrift: Musterweg 1, 12345 Musterstadt', 5, 10, 3.2);
-  write(pen, 'Behörde: Stadt Musterstadt', 5, 18, 3.2);
+  write(pen, 'Anschrift: Musterweg 1, 12345 Musterstadt', 5, 7, 3.2);
+  write(pen, 'Größe: 175 cm', 5, 13, 3.2);
   ['IDD<<X00T000120<<<<<<<<<<<<<<', '9001011<3512319D<<<<<<<<<<<<<4'].forEach((line, row) =>
-    write(pen, line, 5, 40 + 7 * row, 4.2),
+    write(pen, line, 5, 45 + 5.5 * row, 4.2),
   );
 });

@@ -6,6 +6,7 @@ import type { Handlers } from '../page/context';
 import { drawWholePage, encodeCanvas } from '../pages/canvas';
 import { withPages } from '../pages/open';
 import { drawThumbnail } from '../pages/thumbnail';
+import { beginningOf } from '../paragraphs/beginning';
 import { openParagraphs } from '../paragraphs/open';
 
 export const calls: Handlers<DocumentCalls> = {
@@ -13,8 +14,10 @@ export const calls: Handlers<DocumentCalls> = {
 
   countPages: ({ file }, context) => withPages(context, file, (pages) => pages.pageCount),
 
-  listParagraphs: async ({ file }, context) =>
-    formatOf(file) === 'image' ? [] : (await openParagraphs(context, file)).paragraphs,
+  listParagraphs: async ({ file, maxCharacters = Infinity }, context) =>
+    formatOf(file) === 'image'
+      ? []
+      : beginningOf((await openParagraphs(context, file)).paragraphs, maxCharacters),
 
   render: ({ file, page, widthPx, out }, context) =>
     withPages(context, file, async (pages) => {

@@ -11,13 +11,13 @@ import { recognizeJpeg } from './recognize';
 import { straightenPage, type StraightPage } from './straighten';
 import { drawTextLayer } from './text-layer';
 
-/** An A4 page at 240 dpi. */
-const PAGE_PIXELS = 5_600_000;
+/** An A4 page at 150 and at 240 dpi. */
+const LEAST_PIXELS = 2_200_000;
+const MOST_PIXELS = 5_600_000;
 
-/** A page that is small in its photo is enlarged up to this much, which smooths its letters and helps recognition. */
-const MOST_ENLARGEMENT = 2.5;
-
-const pixelsFor = (photoPixels: number): number => Math.min(PAGE_PIXELS, photoPixels * MOST_ENLARGEMENT ** 2);
+/** A page that is small in its photo is enlarged, which smooths its letters and helps recognition. */
+const pixelsFor = (photoPixels: number): number =>
+  Math.max(LEAST_PIXELS, Math.min(MOST_PIXELS, 3 * photoPixels));
 
 /** Holds one page at a time, however many there are. */
 export const writeScanPdf: Handlers<ScanCalls>['writePdf'] = async ({ pages, ocr, out }, context) => {

@@ -4,15 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chips } from '../../ui/Choices';
 import { SearchField } from '../../ui/SearchField';
+import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import type { Filter } from './filter';
 
 export function FilterBar({
   filter,
   onChange,
+  note,
 }: {
   filter: Filter;
   onChange: (filter: Filter) => void;
+  note?: string;
 }): ReactNode {
   const { t } = useTranslation();
   return (
@@ -32,10 +35,16 @@ export function FilterBar({
         value={filter.format}
         onChange={(format) => onChange({ ...filter, format })}
       />
+      {note !== undefined && (
+        <Text variant="caption" color="mutedText" aria-live="polite" style={styles.note}>
+          {note}
+        </Text>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   search: { marginHorizontal: space.l, marginTop: space.m, marginBottom: space.xs },
+  note: { marginHorizontal: space.l, marginBottom: space.xs },
 });

@@ -13,10 +13,11 @@ import { Busy, Failed } from '../../ui/States';
 import { Toolbar } from '../../ui/Toolbar';
 import { DocumentList } from './DocumentList';
 import { EmptyLibrary } from './EmptyLibrary';
-import { filterDocuments, NO_FILTER } from './filter';
+import { NO_FILTER } from './filter';
 import { FilterBar } from './FilterBar';
 import { SelectionToolbar } from './SelectionToolbar';
 import { useLibraryCommands } from './use-library-commands';
+import { useSearch } from './use-search';
 import { useSelection } from './use-selection';
 
 export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactNode {
@@ -30,7 +31,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactNode
   const status = useStore(library.state, (state) => state.status);
   const documents = useDocuments();
   const [filter, setFilter] = useState(NO_FILTER);
-  const shown = filterDocuments(documents, filter);
+  const { shown, matches, isSearching, caveat } = useSearch(documents, filter);
   const selection = useSelection(documents);
   const commands = useLibraryCommands();
 
@@ -45,8 +46,12 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactNode
     }
     return (
       <>
-        <FilterBar filter={filter} onChange={setFilter} />
-        <DocumentList documents={shown} selection={selection} />
+        <FilterBar filter={filter} onChange={setFilter} note={caveat && t(`library.index.${caveat}`)} />
+        {isSearching && shown.length === 0 ? (
+          <Busy label={t('library.searching')} />
+        ) : (
+          <DocumentList documents={shown} selection={selection} matches={matches} />
+        )}
       </>
     );
   }

@@ -16,6 +16,8 @@ import { SortPagesScreen } from './SortPagesScreen';
 import { SplitScreen } from './SplitScreen';
 import { WatermarkScreen } from './WatermarkScreen';
 
+export { runToolAndShow } from './run-tool';
+
 type ToolName = 'sortPages' | 'merge' | 'split' | 'shrink' | 'watermark' | 'protect' | 'unprotect';
 type ToolScreen = 'SortPages' | 'Split' | 'Shrink' | 'Watermark' | 'Protect';
 

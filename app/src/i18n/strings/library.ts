@@ -42,6 +42,18 @@ export const library = strings({
     backupMessage:
       'They are kept out of iCloud and Google backups. If you lose the phone or remove Folio, they are gone, so export your Library in Settings now and then.',
     backupUnderstood: 'Got it',
+    searching: 'Searching…',
+    index: {
+      title: 'Search',
+      explanation:
+        'Folio keeps the text of your documents on this phone so that you can search it. Protected and deleted documents are left out.',
+      rebuild: 'Rebuild the search index',
+      upToDate: 'Up to date',
+      waiting_one: '{{count}} document is still being read',
+      waiting_other: '{{count}} documents are still being read',
+      incomplete: 'Some documents are still being read, so more may turn up.',
+      failed: 'Only names were searched. Rebuild the search index in Settings.',
+    },
     trash: {
       title: 'Recently deleted',
       emptyTitle: 'Nothing deleted',
@@ -97,6 +109,18 @@ export const library = strings({
     backupMessage:
       'Sie kommen in kein iCloud- oder Google-Backup. Wenn Sie das Telefon verlieren oder Folio entfernen, sind sie weg. Exportieren Sie Ihre Bibliothek daher ab und zu in den Einstellungen.',
     backupUnderstood: 'Verstanden',
+    searching: 'Wird gesucht …',
+    index: {
+      title: 'Suche',
+      explanation:
+        'Folio speichert den Text Ihrer Dokumente auf diesem Telefon, damit Sie ihn durchsuchen können. Geschützte und gelöschte Dokumente bleiben außen vor.',
+      rebuild: 'Suchindex neu aufbauen',
+      upToDate: 'Auf dem neuesten Stand',
+      waiting_one: '{{count}} Dokument wird noch gelesen',
+      waiting_other: '{{count}} Dokumente werden noch gelesen',
+      incomplete: 'Einige Dokumente werden noch gelesen, es können also Treffer hinzukommen.',
+      failed: 'Es wurden nur Namen durchsucht. Bauen Sie den Suchindex in den Einstellungen neu auf.',
+    },
     trash: {
       title: 'Zuletzt gelöscht',
       emptyTitle: 'Nichts gelöscht',

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useFolio } from '../../shell/folio-context';
+import { Row, Section } from '../../ui/Row';
+
+export function SearchIndexSection(): ReactNode {
+  const { t } = useTranslation();
+  const { search, attempt } = useFolio();
+  const { waitingCount: count } = useStore(search.state);
+  return (
+    <Section title={t('library.index.title')} footer={t('library.index.explanation')}>
+      <Row
+        label={t('library.index.rebuild')}
+        detail={count > 0 ? t('library.index.waiting', { count }) : t('library.index.upToDate')}
+        disabled={count > 0}
+        onPress={() => attempt(() => search.rebuild())}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,60 @@
+import { scanEngine } from '@folio/contract/engine/scan';
+import { runJob } from '../../../jobs/use-job';
+import type { Folio } from '../../../shell/folio';
+import { showResults, type Navigation } from '../../../shell/routes';
+import { photographed } from '../scan-session';
+import { scanOf } from '../use-scan';
+import { datedName, firstHeading } from './suggested-name';
+
+/** The first heading and the date. Without a heading, or with "Recognise text" off, it is "Scan" and the date. */
+export async function suggestName(folio: Folio): Promise<string> {
+  const scan = scanOf(folio);
+  const {
+    pages: [firstPage],
+    ocr,
+  } = scan.session.getState();
+  const reading =
+    firstPage && ocr
+      ? scan.previewOf(firstPage).then(({ path }) => folio.services.textRecognizer.recognize(path))
+      : [];
+  // A recognition that fails is reported once, when the scan has been saved.
+  const [lines] = await Promise.allSettled([reading]);
+  const heading = lines.status === 'fulfilled' ? firstHeading(lines.value) : undefined;
+  return datedName(heading ?? folio.t('scanner.plainName'), new Date());
+}
+
+/** Makes the scan a Document and opens it. Until that has worked, its pages stay. */
+export async function saveScan(
+  folio: Folio,
+  navigation: Navigation,
+  name: string | Promise<string>,
+): Promise<void> {
+  const { t } = folio;
+  const scan = scanOf(folio);
+  const { pages, ocr } = scan.session.getState();
+  let unreadPages = 0;
+
+  await scan.change({ status: 'building' });
+  const saved = await runJob(folio, {
+    kind: 'scan',
+    title: t('scanner.saving'),
+    inputs: [],
+    params: { ocr },
+    describeStep: ({ done, total }) => t('pageOf', { page: done + 1, pageCount: total }),
+    work: async ({ call, out }) => {
+      const file = await call(scanEngine, 'writePdf', { pages: pages.map(photographed), ocr, out });
+      unreadPages = file.unreadPages;
+      return [{ name: await name, file }];
+    },
+  });
+  if (!saved) return scan.change({ status: 'failed' });
+
+  showResults(navigation, saved);
+  await scan.end();
+  if (unreadPages === 0) return;
+  await folio.services.dialogs.ask({
+    title: t('scanner.unreadTitle'),
+    message: t('scanner.unreadMessage', { count: unreadPages }),
+    choices: [{ value: 'ok', label: t('ok') }],
+  });
+}

@@ -1,0 +1,66 @@
+import { emptyDisk } from '@folio/test/app/disk';
+import type { CallEngine } from '../../engine/calls';
+import { Scan } from './scan';
+
+const findsNoPage = (async () => ({ crop: null })) as CallEngine;
+
+async function launch(disk: ReturnType<typeof emptyDisk>) {
+  const app = await disk.launch();
+  const { files } = app.storage;
+  const scan = new Scan(app.storage, findsNoPage);
+  await scan.load();
+  const photograph = (content: string, retakenId?: string) =>
+    app.storage.inScratch(async (folder) => {
+      await files.writeText(`${folder}/shot`, content);
+      await scan.addPhoto(`${folder}/shot`, retakenId);
+    });
+  const photos = () => Promise.all(scan.pages.map(({ imagePath }) => files.readText(imagePath)));
+  return { ...app, scan, photograph, photos };
+}
+
+const photosOn = (disk: ReturnType<typeof emptyDisk>) => disk.files().filter((file) => file.endsWith('.jpg'));
+
+test('wherever the app dies while a page is stored, the earlier pages come back and no stray photo stays', async () => {
+  for (let writes = 0, hasDied = true; hasDied; writes++) {
+    const disk = emptyDisk();
+    const app = await launch(disk);
+    await app.photograph('one');
+    app.dieAfter(writes);
+    await Promise.allSettled([app.photograph('two')]);
+    hasDied = app.hasDied();
+
+    const photos = await (await launch(disk)).photos();
+
+    expect(photos).toEqual(['one', 'two'].slice(0, Math.max(1, photosOn(disk).length)));
+  }
+});
+
+test('a retaken page keeps its place', async () => {
+  const { scan, photograph, photos } = await launch(emptyDisk());
+  await photograph('blurred');
+  await photograph('two');
+
+  await photograph('sharp', scan.pages[0].id);
+
+  expect(await photos()).toEqual(['sharp', 'two']);
+});
+
+test('a deleted page’s photo is deleted', async () => {
+  const disk = emptyDisk();
+  const { scan, photograph } = await launch(disk);
+  await photograph('one');
+
+  await scan.setPages([]);
+
+  expect(photosOn(disk)).toEqual([]);
+});
+
+test('a scan that has ended leaves no file', async () => {
+  const disk = emptyDisk();
+  const { scan, photograph } = await launch(disk);
+  await photograph('one');
+
+  await scan.end();
+
+  expect(disk.files()).toEqual([]);
+});

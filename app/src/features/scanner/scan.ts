@@ -1,0 +1,118 @@
+import { detectEngine, WHOLE_PHOTO } from '@folio/contract/engine/detect';
+import { inputFile, outputFolder } from '@folio/contract/engine/files';
+import { PAGE_DEFAULTS, scanEngine } from '@folio/contract/engine/scan';
+import { FolioError } from '@folio/contract/errors';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { CallEngine } from '../../engine/calls';
+import { createQueue } from '../../storage/queue';
+import type { Storage } from '../../storage/storage';
+import { photographed, sessionSchema, type ScanPage, type ScanSession } from './scan-session';
+
+const SCAN_FOLDER = 'scan';
+const SESSION_FILE = `${SCAN_FOLDER}/session.json`;
+const PAGES_FOLDER = `${SCAN_FOLDER}/pages`;
+
+export interface PagePreview {
+  path: string;
+  uri: string;
+  isBlurred: boolean;
+}
+
+/** The one scan in progress. Each change is stored at once, so that it outlives the app. */
+export class Scan {
+  readonly session: StoreApi<ScanSession>;
+  private readonly previews = new WeakMap<ScanPage, PagePreview>();
+  private readonly drawInTurn = createQueue();
+  private isLoaded = false;
+
+  constructor(
+    private readonly storage: Storage,
+    private readonly call: CallEngine,
+  ) {
+    this.session = createStore(() => this.newSession());
+  }
+
+  get pages(): ScanPage[] {
+    return this.session.getState().pages;
+  }
+
+  /** Brings back what an earlier run left unfinished, and removes photos that belong to no page. */
+  async load(): Promise<void> {
+    if (this.isLoaded) return;
+    const { files } = this.storage;
+    const stored = await this.storage.readJson(SESSION_FILE, sessionSchema);
+    if (stored && stored.status !== 'done') this.session.setState(stored);
+    for (const id of await files.list(PAGES_FOLDER)) {
+      if (!this.pages.some((page) => page.id === id)) await files.remove(`${PAGES_FOLDER}/${id}`);
+    }
+    this.isLoaded = true;
+  }
+
+  /** Makes a photo the last page, or puts it in the place of the page that is being retaken. */
+  async addPhoto(path: string, retakenId?: string): Promise<void> {
+    const { files } = this.storage;
+    const id = this.storage.newId();
+    const page: ScanPage = {
+      ...PAGE_DEFAULTS,
+      id,
+      imagePath: `${PAGES_FOLDER}/${id}/photo.jpg`,
+      crop: WHOLE_PHOTO,
+    };
+    await files.makeFolder(`${PAGES_FOLDER}/${id}`);
+    await files.move(path, page.imagePath);
+
+    const inItsPlace = (old: ScanPage): ScanPage =>
+      old.id === retakenId ? { ...page, filter: old.filter } : old;
+    await this.setPages(retakenId ? this.pages.map(inItsPlace) : [...this.pages, page]);
+
+    const { crop } = await this.call(detectEngine, 'findPage', { photo: inputFile(page.imagePath) });
+    if (crop) await this.changePage(page, { crop });
+  }
+
+  changePage({ id }: ScanPage, changes: Partial<ScanPage>): Promise<void> {
+    return this.setPages(this.pages.map((page) => (page.id === id ? { ...page, ...changes } : page)));
+  }
+
+  /** The photos of pages that are left out are deleted. */
+  async setPages(pages: ScanPage[]): Promise<void> {
+    const dropped = this.pages.filter((old) => !pages.some(({ id }) => id === old.id));
+    await this.change({ pages });
+    for (const { id } of dropped) await this.storage.files.remove(`${PAGES_FOLDER}/${id}`);
+  }
+
+  async change(changes: Partial<ScanSession>): Promise<void> {
+    this.session.setState(changes);
+    await this.storage.files.makeFolder(SCAN_FOLDER);
+    await this.storage.writeJson(SESSION_FILE, this.session.getState());
+  }
+
+  /** Deletes all photos and begins an empty scan. */
+  async end(): Promise<void> {
+    await this.change({ status: 'done' });
+    this.session.setState(this.newSession());
+    await this.drawInTurn(() => this.storage.files.remove(SCAN_FOLDER));
+  }
+
+  /** Pages are drawn one at a time, since each takes a decoded photo's memory. */
+  async previewOf(page: ScanPage): Promise<PagePreview> {
+    return (
+      this.previews.get(page) ??
+      this.drawInTurn(async () => this.previews.get(page) ?? this.drawPreview(page))
+    );
+  }
+
+  private async drawPreview(page: ScanPage): Promise<PagePreview> {
+    if (!this.pages.includes(page)) throw new FolioError('cancelled', 'The page has changed meanwhile.');
+    const { files } = this.storage;
+    const out = outputFolder(`${PAGES_FOLDER}/${page.id}/${this.storage.newId()}`);
+    await files.makeFolder(out.path);
+    const drawn = await this.call(scanEngine, 'preview', { page: photographed(page), out });
+    const preview = { ...drawn, uri: await files.uriOf(drawn.path) };
+    this.previews.set(page, preview);
+    return preview;
+  }
+
+  private newSession(): ScanSession {
+    return { id: this.storage.newId(), pages: [], ocr: true, status: 'capturing' };
+  }
+}

@@ -1,0 +1,31 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+import type { Folio } from '../../shell/folio';
+import { useFolio } from '../../shell/folio-context';
+import { Scan, type PagePreview } from './scan';
+import type { ScanPage, ScanSession } from './scan-session';
+
+const scans = new WeakMap<Folio, Scan>();
+
+/** The app's scan in progress, which the scanner's screens share. */
+export function scanOf(folio: Folio): Scan {
+  const scan = scans.get(folio) ?? new Scan(folio.storage, folio.jobPage.call);
+  scans.set(folio, scan);
+  return scan;
+}
+
+export function useScan(): ScanSession & { scan: Scan } {
+  const scan = scanOf(useFolio());
+  return { ...useStore(scan.session), scan };
+}
+
+/** While a changed page is being drawn, it gives the picture from before. */
+export function usePreview(page: ScanPage): UseQueryResult<PagePreview> {
+  const scan = scanOf(useFolio());
+  return useQuery({
+    queryKey: ['scanPreview', page.id, page],
+    queryFn: () => scan.previewOf(page),
+    placeholderData: (previous, query) => (query?.queryKey[1] === page.id ? previous : undefined),
+    staleTime: 'static',
+  });
+}

@@ -1,0 +1,74 @@
+import { WHOLE_PHOTO } from '@folio/contract/engine/detect';
+import { documentEngine } from '@folio/contract/engine/document';
+import { inputFile, type DocumentFile } from '@folio/contract/engine/files';
+import { textOf } from '@folio/contract/engine/paragraphs';
+import { recognizeText, type RecognizedWord } from '@folio/contract/engine/recognition';
+import { recognizeEngine } from '@folio/contract/engine/recognize';
+import { scanEngine } from '@folio/contract/engine/scan';
+import { photoJpeg } from '@folio/dev/node/photos';
+import { documentFile, emptyOutput, jobPage } from '@folio/test/engine/page';
+import { pdf } from '@folio/test/fixtures/pdf';
+import { readFileSync } from 'node:fs';
+
+const word = (text: string, x: number, y: number) => ({ text, box: { x, y, width: 120, height: 40 } });
+
+/** Gives the text of the searchable copy, for a platform that reads these lines on any page. */
+async function makeSearchable(file: DocumentFile, ...lines: RecognizedWord[][]) {
+  const { call } = await jobPage();
+  const answers = [{ question: recognizeText.name, give: async () => lines.map((words) => ({ words })) }];
+  const { path } = await call(recognizeEngine, 'makeSearchable', { file, out: emptyOutput() }, { answers });
+  return (
+    await call(documentEngine, 'listParagraphs', { file: { ...inputFile(path), extension: 'pdf' } })
+  ).map(textOf);
+}
+
+const smallPhoto = photoJpeg({ width: 60, height: 80, desk: 'pale' });
+
+test('a picture becomes a PDF with its words, umlauts and all', async () => {
+  const text = await makeSearchable(documentFile('jpg', smallPhoto), [
+    word('Größe', 300, 500),
+    word('ändern', 440, 502),
+  ]);
+
+  expect(text).toEqual(['Größe ändern']);
+});
+
+test('words that a scanned page already holds as text are not added again', async () => {
+  const text = await makeSearchable(
+    documentFile('pdf', pdf(['Stamp'])),
+    [word('Stamp', 245, 205)],
+    [word('Rent', 245, 1400)],
+  );
+
+  expect(text).toEqual(['Stamp', 'Rent']);
+});
+
+test('a PDF that is all text is said to be searchable already', async () => {
+  const file = documentFile('pdf', pdf(['The rent is due on the third working day.\n'.repeat(10)]));
+
+  await expect(makeSearchable(file, [word('rent', 0, 0)])).rejects.toMatchObject({
+    code: 'alreadySearchable',
+  });
+});
+
+test('a picture without text gives no copy', async () => {
+  await expect(makeSearchable(documentFile('jpg', smallPhoto))).rejects.toMatchObject({
+    code: 'nothingRecognized',
+  });
+});
+
+test('a scan keeps nothing that the camera noted in its photo', async () => {
+  const note = Buffer.from('http://ns.adobe.com/xap/1.0/\0<exif:GPSLatitude>52,31N</exif:GPSLatitude>');
+  const segment = Buffer.from([0xff, 0xe1, 0, note.length + 2, ...note]);
+  const photo = documentFile(
+    'jpg',
+    Buffer.concat([smallPhoto.subarray(0, 2), segment, smallPhoto.subarray(2)]),
+  );
+  const pages = [{ photo, crop: WHOLE_PHOTO, rotation: 0, filter: 'original' } as const];
+
+  const { path } = await (
+    await jobPage()
+  ).call(scanEngine, 'writePdf', { pages, ocr: false, out: emptyOutput() });
+
+  expect(readFileSync(path, 'latin1')).not.toContain('GPSLatitude');
+});
