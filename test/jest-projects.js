@@ -29,6 +29,8 @@ const project = (displayName, globs) => ({
 exports.nodeProject = (name, globs) => ({
   ...project(name, globs),
   testEnvironment: 'node',
+  // Looking a global up in Jest's sandbox is so slow that loops over pixels would take ten times as long.
+  sandboxInjectedGlobals: ['Math', 'Infinity'],
   resolver: '<rootDir>/test/resolver.js',
   transform: { '\\.(m?js|tsx?)$': SWC },
   transformIgnorePatterns: compileOnly(ES_MODULE_PACKAGES),

@@ -3,7 +3,7 @@ import type { PhotographedSheet } from '@folio/contract/engine/scan';
 import type { CallContext } from '../page/context';
 import { scaleThatFits } from '../pages/canvas';
 import type { Rect, Size } from '../pages/source';
-import { areaOf } from './geometry';
+import { areaOf, centreOf } from './geometry';
 import { paperSizeFor, scaledSize, wholePixels } from './page-size';
 import { trueAspectOf } from './perspective';
 import { pixelsOf, withPhoto } from './photo';
@@ -16,6 +16,9 @@ const EXACT_TOLERANCE = 0.01;
 
 /** `warp` would skip pixels if it shrank a photo more than this, so the canvas shrinks it first. */
 const MOST_SHRINKING_BY_WARP = 0.6;
+
+/** Under a millimetre of each side is cut away, so that no line of the desk shows. */
+const TRIM = 0.006;
 
 export interface StraightPage {
   pixels: Pixels;
@@ -32,8 +35,8 @@ export async function straightenPage(
   pixelsFor: (photoPixels: number) => number,
 ): Promise<StraightPage> {
   return withPhoto(await context.read(file), (photo) => {
-    const corners = cornersIn(photo, crop, rotation);
     const isWholePhoto = areaOf(crop) === 1;
+    const corners = cornersIn(photo, isWholePhoto ? crop : trimmed(crop), rotation);
     const size = paperSizeFor(
       trueAspectOf(corners, photo),
       isWholePhoto ? EXACT_TOLERANCE : ESTIMATE_TOLERANCE,
@@ -42,6 +45,11 @@ export async function straightenPage(
     const scale = Math.sqrt(pixelsFor(photoPixels) / (size.width * size.height));
     return { size, photoPixels, pixels: straighten(photo, corners, scaledSize(size, scale)) };
   });
+}
+
+function trimmed(crop: Crop): Crop {
+  const centre = centreOf(crop);
+  return mapCorners(crop, ({ x, y }) => ({ x: x + TRIM * (centre.x - x), y: y + TRIM * (centre.y - y) }));
 }
 
 /** A crop in the photo's pixels, starting at the corner that is top left once it is turned clockwise. */
