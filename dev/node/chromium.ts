@@ -58,9 +58,10 @@ export function chromiumWebView(
   return {
     tab: loaded,
     postMessage: (data) => {
+      // In REPL mode V8 doesn't cache the script, so a message is let go of as Android's `postWebMessage` does it.
       const expression = `window.dispatchEvent(new MessageEvent('message', { data: ${JSON.stringify(data)} }))`;
       opened
-        .then(({ session }) => session.send('Runtime.evaluate', { expression }))
+        .then(({ session }) => session.send('Runtime.evaluate', { expression, replMode: true }))
         .catch(reportUnlessClosed);
     },
     requestFocus: () => void loaded.then((tab) => tab.bringToFront()).catch(reportUnlessClosed),

@@ -29,7 +29,7 @@ function listen(): void {
     const message = unseal<AppMessage>(token, (event as MessageEvent).data);
     if (message) route(message);
   };
-  // The app's messages arrive on `window` on iOS and on `document` on Android. Capturing sees both.
+  // Capturing also sees messages on `document`, where react-native-webview sends them on Android unless patched.
   window.addEventListener('message', onMessage, { capture: true });
 }
 
