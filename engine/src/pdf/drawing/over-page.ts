@@ -25,10 +25,20 @@ export function layOverPage(page: Dict, form: Stream, { isArtifact = false } = {
   const painting = `q ${transformOperator(multiply(toFile, flip(height)))} /${addForm(page, form)} Do Q`;
   const { before, after } = isolation(page);
   page.set('Contents', [
-    new Stream(latin1Bytes(before)),
+    snippet(form, before),
     ...page.list('Contents').filter(isStream),
-    new Stream(latin1Bytes(after + (isArtifact ? `/Artifact BMC ${painting} EMC` : painting))),
+    snippet(form, after + (isArtifact ? `/Artifact BMC ${painting} EMC` : painting)),
   ]);
+}
+
+const snippetsByForm = new WeakMap<Stream, Map<string, Stream>>();
+
+/** Pages that get the same form mostly need the same operators round it, which the file then holds once. */
+function snippet(form: Stream, operators: string): Stream {
+  const snippets = snippetsByForm.get(form) ?? new Map<string, Stream>();
+  const stream = snippets.get(operators) ?? new Stream(latin1Bytes(operators));
+  snippetsByForm.set(form, snippets.set(operators, stream));
+  return stream;
 }
 
 /** Pages often share their resources, so the page gets a copy. Returns the form's name. */

@@ -1,4 +1,4 @@
-import { Dict, indirect, isDict, type PdfValue } from '../file/objects';
+import { Dict, isDict, type PdfValue } from '../file/objects';
 import type { Pdf } from '../file/pdf';
 import { Belongings } from './belongings';
 import { filterBookmarks, outlineOf, readBookmarks, type Bookmark } from './bookmarks';
@@ -33,7 +33,6 @@ export class PageExtractor {
   private readonly labels: Map<Dict, PageLabel>;
   private readonly tagsByContent: [number, PdfValue][];
   private readonly tagsById: [string, PdfValue][];
-  private readonly resources = new Map<Dict, Dict>();
 
   constructor(private readonly pdf: Pdf) {
     resolveDestinations(pdf);
@@ -49,6 +48,7 @@ export class PageExtractor {
   extract(pages: Dict[], redrawn: Dict[] = []): Pdf {
     const keptPages = new Set(pages);
     const kept = this.belongings.of(pages.filter((page) => !redrawn.includes(page)));
+    const needed = new Set<PdfValue>();
     const isLeftOut = (value: PdfValue | undefined): boolean => {
       if (!isDict(value)) return false;
       if (value.name('Type') === 'Page') return !keptPages.has(value);
@@ -58,7 +58,7 @@ export class PageExtractor {
     const entryOf = (owner: Dict, key: string, value: PdfValue): PdfValue => {
       if (LEFT_OUT_ENTRIES.has(key) || (key === 'B' && keptPages.has(owner))) return null;
       if (TAG_TEXTS.has(key) && kept.get(owner) !== this.belongings.pageCountOf(owner)) return null;
-      if (key === 'Resources' && isDict(value)) return this.resourcesOf(owner, value);
+      if (key === 'Resources' && isDict(value)) return usedResources(owner, value, needed);
       if (key === 'DR' && isDict(value))
         return new Dict({ Font: value.get('Font'), Encoding: value.get('Encoding') });
       if ((key === 'A' || key === 'Dest') && isLeftOut(targetPage(owner))) return null;
@@ -90,12 +90,6 @@ export class PageExtractor {
         names && new Dict({ EmbeddedFiles: names.get('EmbeddedFiles'), JavaScript: names.get('JavaScript') }),
       OpenAction: isLeftOut(openingPage) ? undefined : catalog.get('OpenAction'),
     });
-  }
-
-  private resourcesOf(owner: Dict, all: Dict): Dict {
-    const used = this.resources.get(owner) ?? indirect(usedResources(owner, all));
-    this.resources.set(owner, used);
-    return used;
   }
 }
 

@@ -14,9 +14,14 @@ function contentsOf(owner: Dict): Uint8Array[] {
 
 /**
  * The resources that `owner` really draws with. Many programs give all pages one list, through which each
- * would carry the pictures of all others.
+ * would carry the pictures of all others. `needed` gathers those that the new file holds anyway.
  */
-export function usedResources(owner: Dict, resources: Dict): Dict {
+export function usedResources(owner: Dict, resources: Dict, needed: Set<PdfValue>): Dict {
+  const listed = [...resources.entries.values()]
+    .filter(isDict)
+    .flatMap(({ entries }) => [...entries.values()]);
+  if (listed.every((resource) => needed.has(resource))) return resources;
+
   const used = new Dict({ ProcSet: resources.get('ProcSet') });
   const names = new Set(USED_UNNAMED);
   const collectNames = (drawer: Dict): void =>
@@ -27,6 +32,7 @@ export function usedResources(owner: Dict, resources: Dict): Dict {
     for (const category of resources.entries.keys()) {
       const resource = resources.dict(category)?.get(name);
       if (resource === undefined) continue;
+      needed.add(resource);
       used.set(category, (used.dict(category) ?? new Dict()).assign({ [name]: resource }));
       if (borrowsResources(resource)) collectNames(resource);
     }

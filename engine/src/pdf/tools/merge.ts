@@ -6,7 +6,7 @@ import { newProtection, ObjectBudget, parsePdf } from '../file/load';
 import type { Pdf } from '../file/pdf';
 import { savePdf } from '../file/save';
 import { joinPdfs } from '../structure/join';
-import type { Tool } from './tool';
+import { fewAtOnce, type Tool } from './tool';
 
 export const merge: Tool<'merge'> = async ({ files, out }, context) => {
   if (files.length < MERGE_INPUTS.min || files.length > MERGE_INPUTS.max) {
@@ -23,13 +23,10 @@ export const merge: Tool<'merge'> = async ({ files, out }, context) => {
     });
   }
 
-  const pdfs: Pdf[] = [];
   const budget = new ObjectBudget();
-  for (const [index, source] of sources.entries()) {
-    context.progress(index, files.length + 1);
-    pdfs.push(await parsePdf(await source.read(0, source.sizeBytes), files[index]?.password, budget));
-  }
-  context.progress(files.length, files.length + 1);
+  const pdfs = await fewAtOnce(context, sources, async (source, index) =>
+    parsePdf(await source.read(0, source.sizeBytes), files[index]?.password, budget),
+  );
   await drawFieldsLeftToReaders(context.assets, pdfs);
   const password = files.find((file) => file.password)?.password;
   const protection = password ? await newProtection(password) : undefined;

@@ -4,20 +4,17 @@ import { loadPdf } from '../file/load';
 import { savePdf } from '../file/save';
 import { removeAttachments } from '../structure/attachments';
 import { PageExtractor } from '../structure/extract';
-import type { Tool } from './tool';
+import { fewAtOnce, type Tool } from './tool';
 
 export const split: Tool<'split'> = async ({ file, out, ranges: typedRanges }, context) => {
   const pdf = await loadPdf(context, file);
   const ranges = parsePageRanges(typedRanges, pdf.pages.length);
   const extractor = new PageExtractor(pdf);
-  const parts = [];
-  for (const [index, range] of ranges.entries()) {
-    context.progress(index, ranges.length);
+  return fewAtOnce(context, ranges, async (range, index) => {
     const part = extractor.extract(pdf.pages.slice(range.first - 1, range.last));
     if (part.pages.length < pdf.pages.length) removeAttachments(part);
-    parts.push({ range, file: await savePdf(context, out, part, `part-${index + 1}.pdf`) });
-  }
-  return parts;
+    return { range, file: await savePdf(context, out, part, `part-${index + 1}.pdf`) };
+  });
 };
 
 export const sortPages: Tool<'sortPages'> = async ({ file, out, pages: order }, context) => {
