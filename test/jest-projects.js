@@ -3,7 +3,17 @@ const path = require('node:path');
 const rootDir = path.join(__dirname, '..');
 
 /** Packages that ship only ES modules, which Jest has to compile like our own code. */
-const ES_MODULE_PACKAGES = ['@libpdf', '@scure', '@noble', '@zip.js'];
+const ES_MODULE_PACKAGES = [
+  '@libpdf',
+  '@scure',
+  '@noble',
+  '@zip.js',
+  'kdbush',
+  'lodash-es',
+  'nanoid',
+  'rbush',
+  'quickselect',
+];
 
 /** React Native packages, which ship Flow, JSX or ES modules. */
 const REACT_NATIVE_PACKAGES = [

@@ -13,11 +13,19 @@ interface EditorScreenProps {
   headerActions?: ReactNode;
   /** Stands above the document, like a find bar. */
   top?: ReactNode;
+  /** Floats over the document. */
+  overlay?: ReactNode;
   /** The editor's bars, which ride on the keyboard. */
   children: ReactNode;
 }
 
-export function EditorScreen({ editor, headerActions, top, children }: EditorScreenProps): ReactNode {
+export function EditorScreen({
+  editor,
+  headerActions,
+  top,
+  overlay,
+  children,
+}: EditorScreenProps): ReactNode {
   const { t } = useTranslation();
   const isShown = editor.surface.state.status === 'shown';
   return (
@@ -32,7 +40,7 @@ export function EditorScreen({ editor, headerActions, top, children }: EditorScr
       bottom={isShown && children}
     >
       {isShown && top}
-      <SurfaceView surface={editor.surface} />
+      <SurfaceView surface={editor.surface}>{overlay}</SurfaceView>
       {editor.isSaving && (
         <Sheet title={t('editing.saving')}>
           <ProgressBar label={t('editing.saving')} />

@@ -9,6 +9,7 @@ export { library } from './strings/library';
 export { pdfTools } from './strings/pdf-tools';
 export { scanner } from './strings/scanner';
 export { settings } from './strings/settings';
+export { sheetEditor } from './strings/sheet-editor';
 export { subscription } from './strings/subscription';
 export { viewer } from './strings/viewer';
 export { wordEditor } from './strings/word-editor';

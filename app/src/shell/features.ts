@@ -6,6 +6,7 @@ import { library } from '../features/library';
 import { print } from '../features/print';
 import { scanner } from '../features/scanner';
 import { settings } from '../features/settings';
+import { sheetEditor } from '../features/sheet-editor';
 import { subscription } from '../features/subscription';
 import { tools } from '../features/tools';
 import { viewer } from '../features/viewer';
@@ -20,6 +21,7 @@ export const FEATURES: Feature[] = [
   print,
   // Editing
   wordEditor,
+  sheetEditor,
   annotate,
   // Scanning and tools
   tools,

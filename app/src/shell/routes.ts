@@ -15,6 +15,8 @@ export type Routes = {
   Plans: { tier: PaidTier } | undefined;
   /** Opens at `page`, counted from 1. A `picture` is put on that page, ready to be moved and resized. */
   Annotate: { documentId: string; page?: number; picture?: { dataUri: string; aiGenerated: boolean } };
+  /** Opens at the visible sheet `page`, counted from 1. */
+  SheetEditor: { documentId: string; page?: number };
   SortPages: { documentId: string };
   Merge: { documentIds: string[] };
   Split: { documentId: string };

@@ -61,6 +61,8 @@ export interface ViewerCalls {
   /** Highlights every match and shows the next one. An empty query clears the highlights. */
   find: Call<{ query: string }, FindState>;
   findNext: Call<{ step: 1 | -1 }, FindState>;
+  /** The grid's selection as text for the clipboard. */
+  selectedCells: Call<NoParams, string>;
   bookmarks: Call<NoParams, Bookmark[]>;
   /** A small picture of a page as a data URI, so that nothing of a protected file reaches the disk. */
   pageThumbnail: Call<{ page: number }, string>;

@@ -2,3 +2,4 @@ export { inspect, render } from './document';
 export { merge, protect, shrink, split, watermark } from './pdf-tools';
 export { detectPage, scan } from './scan';
 export { replaceText } from './word';
+export { recalculate, setCells } from './sheet';

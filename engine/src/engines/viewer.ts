@@ -22,6 +22,7 @@ export const calls: Handlers<ViewerCalls> = {
   reveal: (passage) => current().view.reveal(passage),
   find: ({ query }, { signal }) => current().finder.find(query, signal),
   findNext: ({ step }) => current().finder.next(step),
+  selectedCells: () => current().view.selectedCells?.() ?? '',
   bookmarks: () => current().view.bookmarks?.() ?? [],
   pageThumbnail: ({ page }) => {
     const { view } = current();

@@ -23,7 +23,7 @@ const LEFT_TO_THE_SYSTEM = /wingdings|webdings|symbol|emoji|math|^noto (?!sans$)
 
 const parserUrls = new Map<string, string>();
 
-async function parserUrl(assets: Assets, format: 'docx' | 'pptx'): Promise<string> {
+async function parserUrl(assets: Assets, format: 'docx' | 'pptx' | 'xlsx'): Promise<string> {
   const known = parserUrls.get(format);
   if (known) return known;
   const wasm = await assets.read(`ooxml/${format}_parser_bg.wasm`);
@@ -55,6 +55,11 @@ export async function layoutInput(
   const renderers = await renderersFor(await OfficePackage.open(sourceOf(zip)));
   const resourceLimits = { maxTotalInflatedBytes: MAX_INFLATED_BYTES };
   return { zip: zip.buffer, options: { ...renderers, wasmUrl, resourceLimits } };
+}
+
+/** What the library needs to draw a workbook's charts. */
+export async function chartOptions(assets: Assets, office: OfficePackage): Promise<LayoutInput['options']> {
+  return { ...(await renderersFor(office)), wasmUrl: await parserUrl(assets, 'xlsx') };
 }
 
 /** Answers the library's wish for a font with the bundled family that has its metrics or its kind. */

@@ -1,15 +1,22 @@
 import { contains, type Address } from './model/address';
 import type { Sheet } from './model/sheet';
-import { allFormulas } from './model/workbook';
-import type { OpenWorkbook } from './open';
+import { allFormulas, type OpenWorkbook } from './model/workbook';
 
 /** Tells which text must stay as it is, because a formula, a table, a pivot table or a list relies on it. */
-export function findFixedText({ workbook }: OpenWorkbook): Promise<(sheet: Sheet, at: Address) => boolean> {
-  const hasFormulas = allFormulas(workbook).length > 0;
-  return Promise.resolve(
-    ({ attachments }, at) =>
-      hasFormulas ||
-      attachments.pivotAreas.some((area) => contains(area, at)) ||
-      attachments.tables.some(({ area }) => contains({ ...area, bottom: area.top }, at)),
+export async function findFixedText(open: OpenWorkbook): Promise<(sheet: Sheet, at: Address) => boolean> {
+  const formulas = allFormulas(open.workbook);
+  const isRead =
+    formulas.length > 0 ? (await import('./calculation/read-text')).textReadBy(open, formulas) : undefined;
+  return (sheet, at) => belongsToStructure(sheet, at) || isRead?.(sheet, at) === true;
+}
+
+function belongsToStructure({ attachments, setup }: Sheet, at: Address): boolean {
+  return (
+    attachments.pivotAreas.some((area) => contains(area, at)) ||
+    attachments.tables.some(
+      ({ area, headerRows, totalsRows }) =>
+        contains(area, at) && (at.row < area.top + headerRows || at.row > area.bottom - totalsRows),
+    ) ||
+    setup.validations.some(({ type, areas }) => type === 'list' && areas.some((area) => contains(area, at)))
   );
 }

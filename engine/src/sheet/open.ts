@@ -2,43 +2,78 @@ import type { DocumentFile } from '@folio/contract/engine/files';
 import { openOffice } from '../ooxml/office-file';
 import type { CallContext } from '../page/context';
 import { shownText } from './locale/display';
-import { conventionsFor, type Conventions } from './locale/locale';
+import { conventionsFor } from './locale/locale';
 import { plainLooks } from './looks/looks';
-import type { Cell } from './model/cell';
-import type { Sheet } from './model/sheet';
-import type { Workbook } from './model/workbook';
+import { cellName } from './model/address';
+import { newCell, type Cell, type Formula } from './model/cell';
+import { putCell } from './model/changes';
+import { cellAt, forEachShownCell, styleIndexAt, type Sheet } from './model/sheet';
+import { allFormulas, visibleSheets, type OpenWorkbook, type Workbook } from './model/workbook';
 import { SheetLayout } from './paint/layout';
 import { roughMeasure, type Measure } from './paint/pen';
 import type { Scene } from './paint/scene';
 import { readWorkbook } from './read/workbook';
 
-/** A workbook as someone in a locale sees it. */
-export interface OpenWorkbook {
-  workbook: Workbook;
-  conventions: Conventions;
-}
+export type { OpenWorkbook };
 
-/** Without a locale, that of the phone is taken. */
+/**
+ * Formulas keep the results that the file holds. Only those that it holds none for are calculated.
+ * Without a locale, that of the phone is taken.
+ */
 export async function openWorkbook(
   context: CallContext,
   file: DocumentFile,
   locale = new Intl.NumberFormat().resolvedOptions().locale,
 ): Promise<OpenWorkbook> {
   const workbook = await readWorkbook(await openOffice(context, file));
-  return { workbook, conventions: conventionsFor(locale, workbook.settings.uses1904Dates) };
+  const open = { workbook, conventions: conventionsFor(locale, workbook.settings.uses1904Dates) };
+  const formulas = allFormulas(workbook);
+  dropPlaceholders(workbook, formulas);
+  const uncalculated = formulas.filter(
+    (formula) => formula.trust === 'unchecked' && cellAt(formula.sheet, formula)?.doubt,
+  );
+  if (uncalculated.length > 0) (await import('./calculation/calculator')).calculateAfresh(open, uncalculated);
+  return open;
+}
+
+/** Some programs that can't calculate store 0 for every formula, and ask Excel to calculate on opening. */
+function dropPlaceholders(workbook: Workbook, formulas: Formula[]): void {
+  if (!workbook.settings.recalculatesOnOpening) return;
+  if (!formulas.every((formula) => cellAt(formula.sheet, formula)?.value === 0)) return;
+  for (const formula of formulas) {
+    const cell = newCell(null, styleIndexAt(formula.sheet, formula), formula);
+    putCell(workbook, formula.sheet, formula, { ...cell, doubt: 'outOfDate' });
+  }
 }
 
 export function textOfCell({ workbook, conventions }: OpenWorkbook, { value, style }: Cell): string {
   return shownText(value, workbook.styles.at(style).numberFormat, conventions);
 }
 
-/** Gets a sheet ready for `paintArea`. */
-export async function sceneOf(
-  { workbook, conventions }: OpenWorkbook,
-  sheet: Sheet,
-  measure: Measure,
-): Promise<Scene> {
-  const { styles } = workbook;
-  const layout = new SheetLayout(sheet, styles, roughMeasure(measure));
-  return Promise.resolve({ sheet, styles, conventions, layout, lookAt: plainLooks(sheet, styles) });
+/** The visible cells that have no result until Excel calculates them, like "Offer!D12". An export names these first. */
+export function outOfDateCells(workbook: Workbook, sheets = visibleSheets(workbook)): string[] {
+  const names: string[] = [];
+  for (const sheet of sheets) {
+    forEachShownCell(sheet, ({ doubt }, row, column) => {
+      if (doubt === 'outOfDate') names.push(`${sheet.name}!${cellName({ row, column })}`);
+    });
+  }
+  return names;
+}
+
+/** Gets a sheet ready for `paintArea`. The code for formulas is large, and only conditional formats need it. */
+export async function sceneOf(open: OpenWorkbook, sheet: Sheet, measure: Measure): Promise<Scene> {
+  const { styles } = open.workbook;
+  const plain = plainLooks(sheet, styles);
+  const hasRules = sheet.setup.formatRules.length > 0;
+  const lookAt = hasRules
+    ? (await import('./looks/conditional')).conditionalLooks(open, sheet, plain)
+    : plain;
+  return {
+    sheet,
+    styles,
+    conventions: open.conventions,
+    layout: new SheetLayout(sheet, styles, roughMeasure(measure)),
+    lookAt,
+  };
 }

@@ -31,6 +31,7 @@ export interface DocumentView {
   reveal: (passage: Passage) => void | Promise<void>;
   /** Highlights every match in place of those of the last search. */
   find: (query: string, signal: AbortSignal) => Promise<Matches>;
+  selectedCells?: () => string;
   bookmarks?: () => Promise<Bookmark[]>;
   pageThumbnail?: (page: number) => Promise<string>;
 }

@@ -13,6 +13,7 @@ import { FindBar } from '../../ui/FindBar';
 import { Screen } from '../../ui/Screen';
 import { useBackButton } from '../../ui/use-back-button';
 import { DocumentMenu } from '../library';
+import { ViewerSelection } from '../sheet-editor';
 import { PageControls } from './PageControls';
 import { SheetTabs } from './SheetTabs';
 import { useDocumentCommands } from './use-document-commands';
@@ -51,6 +52,7 @@ export function ViewerScreen({ route, navigation }: ScreenProps<'Viewer'>): Reac
     <Screen title={document.name} headerActions={headerActions} bottom={bottom}>
       <SurfaceView surface={viewer.surface}>
         <PageControls document={document} viewer={viewer} />
+        <ViewerSelection page={viewer.surface.page} />
       </SurfaceView>
       {isMenuOpen && (
         <DocumentMenu

@@ -32,6 +32,27 @@ export const errors = strings<Record<ErrorCode, string>>({
     aiDeclined: 'AI declined to work on this text. Nothing was counted. Try another part of it.',
     noTextForAi: 'There is no text here for AI to work on.',
     tooMuchTextForAi: 'This is too much text for one AI job. Choose a smaller part.',
+    // Editing a workbook
+    sheetProtected: 'The sheet is protected, so this can’t be changed. Protection can be lifted in Excel.',
+    workbookProtected: 'The workbook’s sheets are protected. Protection can be lifted in Excel.',
+    pivotLocked: 'These cells belong to a pivot table. Change its source data, then refresh it in Excel.',
+    partOfArray: 'These cells belong to an array formula, which can only be cleared as a whole.',
+    notAWorksheet: 'This sheet has no cells to edit.',
+    rowsAreFiltered: 'The selection includes rows that a filter hides. Select only rows that you can see.',
+    partOfMergedCells: 'That would change only a part of some merged cells. Unmerge them first.',
+    mergeHidesValues: 'Merged cells keep only their first value. Clear the other cells first.',
+    wouldBreakTable: 'That would break the table “{{name}}”. Make this change in Excel.',
+    noRoomOnSheet: 'That would reach beyond the sheet’s last row or column.',
+    tooManyCells: 'That is too many cells at once. Select a smaller range.',
+    cellTextTooLong: 'A cell holds at most 32,767 characters.',
+    ambiguousNumber:
+      '“{{text}}” could be a number or a date. Type {{number}} for the number, a date with its year, or an apostrophe first for text.',
+    formulaInvalid: 'There is a mistake in this formula. Check its brackets, quotes and separators.',
+    wrongArgumentCount: 'A function in this formula has too few or too many arguments.',
+    noSuchSheet: 'This workbook has no sheet named “{{name}}”.',
+    sheetNameInvalid: 'Use 1 to 31 characters, without \\ / ? * [ ] : and with no apostrophe at either end.',
+    sheetNameTaken: 'This name is taken. Choose another.',
+    // Passwords
     needsPassword: 'This file needs its password.',
     wrongPassword: 'Incorrect password',
     diskFull: 'The phone’s storage is full. Free some space, then try again. Your documents are unchanged.',
@@ -107,6 +128,35 @@ export const errors = strings<Record<ErrorCode, string>>({
       'Die KI hat diesen Text abgelehnt. Es wurde nichts angerechnet. Versuchen Sie es mit einem anderen Teil.',
     noTextForAi: 'Hier gibt es keinen Text, den die KI bearbeiten könnte.',
     tooMuchTextForAi: 'Das ist zu viel Text für einen KI-Auftrag. Wählen Sie einen kleineren Teil.',
+    // Editing a workbook
+    sheetProtected:
+      'Das Blatt ist geschützt, daher lässt sich das nicht ändern. Der Schutz lässt sich in Excel aufheben.',
+    workbookProtected:
+      'Die Struktur der Arbeitsmappe ist geschützt. Der Schutz lässt sich in Excel aufheben.',
+    pivotLocked:
+      'Diese Zellen gehören zu einer PivotTable. Ändern Sie die Quelldaten und aktualisieren Sie sie in Excel.',
+    partOfArray: 'Diese Zellen gehören zu einer Matrixformel, die sich nur als Ganzes löschen lässt.',
+    notAWorksheet: 'Dieses Blatt hat keine Zellen zum Bearbeiten.',
+    rowsAreFiltered:
+      'Die Auswahl enthält Zeilen, die ein Filter ausblendet. Wählen Sie nur sichtbare Zeilen aus.',
+    partOfMergedCells:
+      'Das würde nur einen Teil verbundener Zellen ändern. Heben Sie die Verbindung zuerst auf.',
+    mergeHidesValues:
+      'Verbundene Zellen behalten nur ihren ersten Wert. Leeren Sie zuerst die übrigen Zellen.',
+    wouldBreakTable: 'Das würde die Tabelle „{{name}}“ beschädigen. Nehmen Sie diese Änderung in Excel vor.',
+    noRoomOnSheet: 'Das würde über die letzte Zeile oder Spalte des Blatts hinausreichen.',
+    tooManyCells: 'Das sind zu viele Zellen auf einmal. Wählen Sie einen kleineren Bereich.',
+    cellTextTooLong: 'Eine Zelle fasst höchstens 32.767 Zeichen.',
+    ambiguousNumber:
+      '„{{text}}“ kann eine Zahl oder ein Datum sein. Schreiben Sie {{number}} für die Zahl, ein Datum mit Jahr oder für Text ein Apostroph davor.',
+    formulaInvalid:
+      'Diese Formel enthält einen Fehler. Prüfen Sie Klammern, Anführungszeichen und Trennzeichen.',
+    wrongArgumentCount: 'Eine Funktion in dieser Formel hat zu wenige oder zu viele Argumente.',
+    noSuchSheet: 'Diese Arbeitsmappe hat kein Blatt namens „{{name}}“.',
+    sheetNameInvalid:
+      'Verwenden Sie 1 bis 31 Zeichen, ohne \\ / ? * [ ] : und ohne Apostroph am Anfang oder Ende.',
+    sheetNameTaken: 'Dieser Name ist schon vergeben. Wählen Sie einen anderen.',
+    // Passwords
     needsPassword: 'Für diese Datei wird das Passwort benötigt.',
     wrongPassword: 'Falsches Passwort',
     diskFull:

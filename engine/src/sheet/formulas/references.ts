@@ -91,12 +91,17 @@ export function ownText(formula: Formula): string {
 
 export function withSheetRenamed(text: string, from: string, to: string): string {
   const isRenamed = (name: string): boolean => name.toLowerCase() === from.toLowerCase();
-  const rewritten = tokenize(text).map((token) => {
-    const [prefix, rest] = splitPrefix(token.value);
-    const names = isReference(token) ? sheetNamesIn(prefix) : [];
+  const renamed = (reference: string): string => {
+    const [prefix, rest] = splitPrefix(reference);
+    const names = sheetNamesIn(prefix);
     return names.some(isRenamed)
       ? prefixFor(...names.map((name) => (isRenamed(name) ? to : name))) + rest
-      : token.value;
+      : reference;
+  };
+  const rewritten = tokenize(text).map((token, index, tokens) => {
+    // Before #REF!, a sheet's name is a token of its own.
+    if (tokens[index + 1]?.value === '!') return renamed(`${token.value}!`).slice(0, -1);
+    return isReference(token) ? renamed(token.value) : token.value;
   });
   return rewritten.join('');
 }

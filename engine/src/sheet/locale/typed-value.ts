@@ -67,3 +67,13 @@ export function currencyFormat(locale: string, sign = localeData(locale).currenc
   const code = getFormatFromId(hasCents ? CURRENCY_FORMAT : WHOLE_CURRENCY_FORMAT, locale);
   return code.replaceAll('"', '').split(localeData(locale).currency).join(`"${sign}"`);
 }
+
+/** An apostrophe before something keeps it text. Phone keyboards curl it. */
+export const TEXT_MARK = /^['‘’‚]/;
+
+/** Where the decimal sign is a comma, Excel reads "12.50" as December 1950 and "1.2345" as 12345. Few mean that. */
+export function looksLikeForeignDecimal(text: string, { locale }: Conventions): boolean {
+  return (
+    localeData(locale).decimal === ',' && /^[-+]?(\d+\.(\d\d?|\d{4,})|0\.\d+)\s*[€%]?$/.test(text.trim())
+  );
+}

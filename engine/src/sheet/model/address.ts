@@ -113,3 +113,15 @@ export function* addressesIn(area: Area): Generator<Address> {
     for (let column = area.left; column <= area.right; column++) yield { row, column };
   }
 }
+
+export const isWholeColumns = (area: Area): boolean => heightOf(area) === ROW_COUNT;
+export const isWholeRows = (area: Area): boolean => widthOf(area) === COLUMN_COUNT;
+
+/** An area, moved as far as it is from one cell to another. */
+export function moved(area: Area, from: Address, to: Address): Area {
+  return areaAt(
+    { row: area.top + to.row - from.row, column: area.left + to.column - from.column },
+    heightOf(area),
+    widthOf(area),
+  );
+}

@@ -21,6 +21,8 @@ export interface Formula extends Readonly<Address> {
   readonly kind: 'plain' | 'array' | 'spill' | 'dataTable';
   /** The cells that hold its results, unless it is plain. */
   results: Area | undefined;
+  /** Whether we get the result that the file held for it. A formula that was typed here is trusted. */
+  trust: 'unchecked' | 'trusted' | 'unreproducible';
   /** Where its cell stands in the sheet's source, if it is as the file has it. */
   readonly origin: number | undefined;
 }
@@ -50,4 +52,18 @@ export function ownFormula(cell: Cell | undefined, { row, column }: Address): Fo
 
 export function hasContent(cell: Cell | undefined): boolean {
   return cell !== undefined && (cell.value !== null || cell.formula !== undefined);
+}
+
+export function newFormula(sheet: Sheet, { row, column }: Address, text: string): Formula {
+  return {
+    sheet,
+    row,
+    column,
+    text,
+    home: { row, column },
+    kind: 'plain',
+    results: undefined,
+    trust: 'trusted',
+    origin: undefined,
+  };
 }

@@ -26,9 +26,11 @@ export class Parts {
     return all.filter(({ isExternal, target }) => isExternal || this.has(target));
   }
 
-  /** The parts of one kind that a part refers to. */
-  async related(part: string, kind: string): Promise<string[]> {
+  /** The parts of these kinds that a part refers to. */
+  async related(part: string, ...kinds: string[]): Promise<string[]> {
     const relationships = await this.relationships(part);
-    return relationships.filter((one) => one.kind === kind && !one.isExternal).map((one) => one.target);
+    return relationships
+      .filter((one) => kinds.includes(one.kind) && !one.isExternal)
+      .map((one) => one.target);
   }
 }

@@ -66,10 +66,9 @@ export interface SheetSetup {
   frozen: { rows: number; columns: number };
   showsGridLines: boolean;
   showsZeros: boolean;
-  /** The area of a filter that hides rows. */
-  filter: Area | undefined;
-  /** For a protected sheet: what it still allows, like "formatCells". */
-  protection: { allows: string[] } | undefined;
+  isFiltered: boolean;
+  /** For a protected sheet: what it still allows, like "formatCells", and where anyone may edit. */
+  protection: { allows: string[]; openAreas: Area[] } | undefined;
   /** By priority. */
   formatRules: FormatRule[];
   validations: Validation[];

@@ -24,7 +24,10 @@ export interface Table {
   headerRows: number;
   totalsRows: number;
   columns: string[];
+  /** Those of its calculated columns, as they read in the first row of data. */
+  columnFormulas: (string | undefined)[];
   isFiltered: boolean;
+  isFromQuery: boolean;
   style?: { name: string; hasStripes: boolean; marksFirstColumn: boolean; marksLastColumn: boolean };
 }
 
@@ -106,4 +109,22 @@ export function forEachShownCell(
     if (!isHidden[column] && !sheet.rows[row]?.isHidden) visit(cell, row, column);
   };
   forEachCell(sheet, visitShown, area);
+}
+
+export function tableAt(sheet: Sheet, at: Address): Table | undefined {
+  return sheet.attachments.tables.find(({ area }) => contains(area, at));
+}
+
+export function dataAreaOf({ area, headerRows, totalsRows }: Table): Area {
+  return { ...area, top: area.top + headerRows, bottom: area.bottom - totalsRows };
+}
+
+/** The areas that neither a table nor a formula's results can grow into. */
+export function reservedAreas({ setup, attachments }: Sheet): Area[] {
+  return [...setup.merges, ...attachments.pivotAreas, ...attachments.tables.map((table) => table.area)];
+}
+
+/** A file does not say why a row is hidden. Like Excel, we take it for filtered out while a filter is on. */
+export function isFiltered({ setup, attachments }: Sheet): boolean {
+  return setup.isFiltered || attachments.tables.some((table) => table.isFiltered);
 }

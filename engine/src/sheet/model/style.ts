@@ -24,6 +24,8 @@ export type Borders = Partial<Record<Side, Border>>;
 /** A format code, or the id of a built-in format, whose code depends on the locale. */
 export type NumberFormat = string | number;
 
+export const BUILT_IN = { general: 0, number: 4, percent: 9, date: 14, time: 20, dateAndTime: 22, text: 49 };
+
 export interface CellStyle {
   font: Font;
   fill: string | undefined;

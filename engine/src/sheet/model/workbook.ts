@@ -1,3 +1,5 @@
+import type { Conventions } from '../locale/locale';
+import { parseArea, type Area } from './address';
 import type { Formula } from './cell';
 import type { Journal } from './journal';
 import type { Parts } from './parts';
@@ -39,6 +41,12 @@ export interface Workbook {
   readonly journal: Journal;
 }
 
+/** A workbook as someone in a locale sees it. */
+export interface OpenWorkbook {
+  workbook: Workbook;
+  conventions: Conventions;
+}
+
 /** A name for a new part in the workbook's own folder. */
 export function partBeside({ mainPart }: Pick<Workbook, 'mainPart'>, name: string): string {
   return mainPart.slice(0, mainPart.lastIndexOf('/') + 1) + name;
@@ -69,4 +77,16 @@ export function firstShownSheet(workbook: Workbook): Sheet {
   const sheet = active && !active.isHidden ? active : visibleSheets(workbook)[0];
   if (!sheet) throw new Error('The workbook shows no sheet.');
   return sheet;
+}
+
+/** The cells of a plain reference like `'My sheet'!$A$1:$A$9`. Without a sheet's name it means `own`. */
+export function cellsNamed(
+  workbook: Workbook,
+  reference: string,
+  own?: Sheet,
+): { sheet: Sheet; area: Area } | undefined {
+  const [, sheetName, cells] = /^(?:'?(.*?)'?!)?([^!]*)$/.exec(reference) ?? [];
+  const sheet = sheetName ? sheetNamed(workbook, sheetName.replaceAll("''", "'")) : own;
+  const area = parseArea(cells);
+  return sheet && area && { sheet, area };
 }

@@ -37,6 +37,10 @@ function readTable(root: XmlElement, part: string): Table[] {
     headerRows: numberOf(root, 'headerRowCount') ?? 1,
     totalsRows: numberOf(root, 'totalsRowCount') ?? 0,
     columns: columns.map((column) => unescapeText(attribute(column, 'name') ?? '')),
+    columnFormulas: columns
+      .map((column) => child(column, 'calculatedColumnFormula'))
+      .map((formula) => (flag(formula, 'array') ? undefined : formula?.text)),
+    isFromQuery: (attribute(root, 'tableType') ?? 'worksheet') !== 'worksheet',
     isFiltered: child(child(root, 'autoFilter'), 'filterColumn') !== undefined,
     style: style && {
       name: attribute(style, 'name') ?? '',

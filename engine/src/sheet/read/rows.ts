@@ -82,8 +82,10 @@ export class RowReader {
     let stored: string | undefined;
     let text: CellText | undefined;
     let formula: Formula | undefined;
+    let isLeftToExcel = false;
     const hasContent = !scanner.isSelfClosing;
     while (hasContent && scanner.nextIn('c')) {
+      if (scanner.name === 'f') isLeftToExcel = isTrue(scanner.attribute('ca'));
       if (scanner.name === 'v') stored = scanner.text();
       else if (scanner.name === 'f') formula = this.readFormula(origin, spills);
       else if (scanner.name === 'is') text = readCellText(scanner);
@@ -91,6 +93,7 @@ export class RowReader {
     if (type === 's' && stored) text = this.strings[Number(stored)] ?? { text: '', runs: undefined };
     const value = text ? text.text : this.valueOf(stored, type);
     const doubt = formula && value === null ? 'outOfDate' : undefined;
+    if (formula && doubt && isLeftToExcel) formula.trust = 'unreproducible';
     return { value, style, formula, runs: text?.runs, doubt, origin };
   }
 
@@ -130,6 +133,7 @@ export class RowReader {
       home,
       kind,
       results,
+      trust: 'unchecked',
       origin,
     };
     if (type === 'shared' && ownText) this.sharedFormulas.set(scanner.attribute('si'), formula);

@@ -1,6 +1,6 @@
 import type { Relationship } from '../../ooxml/relationships';
 import { attribute, child, childElements, parsePart, type XmlElement } from '../../ooxml/xml';
-import { COLUMN_COUNT, parseArea } from '../model/address';
+import { COLUMN_COUNT, parseArea, parseAreas } from '../model/address';
 import type { ColumnRange, Link, SheetSetup } from '../model/setup';
 import type { Styles } from '../model/style';
 import { flag, isTrue, numberOf } from './attributes';
@@ -14,7 +14,7 @@ export function readSetup(frame: string, styles: Styles, relationships: Relation
   const root = parsePart(frame);
   const view = child(child(root, 'sheetViews'), 'sheetView');
   const defaults = child(root, 'sheetFormatPr');
-  const filter = child(root, 'autoFilter');
+
   return {
     columns: childElements(root, 'cols').flatMap((list) => childElements(list).map(readColumnRange)),
     defaultColumnWidth:
@@ -28,8 +28,8 @@ export function readSetup(frame: string, styles: Styles, relationships: Relation
     frozen: readFrozen(view),
     showsGridLines: flag(view, 'showGridLines', child(root, 'sheetData') !== undefined),
     showsZeros: flag(view, 'showZeros', true),
-    filter: child(filter, 'filterColumn') && parseArea(attribute(filter, 'ref')),
-    protection: readProtection(child(root, 'sheetProtection')),
+    isFiltered: child(child(root, 'autoFilter'), 'filterColumn') !== undefined,
+    protection: readProtection(root),
     formatRules: readFormatRules(root, styles),
     validations: readValidations(root),
     links: readLinks(child(root, 'hyperlinks'), relationships),
@@ -59,9 +59,16 @@ function readFrozen(view: XmlElement | undefined): SheetSetup['frozen'] {
 }
 
 /** An attribute that is false allows what it names. */
-function readProtection(element: XmlElement | undefined): SheetSetup['protection'] {
+function readProtection(root: XmlElement): SheetSetup['protection'] {
+  const element = child(root, 'sheetProtection');
   if (!element || !flag(element, 'sheet')) return undefined;
-  return { allows: Object.keys(element.attributes).filter((name) => !isTrue(element.attributes[name])) };
+  const openAreas = childElements(child(root, 'protectedRanges'))
+    .filter((range) => !attribute(range, 'password') && !attribute(range, 'hashValue'))
+    .flatMap((range) => parseAreas(attribute(range, 'sqref')));
+  return {
+    openAreas,
+    allows: Object.keys(element.attributes).filter((name) => !isTrue(element.attributes[name])),
+  };
 }
 
 function readLinks(list: XmlElement | undefined, relationships: Relationship[]): Link[] {

@@ -25,7 +25,7 @@ function pageSizeOf({ layout }: Scene): Size {
 export async function openSheetPages(context: CallContext, file: DocumentFile): Promise<PageSource> {
   const open = await openWorkbook(context, file);
   const sheets = visibleSheets(open.workbook);
-  const images = new SheetImages(open);
+  const images = new SheetImages(context.assets, open);
   const scenes: Promise<Scene>[] = [];
   const sceneAt = (index: number): Promise<Scene> => {
     const sheet = sheets[index];

@@ -3,14 +3,11 @@ import { ownText } from '../formulas/references';
 import { areaAt, areaName, cellName, type Address } from '../model/address';
 import { ownFormula, type Cell, type Formula } from '../model/cell';
 import { cellAt, storedArea, type Row, type Sheet } from '../model/sheet';
-import { CellError } from '../model/values';
+import { storable } from '../model/values';
 import { Scanner } from '../read/scanner';
 import { takeElement } from '../read/strings';
 import { constantContent, resultContent, textXml } from './cell-content';
 import { attributesXml, element, prefixed, prefixOf, replacing, settingAttributes } from './markup';
-
-/** The errors that a file can hold as a plain value. Newer ones take parts of their own, which Excel adds. */
-const STORABLE_ERRORS = ['#NULL!', '#DIV/0!', '#VALUE!', '#REF!', '#NAME?', '#NUM!', '#N/A'];
 
 /** Whether what is stored for a formula is less than its true result. */
 export function needsExcel(cell: Cell | undefined): boolean {
@@ -88,7 +85,7 @@ export class SheetWriter {
     const { prefix } = this;
     const opening = `<${prefix}c r="${cellName(at)}"${cell.style === 0 ? '' : ` s="${cell.style}"`}`;
     const formula = ownFormula(cell, at);
-    if (cell.origin !== undefined && (!formula || this.isAsInFile(formula))) {
+    if (cell.origin !== undefined && (!formula || (formula.kind !== 'spill' && this.isAsInFile(formula)))) {
       const tag = this.tagAt(cell.origin);
       const others = tag.attributesBesides(['r', 's']);
       if (tag.isSelfClosing) return `${opening}${others}/>`;
@@ -106,8 +103,8 @@ export class SheetWriter {
 
   /** `ca` tells Excel to calculate the cell, and tells us that its value was left out on purpose. */
   private formulaXml(formula: Formula, { doubt }: Cell): string {
-    const ca = doubt === 'outOfDate' ? 1 : undefined;
-    if (formula.origin !== undefined && this.isAsInFile(formula)) {
+    const ca = doubt === 'outOfDate' && formula.trust === 'unreproducible' ? 1 : undefined;
+    if (formula.origin !== undefined && formula.kind !== 'spill' && this.isAsInFile(formula)) {
       const tag = this.tagAt(formula.origin);
       while (tag.nextIn('c') && tag.name !== 'f');
       if (!ca) return takeElement(tag);
@@ -124,8 +121,5 @@ export class SheetWriter {
 
 /** A value that is out of date is left out, so that no reader can show it as if it were right. */
 function storedResult({ value, doubt }: Cell): Cell['value'] {
-  if (doubt === 'outOfDate') return null;
-  return value instanceof CellError && !STORABLE_ERRORS.includes(value.code)
-    ? CellError.of('#VALUE!')
-    : value;
+  return doubt === 'outOfDate' ? null : storable(value);
 }

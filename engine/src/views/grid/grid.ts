@@ -29,7 +29,9 @@ interface Place {
 /** A workbook on the screen, a sheet at a time. Only the cells in view are painted. */
 export class Grid implements Touchable {
   listener: GridListener = {};
+  /** The matches of a search, and the cells that were copied. */
   marksIn: (area: Area) => Mark[] = () => [];
+  mark: Mark | undefined;
   private readonly canvas = createCanvas(1, 1);
   private readonly pen = paperOf(this.canvas);
   private readonly places = new Map<Sheet, Place>();
@@ -46,7 +48,7 @@ export class Grid implements Touchable {
     readonly open: OpenWorkbook,
     public scene: Scene,
   ) {
-    this.images = new SheetImages(open);
+    this.images = new SheetImages(assets, open);
     addStyles(styles);
     this.canvas.className = 'grid';
     root.append(this.canvas);
@@ -129,7 +131,8 @@ export class Grid implements Touchable {
   }
 
   private draw(): void {
-    const { pen, scene, viewport, images, marksIn } = this;
+    const { pen, scene, viewport, images } = this;
+    const marksIn = (area: Area): Mark[] => this.marksIn(area).concat(this.mark ?? []);
     pen.setTransform(devicePixelRatio, 0, 0, devicePixelRatio, 0, 0);
     drawFrame(pen, { scene, viewport, images, marksIn, selected: this.selection?.area });
     for (const { area } of panesOf(viewport)) {

@@ -1,9 +1,10 @@
 import { cellsSelected } from '@folio/contract/engine/sheet-grid';
 import { linkTapped, viewMoved, type ViewPosition, type ViewState } from '@folio/contract/engine/viewer';
+import { cellsAsText } from '../../sheet/clipboard-text';
 import { listedCells } from '../../sheet/listed-cells';
-import { areaAt, areaName, contains, parseArea, type Area } from '../../sheet/model/address';
+import { areaAt, areaName, contains, type Area } from '../../sheet/model/address';
 import type { Sheet } from '../../sheet/model/sheet';
-import { firstShownSheet, sheetNamed, visibleSheets } from '../../sheet/model/workbook';
+import { cellsNamed, firstShownSheet, visibleSheets } from '../../sheet/model/workbook';
 import { openWorkbook } from '../../sheet/open';
 import { summarize } from '../../sheet/summary';
 import { throttled } from '../throttled';
@@ -32,6 +33,7 @@ export async function openGridView({
     state: () => reader.state(),
     goTo: (target) => reader.goTo(target),
     find: (query) => Promise.resolve(findInGrid(grid, query, () => reader.tellSelection())),
+    selectedCells: () => (grid.selection ? cellsAsText(open, grid.sheet, grid.selection.area) : ''),
     reveal: async ({ location }) => {
       const listed = listedCells(open.workbook)[location.paragraph];
       if (listed?.page === location.page) await reader.jumpTo(listed.sheet, areaAt(listed));
@@ -96,10 +98,7 @@ class GridReader {
     const link = selection && sheet.setup.links.find(({ area }) => contains(area, selection.active));
     if (link?.url) return this.context.emit(linkTapped, { url: link.url });
     const named = open.workbook.settings.names.find(({ name }) => name === link?.location);
-    const [, sheetName, cells] =
-      /^(?:'?(.*?)'?!)?([^!]*)$/.exec(named?.formula ?? link?.location ?? '') ?? [];
-    const target = sheetName ? sheetNamed(open.workbook, sheetName.replaceAll("''", "'")) : sheet;
-    const area = parseArea(cells);
-    if (target && !target.isHidden && area) void this.jumpTo(target, area);
+    const target = cellsNamed(open.workbook, named?.formula ?? link?.location ?? '', sheet);
+    if (target && !target.sheet.isHidden) void this.jumpTo(target.sheet, target.area);
   }
 }

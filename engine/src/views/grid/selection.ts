@@ -1,14 +1,12 @@
 import {
   areaAt,
   bounds,
-  COLUMN_COUNT,
   cornerOf,
   covers,
-  heightOf,
+  isWholeColumns,
+  isWholeRows,
   overlaps,
-  ROW_COUNT,
   WHOLE_SHEET,
-  widthOf,
   type Address,
   type Area,
 } from '../../sheet/model/address';
@@ -29,9 +27,6 @@ export interface Handle extends Point {
   /** Toward the middle of the selection: 1 at its start, -1 at its end. */
   inward: 1 | -1;
 }
-
-const isWholeColumns = (area: Area): boolean => heightOf(area) === ROW_COUNT;
-const isWholeRows = (area: Area): boolean => widthOf(area) === COLUMN_COUNT;
 
 /** Grows until it cuts through no merged cells, unless it is whole rows or columns. */
 export function selectionOf(sheet: Sheet, wanted: Area): CellSelection {

@@ -1,0 +1,111 @@
+import { sheetNameFault } from '@folio/contract/engine/sheet-editor';
+import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+import InsertRows from 'lucide-react-native/icons/between-horizontal-start';
+import InsertColumns from 'lucide-react-native/icons/between-vertical-start';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import Columns from 'lucide-react-native/icons/columns-3';
+import Copy from 'lucide-react-native/icons/copy';
+import Eraser from 'lucide-react-native/icons/eraser';
+import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
+import PaintBucket from 'lucide-react-native/icons/paint-bucket';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Percent from 'lucide-react-native/icons/percent';
+import Rows from 'lucide-react-native/icons/rows-3';
+import Scissors from 'lucide-react-native/icons/scissors';
+import Table from 'lucide-react-native/icons/table';
+import Type from 'lucide-react-native/icons/type';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Folio } from '../../shell/folio';
+import { useFolio } from '../../shell/folio-context';
+import type { Command } from '../../ui/command';
+import { PromptSheet } from '../../ui/PromptSheet';
+import { Toolbar } from '../../ui/Toolbar';
+import { useMenus } from '../../ui/use-menus';
+import { CellOptions, FontOptions, NumberOptions, type OptionsProps } from './FormatOptions';
+import type { Workbench } from './use-sheet-editor';
+
+const PANELS = { font: FontOptions, cell: CellOptions, number: NumberOptions, rename: RenamePrompt };
+
+export function SheetToolbar({ workbench }: { workbench: Workbench }): ReactNode {
+  const { t } = useTranslation();
+  const folio = useFolio();
+  const { menu, openMenu } = useMenus();
+  const [panel, setPanel] = useState<keyof typeof PANELS>();
+  const Panel = panel && PANELS[panel];
+  const rename = { icon: Pencil, label: t('sheetEditor.renameSheet'), onPress: () => setPanel('rename') };
+  const commands = [
+    ...menu(Scissors, t('edit'), contentCommands(folio, workbench)),
+    { icon: Type, label: t('sheetEditor.font'), onPress: () => setPanel('font') },
+    { icon: PaintBucket, label: t('sheetEditor.cell'), onPress: () => setPanel('cell') },
+    { icon: Percent, label: t('sheetEditor.number'), onPress: () => setPanel('number') },
+    ...menu(Table, t('sheetEditor.lines'), [...lineCommands(folio, workbench), rename]),
+  ];
+  return (
+    <>
+      <Toolbar commands={commands} />
+      {openMenu}
+      {Panel && <Panel workbench={workbench} onClose={() => setPanel(undefined)} />}
+    </>
+  );
+}
+
+function contentCommands({ t, services, attempt }: Folio, { state, call, edit }: Workbench): Command[] {
+  const copy = (cuts: boolean): void =>
+    attempt(async () => services.clipboard.write(await call('copy', { range: state.range, cuts })));
+  const paste = (): void =>
+    attempt(async () => edit({ kind: 'paste', text: await services.clipboard.read() }));
+  return [
+    { icon: Scissors, label: t('sheetEditor.cut'), onPress: () => copy(true) },
+    { icon: Copy, label: t('sheetEditor.copy'), onPress: () => copy(false) },
+    { icon: ClipboardPaste, label: t('sheetEditor.paste'), onPress: paste },
+    { icon: ArrowDownToLine, label: t('sheetEditor.fillDown'), onPress: () => edit({ kind: 'fillDown' }) },
+    { icon: Eraser, label: t('sheetEditor.clear'), onPress: () => edit({ kind: 'clear' }) },
+  ];
+}
+
+function lineCommands({ t, attempt }: Folio, { state, call, edit }: Workbench): Command[] {
+  const command = (icon: Command['icon'], kind: 'insert' | 'delete', lines: 'rows' | 'columns'): Command => ({
+    icon,
+    label: t(`sheetEditor.${kind}.${lines}`),
+    isDestructive: kind === 'delete',
+    onPress: () => edit({ kind, lines }),
+  });
+  const fit = (): void =>
+    attempt(async () => edit({ kind: 'columnWidth', width: await call('fittingWidth', state.range) }));
+  return [
+    command(InsertRows, 'insert', 'rows'),
+    command(InsertColumns, 'insert', 'columns'),
+    command(Rows, 'delete', 'rows'),
+    command(Columns, 'delete', 'columns'),
+    { icon: MoveHorizontal, label: t('sheetEditor.fitWidth'), onPress: fit },
+  ];
+}
+
+function RenamePrompt({ workbench: { state, edit }, onClose }: OptionsProps): ReactNode {
+  const { t } = useTranslation();
+  const { sheetNames, range } = state;
+
+  function rename(typed: string): string | undefined {
+    const name = typed.trim();
+    const fault = sheetNameFault(
+      name,
+      sheetNames.filter((_, index) => index !== range.sheet),
+    );
+    if (fault) return t(`errors.${fault}`);
+    onClose();
+    edit({ kind: 'renameSheet', name });
+    return undefined;
+  }
+
+  return (
+    <PromptSheet
+      title={t('sheetEditor.renameSheet')}
+      field={{ label: t('sheetEditor.name') }}
+      initialText={sheetNames[range.sheet]}
+      submitLabel={t('done')}
+      onSubmit={rename}
+      onClose={onClose}
+    />
+  );
+}

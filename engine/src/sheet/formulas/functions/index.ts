@@ -1,0 +1,31 @@
+import { AGGREGATES } from './aggregates';
+import { CONDITIONAL } from './conditional';
+import type { SheetFunction } from './function';
+import { LAMBDA_HELPERS } from './lambdas';
+import { libraryFunction } from './library';
+import { LOGIC } from './logic';
+import { LOOKUPS } from './lookups';
+import { NUMBERS } from './numbers';
+import { REFERENCES } from './references';
+import { SUBTOTALS } from './subtotals';
+import { TEXT } from './text';
+
+/** Those that work on references, choose among their arguments, follow the locale, or have to be quick. */
+const OWN = new Map(
+  Object.entries({
+    ...AGGREGATES,
+    ...CONDITIONAL,
+    ...LAMBDA_HELPERS,
+    ...LOGIC,
+    ...LOOKUPS,
+    ...NUMBERS,
+    ...REFERENCES,
+    ...SUBTOTALS,
+    ...TEXT,
+  }),
+);
+
+/** `name` is in English capitals, without a prefix. */
+export function functionNamed(name: string): SheetFunction | undefined {
+  return OWN.get(name) ?? libraryFunction(name);
+}
