@@ -16,7 +16,7 @@ export type Routes = {
   /** Opens at `page`, counted from 1. A `picture` is put on that page, ready to be moved and resized. */
   Annotate: { documentId: string; page?: number; picture?: { dataUri: string; aiGenerated: boolean } };
   /** Opens at the visible sheet `page`, counted from 1. */
-  SheetEditor: { documentId: string; page?: number };
+  SheetEditor: { documentId: string; page?: number; isNew?: boolean };
   SortPages: { documentId: string };
   Merge: { documentIds: string[] };
   Split: { documentId: string };

@@ -30,12 +30,11 @@ export interface CellFormat {
   vertical: string;
   wraps: boolean;
   numberStyle: NumberStyle;
+  decimals: number;
 }
 
 export interface FormatChange extends Partial<CellFormat> {
   borders?: BorderStyle;
-  /** One more or one fewer. */
-  decimals?: 1 | -1;
 }
 
 export type SheetEdit =

@@ -1,7 +1,7 @@
 import { textOf } from '@folio/contract/engine/paragraphs';
-import { editing } from '../../../test/engine/workbook';
-import { nodeContext } from '../../../test/engine/context';
-import { formula, xlsx } from '../../../test/fixtures/xlsx';
+import { editing } from '@folio/test/engine/workbook';
+import { nodeContext } from '@folio/test/engine/context';
+import { formula, xlsx } from '@folio/test/fixtures/xlsx';
 import { sourceOf } from '../page/context';
 import { cornerOf, parseArea } from './model/address';
 import { sceneOf } from './open';

@@ -7,6 +7,7 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDocument } from '../../documents/use-documents';
+import { useRetiringBlank } from '../../editing/blank-document';
 import { EditorScreen } from '../../editing/EditorScreen';
 import type { EnginePage } from '../../engine/engine-page';
 import { useFind } from '../../engine/use-find';
@@ -27,6 +28,7 @@ export function SheetEditorScreen({ route }: ScreenProps<'SheetEditor'>): ReactN
   const { editor, workbench } = useSheetEditor(useDocument(route.params.documentId));
   const { attempt } = useFolio();
   const isReady = workbench !== undefined;
+  useRetiringBlank(route.params.documentId, sheetEditorEngine, route.params.isNew);
 
   const showViewedSheet = useEffectEvent(() => {
     const viewed = workbench?.state.sheets[(route.params.page ?? 0) - 1];

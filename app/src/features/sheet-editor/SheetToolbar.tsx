@@ -6,7 +6,6 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Columns from 'lucide-react-native/icons/columns-3';
 import Copy from 'lucide-react-native/icons/copy';
 import Eraser from 'lucide-react-native/icons/eraser';
-import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import PaintBucket from 'lucide-react-native/icons/paint-bucket';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Percent from 'lucide-react-native/icons/percent';
@@ -16,36 +15,54 @@ import Table from 'lucide-react-native/icons/table';
 import Type from 'lucide-react-native/icons/type';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import type { Folio } from '../../shell/folio';
 import { useFolio } from '../../shell/folio-context';
 import type { Command } from '../../ui/command';
 import { PromptSheet } from '../../ui/PromptSheet';
 import { Toolbar } from '../../ui/Toolbar';
+import { useBackButton } from '../../ui/use-back-button';
 import { useMenus } from '../../ui/use-menus';
-import { CellOptions, FontOptions, NumberOptions, type OptionsProps } from './FormatOptions';
+import { CellPanel, FontPanel, NumberPanel } from './FormatPanels';
 import type { Workbench } from './use-sheet-editor';
 
-const PANELS = { font: FontOptions, cell: CellOptions, number: NumberOptions, rename: RenamePrompt };
+/** They open above the toolbar and not in a sheet, so that the cells stay in view and in reach. */
+const PANELS = [
+  { name: 'font', icon: Type, Panel: FontPanel },
+  { name: 'cell', icon: PaintBucket, Panel: CellPanel },
+  { name: 'number', icon: Percent, Panel: NumberPanel },
+] as const;
+const MAX_PANEL_SHARE = 0.28;
 
 export function SheetToolbar({ workbench }: { workbench: Workbench }): ReactNode {
   const { t } = useTranslation();
   const folio = useFolio();
   const { menu, openMenu } = useMenus();
-  const [panel, setPanel] = useState<keyof typeof PANELS>();
-  const Panel = panel && PANELS[panel];
-  const rename = { icon: Pencil, label: t('sheetEditor.renameSheet'), onPress: () => setPanel('rename') };
+  const { height } = useWindowDimensions();
+  const [open, setOpen] = useState<(typeof PANELS)[number]>();
+  const [isRenaming, setIsRenaming] = useState(false);
+  useBackButton(open && (() => setOpen(undefined)));
+  const rename = { icon: Pencil, label: t('sheetEditor.renameSheet'), onPress: () => setIsRenaming(true) };
   const commands = [
     ...menu(Scissors, t('edit'), contentCommands(folio, workbench)),
-    { icon: Type, label: t('sheetEditor.font'), onPress: () => setPanel('font') },
-    { icon: PaintBucket, label: t('sheetEditor.cell'), onPress: () => setPanel('cell') },
-    { icon: Percent, label: t('sheetEditor.number'), onPress: () => setPanel('number') },
+    ...PANELS.map((panel) => ({
+      icon: panel.icon,
+      label: t(`sheetEditor.${panel.name}`),
+      isOn: panel === open,
+      onPress: () => setOpen(panel === open ? undefined : panel),
+    })),
     ...menu(Table, t('sheetEditor.lines'), [...lineCommands(folio, workbench), rename]),
   ];
   return (
     <>
+      {open && (
+        <ScrollView key={open.name} style={{ maxHeight: height * MAX_PANEL_SHARE }}>
+          <open.Panel workbench={workbench} />
+        </ScrollView>
+      )}
       <Toolbar commands={commands} />
       {openMenu}
-      {Panel && <Panel workbench={workbench} onClose={() => setPanel(undefined)} />}
+      {isRenaming && <RenamePrompt workbench={workbench} onClose={() => setIsRenaming(false)} />}
     </>
   );
 }
@@ -64,25 +81,28 @@ function contentCommands({ t, services, attempt }: Folio, { state, call, edit }:
   ];
 }
 
-function lineCommands({ t, attempt }: Folio, { state, call, edit }: Workbench): Command[] {
+function lineCommands({ t }: Folio, { edit }: Workbench): Command[] {
   const command = (icon: Command['icon'], kind: 'insert' | 'delete', lines: 'rows' | 'columns'): Command => ({
     icon,
     label: t(`sheetEditor.${kind}.${lines}`),
     isDestructive: kind === 'delete',
     onPress: () => edit({ kind, lines }),
   });
-  const fit = (): void =>
-    attempt(async () => edit({ kind: 'columnWidth', width: await call('fittingWidth', state.range) }));
   return [
     command(InsertRows, 'insert', 'rows'),
     command(InsertColumns, 'insert', 'columns'),
     command(Rows, 'delete', 'rows'),
     command(Columns, 'delete', 'columns'),
-    { icon: MoveHorizontal, label: t('sheetEditor.fitWidth'), onPress: fit },
   ];
 }
 
-function RenamePrompt({ workbench: { state, edit }, onClose }: OptionsProps): ReactNode {
+function RenamePrompt({
+  workbench: { state, edit },
+  onClose,
+}: {
+  workbench: Workbench;
+  onClose: () => void;
+}): ReactNode {
   const { t } = useTranslation();
   const { sheetNames, range } = state;
 

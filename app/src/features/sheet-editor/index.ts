@@ -1,29 +1,20 @@
 import { sheetEngine } from '@folio/contract/engine/sheet';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { runJob } from '../../jobs/use-job';
+import type { Document } from '../../documents/document';
+import { addBlank } from '../../editing/blank-document';
 import type { Feature } from '../../shell/feature';
 import type { Folio } from '../../shell/folio';
-import type { Navigation } from '../../shell/routes';
 import { SheetEditorScreen } from './SheetEditorScreen';
 
 export { ViewerSelection } from './ViewerSelection';
 
-async function createWorkbook(folio: Folio, navigation: Navigation): Promise<void> {
-  const { t } = folio;
-  const results = await runJob(folio, {
-    kind: 'import',
-    title: t('sheetEditor.creating'),
-    inputs: [],
-    work: async ({ call, out }) => {
-      const file = await call(sheetEngine, 'newWorkbook', {
-        sheetName: t('sheetEditor.sheetName', { number: 1 }),
-        out,
-      });
-      return [{ name: t('sheetEditor.workbookName'), file }];
-    },
-  });
-  if (results?.[0]) navigation.navigate('SheetEditor', { documentId: results[0].id });
+function addBlankWorkbook(folio: Folio): Promise<Document> {
+  const { jobPage, t } = folio;
+  const sheetName = t('sheetEditor.sheetName', { number: 1 });
+  return addBlank(folio, t('sheetEditor.newWorkbook'), (out) =>
+    jobPage.call(sheetEngine, 'newWorkbook', { sheetName, out }),
+  );
 }
 
 export const sheetEditor: Feature = {
@@ -43,7 +34,9 @@ export const sheetEditor: Feature = {
       group: 'create',
       icon: FileSpreadsheet,
       label: (t) => t('sheetEditor.newWorkbook'),
-      run: ({ folio, navigation }) => createWorkbook(folio, navigation),
+      detail: (t) => t('sheetEditor.newWorkbookDetail'),
+      run: async ({ folio, navigation }) =>
+        navigation.navigate('SheetEditor', { documentId: (await addBlankWorkbook(folio)).id, isNew: true }),
     },
   ],
 };

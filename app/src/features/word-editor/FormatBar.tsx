@@ -13,7 +13,7 @@ import { IconButton } from '../../ui/Button';
 import type { Command } from '../../ui/command';
 import { useTheme } from '../../ui/theme';
 import { useBackButton } from '../../ui/use-back-button';
-import { ButtonRow } from './ButtonRow';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { listCommands, switchCommands } from './commands';
 import { EditorSheet, type SheetName } from './EditorSheet';
 import { ItemBar } from './ItemBar';

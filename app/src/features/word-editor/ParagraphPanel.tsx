@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../i18n/use-locale';
 import { Row } from '../../ui/Row';
 import { StepperRow } from '../../ui/StepperRow';
-import { ButtonRow } from './ButtonRow';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { alignmentCommands, listCommands } from './commands';
 import { styleLabel } from './style-label';
 import type { WordTools } from './use-word-editor';

@@ -8,7 +8,7 @@ import { StepperRow } from '../../ui/StepperRow';
 import { Swatches } from '../../ui/Swatches';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
-import { ButtonRow } from './ButtonRow';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { switchCommands } from './commands';
 import type { WordTools } from './use-word-editor';
 

@@ -11,11 +11,11 @@ import { formatOf } from '@folio/contract/formats';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { takeIn } from '../../documents/import';
 import { useDocument } from '../../documents/use-documents';
+import { useRetiringBlank } from '../../editing/blank-document';
 import { useEditor, type Editor } from '../../editing/use-editor';
 import { useEngineEvent } from '../../engine/use-engine-event';
 import { useFolio } from '../../shell/folio-context';
 import type { Routes } from '../../shell/routes';
-import { retireBlankDocument } from './new-document';
 
 /** What the editor's bars and sheets work with. */
 export interface WordTools {
@@ -59,10 +59,7 @@ export function useWordEditor({ documentId, passage, page: firstPage = 1, isNew 
     if (state.status === 'shown') attempt(() => arrive());
   }, [state.status, attempt]);
 
-  useEffect(
-    () => (isNew ? () => folio.attempt(() => retireBlankDocument(folio, documentId)) : undefined),
-    [folio, documentId, isNew],
-  );
+  useRetiringBlank(documentId, wordEditorEngine, isNew);
 
   async function pickPicture(): Promise<void> {
     const [photo] = await services.inbox.pickPhotos({ several: false });

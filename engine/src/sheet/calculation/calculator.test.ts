@@ -1,8 +1,8 @@
 import { translateFormulaToR1C1 } from '@borgar/fx/xlsx';
 import { FUNCTION_NAMES } from '@folio/contract/engine/sheet-functions';
 import fc from 'fast-check';
-import { editing } from '../../../../test/engine/workbook';
-import { formula, xlsx } from '../../../../test/fixtures/xlsx';
+import { editing } from '@folio/test/engine/workbook';
+import { formula, xlsx } from '@folio/test/fixtures/xlsx';
 import { functionNamed } from '../formulas/functions/index';
 import { shapeOf } from '../formulas/program';
 import { copiedText } from '../formulas/references';

@@ -30,14 +30,9 @@ export async function format(
   requireAllowed(sheet, 'formatCells');
   const change: StyleChange = look;
   if (numberStyle) change.numberFormat = formatFor(numberStyle, conventions);
-  if (decimals) {
+  if (decimals !== undefined) {
     const { numberFormat } = workbook.styles.at(styleIndexAt(sheet, cornerOf(area)));
-    change.numberFormat = withDecimals(
-      numberFormat,
-      decimals,
-      cellAt(sheet, cornerOf(area))?.value ?? null,
-      conventions,
-    );
+    change.numberFormat = withDecimals(change.numberFormat ?? numberFormat, decimals, conventions);
   }
   if (borders === 'none') clearBordersAround(target);
   await restyle(target, (at) => (borders ? { ...change, borders: bordersAt(at, area, borders) } : change));

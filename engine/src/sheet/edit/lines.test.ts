@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { editing } from '../../../../test/engine/workbook';
-import { formula, xlsx } from '../../../../test/fixtures/xlsx';
-import { makeEdits, sheetEdits } from '../../../../test/fixtures/sheet-edits';
+import { editing } from '@folio/test/engine/workbook';
+import { formula, xlsx } from '@folio/test/fixtures/xlsx';
+import { makeEdits, sheetEdits } from '@folio/test/fixtures/sheet-edits';
 import { freshResults } from '../calculation/fresh-results';
 
 const file = xlsx(

@@ -5,9 +5,9 @@ import { currencyFormat } from '../locale/typed-value';
 import { BUILT_IN, type NumberFormat } from '../model/style';
 import type { CellValue } from '../model/values';
 
-const MAX_DECIMALS = 15;
+const MAX_GENERAL_DECIMALS = 9;
 /** Text that only looks like digits, or a number's places before and after the point with any exponent. */
-const PLACES = /"[^"]*"|\[[^\]]*\]|[\\_*].|([#0][#0,]*?)(?:\.([0#?]*))?(,*(?:[eE][+-][0#]+)?)(?![#0,.])/g;
+const PLACES = /"[^"]*"|\[[^\]]*\]|[\\_*].|([#0][#0,]*?)(?:\.[0#?]*)?(,*(?:[eE][+-][0#]+)?)(?![#0,.])/g;
 
 export function formatFor(style: NumberStyle, { locale }: Conventions): NumberFormat {
   return style === 'currency' ? currencyFormat(locale) : BUILT_IN[style];
@@ -21,19 +21,23 @@ export function numberStyleOf(format: NumberFormat, conventions: Conventions): N
     : type;
 }
 
-/** A format with one decimal more or fewer. A cell without a format starts from those that its value has. */
-export function withDecimals(
+/** A cell without a format shows as many as its value has. */
+export function decimalsOf(
   format: NumberFormat,
-  step: 1 | -1,
-  value: CellValue,
+  value: CellValue | undefined,
   conventions: Conventions,
-): NumberFormat {
+): number {
+  const { type, maxDecimals } = localFormat(format, conventions).info;
+  if (type !== 'general') return maxDecimals;
+  return typeof value === 'number' ? value.toFixed(MAX_GENERAL_DECIMALS).replace(/^.*\.|0+$/g, '').length : 0;
+}
+
+export function withDecimals(format: NumberFormat, count: number, conventions: Conventions): NumberFormat {
   const { code, info } = localFormat(format, conventions);
   if (info.isDate || info.isText || info.type === 'fraction') return format;
-  const own = typeof value === 'number' ? (String(Number(value.toFixed(9))).split('.')[1] ?? '') : '';
-  const start = info.type === 'general' ? `0.${'0'.repeat(own.length)}` : code;
-  return start.replace(PLACES, (part, whole?: string, decimals: string = '', rest: string = '') => {
-    const count = Math.min(MAX_DECIMALS, decimals.length + step);
-    return whole ? `${whole}${count > 0 ? `.${'0'.repeat(count)}` : ''}${rest}` : part;
-  });
+  const decimals = count > 0 ? `.${'0'.repeat(count)}` : '';
+  if (info.type === 'general') return `0${decimals}`;
+  return code.replace(PLACES, (part, whole?: string, rest: string = '') =>
+    whole ? whole + decimals + rest : part,
+  );
 }

@@ -1,12 +1,12 @@
 import type { ActiveCell, CellRange, SheetEditorState } from '@folio/contract/engine/sheet-editor';
 import { listSeparator } from '../locale/formula-text';
 import { areaAt, cellName, cornerOf, overlaps } from '../model/address';
-import { columnAt, styleIndexAt } from '../model/sheet';
+import { cellAt, columnAt, styleIndexAt } from '../model/sheet';
 import { summarize } from '../summary';
 import { inputAt } from './cell-input';
 import type { WorkbookEditor } from './editor';
 import { lockOn } from './locks';
-import { numberStyleOf } from './number-styles';
+import { decimalsOf, numberStyleOf } from './number-styles';
 import type { Cells } from './target';
 import { choicesAt } from './validation';
 
@@ -57,6 +57,7 @@ function activeCell({ open, calculator }: WorkbookEditor, { sheet, area }: Cells
       vertical,
       wraps,
       numberStyle,
+      decimals: decimalsOf(numberFormat, cellAt(sheet, at)?.value, open.conventions),
     },
     columnWidth: columnAt(sheet, at.column)?.width ?? sheet.setup.defaultColumnWidth,
     lock: lockOn(open.workbook, { sheet, area: areaAt(at) }),

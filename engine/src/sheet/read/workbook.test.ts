@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { formula, xlsx } from '../../../../test/fixtures/xlsx';
+import { formula, xlsx } from '@folio/test/fixtures/xlsx';
 import { OfficePackage } from '../../ooxml/package';
 import { sourceOf } from '../../page/context';
 import { shownText } from '../locale/display';

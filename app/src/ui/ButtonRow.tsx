@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { IconButton } from '../../ui/Button';
-import type { Command } from '../../ui/command';
-import { space } from '../../ui/theme';
+import { IconButton } from './Button';
+import type { Command } from './command';
+import { space } from './theme';
 
 /** Icon buttons that share the width, and scroll sideways if it is too small. */
 export function ButtonRow({ commands }: { commands: Command[] }): ReactNode {
