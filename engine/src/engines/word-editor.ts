@@ -45,7 +45,6 @@ export const calls: Handlers<WordEditorCalls> = {
       ? restoreDraft(looks, await readDraftFile(context, draft, file.password))
       : new WordEditor(looks);
     opened = { file, editor, surface: new EditorSurface(editor, context, appearance) };
-    await opened.surface.start();
   },
   writeDraft: ({ out }, context) =>
     writeDraftFile(context, out, draftOf(current().editor), current().file.password),

@@ -1,4 +1,5 @@
 import type { InputFile, OutputFolder, WrittenDocument } from '@folio/contract/engine/files';
+import { CHUNK_BYTES } from '@folio/contract/engine/protocol';
 import type { Extension } from '@folio/contract/formats';
 import { sourceOf, type Bytes, type ByteSource, type CallContext } from '../page/context';
 import { OfficePackage } from './package';
@@ -9,7 +10,9 @@ const ZIP_FIRST_BYTE = 0x50;
 
 /** The zip of an Office file. A protected file is decrypted in memory only. */
 export async function openOfficeZip(context: CallContext, file: OfficeFile): Promise<ByteSource> {
-  const source = await context.open(file);
+  const opened = await context.open(file);
+  // A small file crosses the channel in one piece sooner than part by part.
+  const source = opened.sizeBytes <= CHUNK_BYTES ? sourceOf(await opened.read(0, opened.sizeBytes)) : opened;
   const [firstByte] = await source.read(0, 1);
   if (firstByte === ZIP_FIRST_BYTE) return source;
   const { decryptOffice } = await import('./encryption/container');

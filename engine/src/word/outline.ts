@@ -10,8 +10,8 @@ export interface Outlined extends Range {
   contentStart: number;
 }
 
-/** About two screens of text. */
-const STRETCH_LENGTH = 12_000;
+/** About a screen of text. */
+const STRETCH_LENGTH = 8000;
 
 export const BLOCK_NAMES = new Set(['p', 'tbl', 'altChunk', 'AlternateContent', 'oMathPara', 'oMath']);
 const HOLDS_PARAGRAPH = /<(?:\w+:)?p[\s/>]/;

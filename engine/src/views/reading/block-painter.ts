@@ -11,7 +11,7 @@ import { span, type ItemPainter } from './item-painter';
 
 /** About how high a stretch will be on the screen, going by the length of its XML. */
 export function estimatedHeightPx({ start, end }: Range): number {
-  return Math.ceil((end - start) / 10);
+  return Math.ceil((end - start) / 8);
 }
 
 export function styleParagraph(looks: Looks, element: HTMLElement, properties: string): void {

@@ -1,36 +1,36 @@
-import { BUNDLED_FACES } from '../../fonts/catalogue';
-import { installFont } from '../../fonts/load';
+import { BUNDLED_FACES, type Face } from '../../fonts/catalogue';
+import { fontBytes, installFont } from '../../fonts/load';
 import type { Assets } from '../../page/context';
 
-const TEXT = 'p, .run';
-
-/** Loads just the faces that the text in an element is set in. */
-export async function installFontsOf(assets: Assets, element: Element): Promise<void> {
-  const holders = [element, ...Array.from(element.querySelectorAll(TEXT))].filter(
-    ({ firstChild }) => firstChild instanceof Text,
+function faceOf(run: Element): Face[] {
+  const { fontFamily, fontWeight, fontStyle } = getComputedStyle(run);
+  const [isBold, isItalic] = [fontWeight === '700', fontStyle === 'italic'];
+  return BUNDLED_FACES.filter(
+    ({ family, bold, italic }) => fontFamily.includes(family) && bold === isBold && italic === isItalic,
   );
-  const faces = holders.flatMap((holder) => {
-    const { fontFamily, fontWeight, fontStyle } = getComputedStyle(holder);
-    const [isBold, isItalic] = [fontWeight === '700', fontStyle === 'italic'];
-    return (
-      BUNDLED_FACES.find(
-        ({ family, bold, italic }) => fontFamily.includes(family) && bold === isBold && italic === isItalic,
-      ) ?? []
-    );
-  });
-  await Promise.all(Array.from(new Set(faces), (face) => installFont(assets, face)));
 }
 
-/** Goes on loading faces as text is added to an element or restyled in it. */
-export function keepFontsInstalled(assets: Assets, element: Element): void {
+/** Loads just the faces that the text in an element is set in, and adds them together so that it reflows once. */
+export async function installFontsOf(assets: Assets, element: Element): Promise<void> {
+  const runs = element.matches('.run') ? [element] : Array.from(element.querySelectorAll('.run'));
+  const faces = [...new Set(runs.flatMap(faceOf))];
+  await Promise.all(faces.map((face) => fontBytes(assets, face)));
+  await Promise.all(faces.map((face) => installFont(assets, face)));
+}
+
+/** Loads faces as text is shown, added or restyled. Until one is there, the text is in a like font of the system. */
+export function keepFontsInstalled(assets: Assets, sheet: Element): void {
+  const afterPainting = (element: Element): void =>
+    void requestAnimationFrame(() =>
+      setTimeout(() => void installFontsOf(assets, element).catch(console.error)),
+    );
+
+  afterPainting(sheet);
   new MutationObserver((records) => {
     const changed = records.flatMap(({ type, target, addedNodes }) =>
       type === 'attributes' ? [target] : Array.from(addedNodes),
     );
-    for (const node of new Set(changed)) {
-      const holder = node instanceof Element ? node : node.parentElement;
-      // The text stays readable in the system's font.
-      if (holder) installFontsOf(assets, holder).catch(console.error);
-    }
-  }).observe(element, { subtree: true, childList: true, attributeFilter: ['style'] });
+    const elements = changed.filter((node) => node instanceof Element);
+    if (elements[0]) afterPainting(elements.length === 1 ? elements[0] : sheet);
+  }).observe(sheet, { subtree: true, childList: true, attributeFilter: ['style'] });
 }

@@ -41,8 +41,11 @@ export async function openWordView(request: ViewRequest, mode: ViewMode | undefi
   const start = mode === 'reading' ? position : position && { ...position, offset: 0 };
   const view = new ReadingView({ ...request, position: start }, paper, source);
   keepFontsInstalled(context.assets, paper.sheet);
-  await installFontsOf(context.assets, paper.sheet);
-  if (start) view.goTo(start);
+  if (start) {
+    // The fonts decide where lines break, and so where the place is.
+    await installFontsOf(context.assets, paper.sheet);
+    view.goTo(start);
+  }
   return view;
 }
 

@@ -9,7 +9,7 @@ import type { CallContext } from '../../page/context';
 import { describeSelection } from '../../word/editing/describe';
 import type { WordEditor } from '../../word/editing/editor';
 import { Search } from '../../word/editing/search';
-import { installFontsOf, keepFontsInstalled } from '../reading/fonts-in-use';
+import { keepFontsInstalled } from '../reading/fonts-in-use';
 import { ItemPainter } from '../reading/item-painter';
 import { Paper } from '../reading/paper';
 import { addStyles, createSurface } from '../surface';
@@ -38,6 +38,7 @@ export class EditorSurface {
     const items = new ItemPainter(editor.looks, labels, (id) => editor.additions.pictures.get(id)?.bytes);
     this.paper = new Paper(createSurface(appearance), 'word');
     this.paper.sheet.style.cssText = editor.looks.documentCss();
+    this.paper.sheet.classList.add('editable');
     addStyles(proseMirrorStyles + styles);
     this.decorations = new Decorations(editor, labels.comment);
     this.view = new EditorView(this.paper.sheet, {
@@ -55,9 +56,10 @@ export class EditorSurface {
       ...editorInput(editor),
     });
     editor.onChange = (transactions) => this.show(transactions);
+    this.start();
   }
 
-  async start(): Promise<void> {
+  private start(): void {
     const { paper, view, context } = this;
     this.showSelection();
     paper.onMove(() => foldAroundScreen(this.editor, view, paper));
@@ -66,7 +68,6 @@ export class EditorSurface {
       view.dom.addEventListener(type, () => this.markSelection(type === 'blur'));
     this.report();
     keepFontsInstalled(context.assets, paper.sheet);
-    await installFontsOf(context.assets, paper.sheet);
   }
 
   get search(): Search {

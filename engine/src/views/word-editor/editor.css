@@ -1,4 +1,4 @@
-.paper:has(> .ProseMirror) {
+.paper.editable {
   --hidden-text: inline;
   display: flex;
   padding: 0;
@@ -15,8 +15,7 @@
 
 .ProseMirror td {
   min-width: 28px;
-  outline: 1px dotted var(--rule);
-  outline-offset: -1px;
+  border: 1px dotted var(--rule);
 }
 
 .ProseMirror .field,

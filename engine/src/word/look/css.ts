@@ -1,7 +1,7 @@
 // Word's formats as CSS. Each level sets only what it says itself and inherits the rest, so the page's
 // nesting of document, cell, paragraph and run gives Word's own order of precedence.
 import { HIGHLIGHTS } from '@folio/contract/engine/word-editor';
-import { substituteFor } from '../../fonts/catalogue';
+import { substituteFor, type Family } from '../../fonts/catalogue';
 import { isOn, isTrue, pointsOf, type Attributes, type Format } from '../format';
 import { brightnessOf, type Theme } from './theme';
 
@@ -12,6 +12,11 @@ const EIGHTH_POINTS = 8;
 const SINGLE_LINE_HEIGHT = 1.25;
 const AUTO_SPACING_POINTS = 14;
 
+const SYSTEM_FONTS: Partial<Record<Family, string>> = {
+  Tinos: 'serif',
+  Caladea: 'serif',
+  Cousine: 'monospace',
+};
 const ALIGNMENTS: Record<string, string> = {
   center: 'center',
   right: 'end',
@@ -40,6 +45,10 @@ export function scaled(points: number | undefined): string | undefined {
 
 export function highlightColor(highlight: Attributes | undefined): string | undefined {
   return Object.entries(HIGHLIGHTS).find(([name]) => name === highlight?.val)?.[1];
+}
+
+function fontStack(family: Family): string {
+  return `'${family}',${SYSTEM_FONTS[family] ?? 'sans-serif'}`;
 }
 
 function either(property: Attributes | undefined, on: string, off: string): string | undefined {
@@ -76,7 +85,7 @@ export function textCss(theme: Theme, format: Format): Declarations {
   const pick = (name: string): Attributes | undefined =>
     (isComplexScript && format[`${name}Cs`]) || format[name];
   return {
-    'font-family': font && `'${substituteFor(font)}',sans-serif`,
+    'font-family': font && fontStack(substituteFor(font)),
     '--size': scaled(pointsOf(pick('sz')?.val, HALF_POINTS)),
     'font-weight': either(pick('b'), '700', '400'),
     'font-style': either(pick('i'), 'italic', 'normal'),

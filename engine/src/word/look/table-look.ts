@@ -23,7 +23,8 @@ const LOOK_BITS = {
 };
 const USUAL_LOOK = '04A0';
 
-/** A table shrinks to the screen until its columns are this narrow on average. Beyond that it scrolls. */
+/** Columns shrink to this share or this width to fit the screen. Beyond that the table scrolls. */
+const LEAST_SCALE = 0.75;
 const NARROWEST_COLUMN_POINTS = 58;
 
 const VERTICAL_ALIGNMENTS: Record<string, string> = { center: 'middle', bottom: 'bottom' };
@@ -82,9 +83,10 @@ export class TableStyle {
 export function tableCss({ word }: Looks, table: Omit<TableShape, 'rows'>): string {
   const { jc, bidiVisual, tblW } = new TableStyle(word.styles, table.propertiesElement).format;
   const widths = columnWidths(table.grid);
+  const narrowest = sum(widths.map((width) => Math.min(width * LEAST_SCALE, NARROWEST_COLUMN_POINTS)));
   const natural = tblW?.type === 'pct' || sum(widths) === 0 ? '1000%' : scaled(sum(widths));
   return cssText({
-    width: `min(${natural},max(100%,${scaled(widths.length * NARROWEST_COLUMN_POINTS)}))`,
+    width: `min(${natural},max(100%,${scaled(narrowest)}))`,
     'margin-inline': { center: 'auto', right: 'auto 0', end: 'auto 0' }[jc?.val ?? ''],
     direction: isOn(bidiVisual) ? 'rtl' : undefined,
   });
