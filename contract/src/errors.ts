@@ -72,6 +72,10 @@ export type ErrorCode =
   | 'doesNotFit'
   // The Word editor
   | 'textNotFound'
+  // Conversion
+  | 'noSuchConversion'
+  | 'nothingToConvert'
+  | 'noTables'
   // Any call
   | 'noSuchPage'
   | 'layoutFailed'

@@ -15,7 +15,7 @@ export async function libraryAssets(): Promise<Asset[]> {
     folder('pdfjs', 'pdfjs-dist/wasm', /^(jbig2|openjpeg|qcms_bg)\.wasm$/),
     // The Liberation fonts beside these are GPL, so Arimo is served in their place.
     folder('pdfjs', 'pdfjs-dist/standard_fonts', /^Foxit/),
-    folder('ooxml', '@silurus/ooxml/dist', /\.wasm$/),
+    folder('ooxml', '@silurus/ooxml/dist', /\.wasm$|^mathjax-stix2\.js$/),
   ]);
   return [...groups.flat(), licencesAsset()];
 }

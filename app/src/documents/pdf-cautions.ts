@@ -1,8 +1,8 @@
 import type { DocumentFile } from '@folio/contract/engine/files';
 import { pdfPreviewEngine, type PdfCaution } from '@folio/contract/engine/pdf-preview';
-import { FolioError } from '@folio/contract/errors';
 import type { Folio } from '../shell/folio';
 import type { Document } from './document';
+import { askToGoOn, warnBeforeExport } from './export-cautions';
 
 /**
  * Unlocks a Document that is about to be changed, and explains each of `cautions` that holds for it.
@@ -13,20 +13,16 @@ export async function unlockForChange(
   document: Document,
   cautions: PdfCaution[],
 ): Promise<DocumentFile> {
-  const { passwords, jobPage, services, t } = folio;
+  const { passwords, jobPage, t } = folio;
   const file = await passwords.unlock(document);
+  await warnBeforeExport(folio, file);
   if (file.extension !== 'pdf') return file;
   const found = await jobPage.call(pdfPreviewEngine, 'cautions', { file });
   for (const caution of found.filter((each) => cautions.includes(each))) {
-    const goesOn = await services.dialogs.ask({
+    await askToGoOn(folio, {
       title: t(`pdfTools.cautions.${caution}.title`, { name: document.name }),
       message: t(`pdfTools.cautions.${caution}.message`),
-      choices: [
-        { value: false, label: t('cancel'), style: 'cancel' },
-        { value: true, label: t('pdfTools.cautions.goOn') },
-      ],
     });
-    if (!goesOn) throw new FolioError('cancelled');
   }
   return file;
 }

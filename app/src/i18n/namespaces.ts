@@ -2,6 +2,7 @@ export { aiGate } from './strings/ai-gate';
 export { appLock } from './strings/app-lock';
 export { archive } from './strings/archive';
 export { annotate } from './strings/annotate';
+export { convert } from './strings/convert';
 export { errors } from './strings/errors';
 export { general } from './strings/general';
 export { idCopy } from './strings/id-copy';

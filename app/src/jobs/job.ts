@@ -45,6 +45,8 @@ export interface JobTools {
   call: CallEngine;
   /** A folder that is removed when the job ends. */
   out: OutputFolder;
+  /** How the user writes numbers and dates. */
+  locale: string;
   signal: AbortSignal;
   report: (progress: Progress) => void;
 }

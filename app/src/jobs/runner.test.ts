@@ -14,6 +14,7 @@ async function setUp() {
     background,
     device: { keepAwake: (work) => work() },
     answers: [],
+    locale: () => 'en-US',
   });
   const run = (work: JobRequest['work']) =>
     runner.run({ kind: 'split', title: 'Splitting', inputs: [], work });

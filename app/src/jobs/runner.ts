@@ -24,6 +24,7 @@ interface RunnerParts {
   device: Pick<Device, 'keepAwake'>;
   /** What any job's engine may ask of the app. */
   answers: Answer[];
+  locale: () => string;
 }
 
 /** Runs jobs one at a time. A job gives all of its Documents or none, and leaves no other file. */
@@ -93,6 +94,7 @@ export class JobRunner {
       });
     return {
       out: outputFolder(folder),
+      locale: this.parts.locale(),
       signal,
       report,
       call: (engine, method, params, options) => {

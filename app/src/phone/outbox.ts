@@ -13,15 +13,19 @@ function ignoreClosedDialog(error: unknown): void {
   if (!hasNativeCode(error, 'ERR_PRINT_INCOMPLETE')) throw error;
 }
 
+/** The receiver sees the file's own name, and may read it long after the call has returned. */
+async function copyForOthers(path: string, fileName: string): Promise<string> {
+  const folder = new Directory(Paths.cache, SHARED_COPIES, randomUUID());
+  folder.create({ intermediates: true });
+  const copy = new File(folder, fileName);
+  await new File(fileUri(path)).copy(copy);
+  return copy.uri;
+}
+
 export const phoneOutbox: Outbox = {
-  async share({ path, fileName, mimeType }) {
-    // The receiver sees the file's own name, and may read it long after the sheet has closed.
-    const folder = new Directory(Paths.cache, SHARED_COPIES, randomUUID());
-    folder.create({ intermediates: true });
-    const copy = new File(folder, fileName);
-    await new File(fileUri(path)).copy(copy);
-    await shareAsync(copy.uri, { mimeType });
-  },
-  printPdf: (path) => printAsync({ uri: fileUri(path) }).catch(ignoreClosedDialog),
+  share: async ({ path, fileName, mimeType }) =>
+    shareAsync(await copyForOthers(path, fileName), { mimeType }),
+  printPdf: async (path) =>
+    printAsync({ uri: await copyForOthers(path, 'document.pdf') }).catch(ignoreClosedDialog),
   openLink: async (url) => void (await Linking.openURL(url)),
 };

@@ -2,6 +2,7 @@ import { annotate } from '../features/annotate';
 import { appLock } from '../features/app-lock';
 import { archive } from '../features/archive';
 import { idCopy } from '../features/id-copy';
+import { convert } from '../features/convert';
 import { library } from '../features/library';
 import { print } from '../features/print';
 import { scanner } from '../features/scanner';
@@ -24,6 +25,7 @@ export const FEATURES: Feature[] = [
   sheetEditor,
   annotate,
   // Scanning and tools
+  convert,
   tools,
   scanner,
   idCopy,

@@ -62,6 +62,7 @@ export function createFolio(services: Services, features: Feature[]): Folio {
     saveFolder: null,
   });
   const languageNow = (): string => resolveLocale(preferences.getState().language, device.locales()).language;
+  const locale = (): string => resolveLocale(preferences.getState().language, device.locales()).locale;
   const i18n = createI18n(languageNow());
   preferences.subscribe(() => languageNow() !== i18n.language && void i18n.changeLanguage(languageNow()));
   const t: Translate = i18n.getFixedT(null, 'translation');
@@ -89,7 +90,7 @@ export function createFolio(services: Services, features: Feature[]): Folio {
     library,
     passwords: new Passwords(library, jobPage.call),
     jobPage,
-    jobs: new JobRunner({ library, storage, jobPage, background, device, answers }),
+    jobs: new JobRunner({ library, storage, jobPage, background, device, answers, locale }),
     background,
     search: new Search({ library, background, call: jobPage.call, openDatabase: services.openDatabase }),
     relay,

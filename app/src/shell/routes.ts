@@ -17,6 +17,8 @@ export type Routes = {
   Annotate: { documentId: string; page?: number; picture?: { dataUri: string; aiGenerated: boolean } };
   /** Opens at the visible sheet `page`, counted from 1. */
   SheetEditor: { documentId: string; page?: number; isNew?: boolean };
+  /** One Document, or several pictures. */
+  Convert: { documentIds: string[] };
   SortPages: { documentId: string };
   Merge: { documentIds: string[] };
   Split: { documentId: string };

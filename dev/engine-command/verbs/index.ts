@@ -1,3 +1,4 @@
+export { convert } from './convert';
 export { inspect, render } from './document';
 export { merge, protect, shrink, split, watermark } from './pdf-tools';
 export { detectPage, scan } from './scan';

@@ -1,12 +1,13 @@
 // What Word pages and slides share in how they use the layout library.
 import type { DocumentFile } from '@folio/contract/engine/files';
 import { MAX_INFLATED_BYTES } from '@folio/contract/formats';
-import type { fontResolver, LoadOptions } from '@silurus/ooxml/docx';
+import type { fontResolver, LoadOptions, MathRenderer } from '@silurus/ooxml/docx';
 import { BUNDLED_FACES, substituteFor } from '../fonts/catalogue';
 import { fontBytes } from '../fonts/load';
 import { openOfficeZip } from '../ooxml/office-file';
 import { CONTENT_TYPES_PART, OfficePackage } from '../ooxml/package';
 import { sourceOf, type Assets, type CallContext } from '../page/context';
+import { scriptUrl } from '../page/modules';
 import { createCanvas, cutOut, discardCanvas, scaleThatFits } from './canvas';
 import type { Region, Size, TextRun } from './source';
 
@@ -22,6 +23,7 @@ interface LayoutInput {
 const LEFT_TO_THE_SYSTEM = /wingdings|webdings|symbol|emoji|math|^noto (?!sans$)/i;
 
 const parserUrls = new Map<string, string>();
+let mathJax: Promise<MathRenderer> | undefined;
 
 async function parserUrl(assets: Assets, format: 'docx' | 'pptx' | 'xlsx'): Promise<string> {
   const known = parserUrls.get(format);
@@ -30,6 +32,18 @@ async function parserUrl(assets: Assets, format: 'docx' | 'pptx' | 'xlsx'): Prom
   const url = URL.createObjectURL(new Blob([wasm], { type: 'application/wasm' }));
   parserUrls.set(format, url);
   return url;
+}
+
+/** The library would fetch its copy of MathJax from the network, unless that has already run on the page. */
+function equationRenderer(assets: Assets): MathRenderer {
+  const start = async (): Promise<MathRenderer> => {
+    await import(scriptUrl(await assets.read('ooxml/mathjax-stix2.js')));
+    return (await import('@silurus/ooxml/math')).math;
+  };
+  return {
+    loadMathJax: async () => (await (mathJax ??= start())).loadMathJax(),
+    mathMLToSvg: async (mathml) => (await (mathJax ??= start())).mathMLToSvg(mathml),
+  };
 }
 
 /** The library's optional renderers are large, so each is loaded only for a file that may need it. */
@@ -54,7 +68,10 @@ export async function layoutInput(
   const zip = await source.read(0, source.sizeBytes);
   const renderers = await renderersFor(await OfficePackage.open(sourceOf(zip)));
   const resourceLimits = { maxTotalInflatedBytes: MAX_INFLATED_BYTES };
-  return { zip: zip.buffer, options: { ...renderers, wasmUrl, resourceLimits } };
+  return {
+    zip: zip.buffer,
+    options: { ...renderers, math: equationRenderer(context.assets), wasmUrl, resourceLimits },
+  };
 }
 
 /** What the library needs to draw a workbook's charts. */

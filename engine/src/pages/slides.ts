@@ -3,7 +3,7 @@ import { withCode } from '@folio/contract/errors';
 import { fontResolver, PptxPresentation, type PptxTextRunInfo } from '@silurus/ooxml/pptx';
 import type { CallContext } from '../page/context';
 import { bundledFonts, drawRegion, layoutInput, withLineEnds } from './office-layout';
-import type { LinkTarget, PageSource, TextRun } from './source';
+import type { LinkTarget, PageLink, PageSource, Size, TextRun } from './source';
 
 const EMU_PER_POINT = 12_700;
 
@@ -17,9 +17,20 @@ export async function layOutSlides(context: CallContext, file: DocumentFile): Pr
   }
 }
 
+export function slideSize(deck: PptxPresentation): Size {
+  return { width: deck.slideWidth / EMU_PER_POINT, height: deck.slideHeight / EMU_PER_POINT };
+}
+
+export function slideLinks(deck: PptxPresentation, index: number, runs: PptxTextRunInfo[]): PageLink[] {
+  return runs.flatMap((run) => {
+    const target = targetOf(deck, index, run);
+    return target ? [{ ...placeOnSlide(run), target }] : [];
+  });
+}
+
 export async function openSlidePages(context: CallContext, file: DocumentFile): Promise<PageSource> {
   const deck = await layOutSlides(context, file);
-  const size = { width: deck.slideWidth / EMU_PER_POINT, height: deck.slideHeight / EMU_PER_POINT };
+  const size = slideSize(deck);
   const runsOf = (index: number): Promise<PptxTextRunInfo[]> => deck.collectSlideRuns(index, size.width);
   return {
     pageCount: deck.slideCount,
@@ -27,11 +38,7 @@ export async function openSlidePages(context: CallContext, file: DocumentFile): 
     draw: (index, region) =>
       drawRegion(size, region, (canvas, options) => deck.renderSlide(canvas, index, options)),
     text: async (index) => withLineEnds((await runsOf(index)).map(placeOnSlide)),
-    links: async (index) =>
-      (await runsOf(index)).flatMap((run) => {
-        const target = targetOf(deck, index, run);
-        return target ? [{ ...placeOnSlide(run), target }] : [];
-      }),
+    links: async (index) => slideLinks(deck, index, await runsOf(index)),
     close: () => deck.destroy(),
   };
 }

@@ -1,39 +1,52 @@
 import type { DocumentFile } from '@folio/contract/engine/files';
 import { withCode } from '@folio/contract/errors';
-import { DocxDocument, fontResolver, type DocxTextRunInfo } from '@silurus/ooxml/docx';
+import { DocxDocument, fontResolver, type DocxTextRunInfo, type LoadOptions } from '@silurus/ooxml/docx';
 import type { CallContext } from '../page/context';
 import { bundledFonts, drawRegion, layoutInput, withLineEnds } from './office-layout';
-import type { LinkTarget, PageSource, Rect, Size } from './source';
+import type { LinkTarget, PageLink, PageSource, Rect, Size } from './source';
 
-/** Resolves once the first pages are laid out. The rest follow, and `onMorePages` hears of them. */
-export async function layOutWord(
+async function layOutWord(
   context: CallContext,
   file: DocumentFile,
-  onMorePages?: () => void,
+  pacing: LoadOptions,
 ): Promise<DocxDocument> {
   const { zip, options } = await layoutInput(context, file, 'docx');
-  return DocxDocument.load(zip, {
-    ...options,
-    fonts: [fontResolver(bundledFonts(context.assets))],
-    progressiveLayout: true,
-    onLayoutPartial: onMorePages,
-    onLayoutComplete: onMorePages,
-    signal: context.signal,
-  }).catch(failLayout);
+  const fonts = [fontResolver(bundledFonts(context.assets))];
+  return DocxDocument.load(zip, { ...options, ...pacing, fonts, signal: context.signal }).catch(failLayout);
+}
+
+/** Showing the first pages early costs time, so work that needs all of them goes without. */
+export function layOutWholeWord(context: CallContext, file: DocumentFile): Promise<DocxDocument> {
+  return layOutWord(context, file, { progressiveLayout: false });
+}
+
+export function wordPageSize(word: DocxDocument, index: number): Size {
+  const { widthPt, heightPt } = word.pageSize(index);
+  return { width: widthPt, height: heightPt };
+}
+
+export function wordLinks(word: DocxDocument, runs: DocxTextRunInfo[]): PageLink[] {
+  return runs.flatMap((run) => {
+    const target = targetOf(word, run);
+    return target ? [{ ...boxOf(run), target }] : [];
+  });
 }
 
 function failLayout(error: unknown): never {
   throw withCode(error, 'layoutFailed');
 }
 
+/** Resolves once the first pages are laid out. The rest follow. */
 export async function openWordPages(context: CallContext, file: DocumentFile): Promise<PageSource> {
   const listeners: (() => void)[] = [];
-  const word = await layOutWord(context, file, () => listeners.forEach((listener) => listener()));
+  const tell = (): void => listeners.forEach((listener) => listener());
+  const word = await layOutWord(context, file, {
+    progressiveLayout: true,
+    onLayoutPartial: tell,
+    onLayoutComplete: tell,
+  });
 
-  const sizeOf = (index: number): Size => {
-    const { widthPt, heightPt } = word.pageSize(index);
-    return { width: widthPt, height: heightPt };
-  };
+  const sizeOf = (index: number): Size => wordPageSize(word, index);
   const runsOf = (index: number): Promise<DocxTextRunInfo[]> =>
     word.collectPageRuns(index, { width: sizeOf(index).width });
 
@@ -50,11 +63,7 @@ export async function openWordPages(context: CallContext, file: DocumentFile): P
       drawRegion(sizeOf(index), region, (canvas, size) => word.renderPage(canvas, index, size)),
     text: async (index) =>
       withLineEnds((await runsOf(index)).map((run) => ({ ...boxOf(run), text: run.text, angle: 0 }))),
-    links: async (index) =>
-      (await runsOf(index)).flatMap((run) => {
-        const target = targetOf(word, run);
-        return target ? [{ ...boxOf(run), target }] : [];
-      }),
+    links: async (index) => wordLinks(word, await runsOf(index)),
     close: () => word.destroy(),
   };
 }

@@ -1,10 +1,8 @@
+import { A4, sideways } from '../pages/paper';
 import type { Size } from '../pages/source';
 
 // In points.
-export const A4: Size = { width: 595.28, height: 841.89 };
 const LETTER: Size = { width: 612, height: 792 };
-
-const sideways = ({ width, height }: Size): Size => ({ width: height, height: width });
 
 /** A4 or Letter if a page's width by height is within `tolerance` of theirs, and else its own proportions. */
 export function paperSizeFor(aspect: number, tolerance: number): Size {

@@ -1,5 +1,6 @@
 import Printer from 'lucide-react-native/icons/printer';
 import type { Feature } from '../../shell/feature';
+import { printDocument } from './print-document';
 
 export const print: Feature = {
   documentActions: [
@@ -7,9 +8,8 @@ export const print: Feature = {
       group: 'menu',
       icon: Printer,
       label: (t) => t('viewer.print'),
-      // The systems' print services can't open a protected PDF, and it must not be written out in the clear.
-      appliesTo: ({ format, encrypted }) => format === 'pdf' && !encrypted,
-      run: ({ folio, document }) => folio.services.outbox.printPdf(document.localPath),
+      appliesTo: () => true,
+      run: ({ folio, document }) => printDocument(folio, document),
     },
   ],
 };

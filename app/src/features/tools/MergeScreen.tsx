@@ -5,8 +5,8 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { canBecomePdf } from '../../documents/as-pdf';
 import type { Document } from '../../documents/document';
+import { DocumentCard } from '../../documents/DocumentCard';
 import { DocumentPicker } from '../../documents/DocumentPicker';
 import { useDocuments } from '../../documents/use-documents';
 import { useJob } from '../../jobs/use-job';
@@ -19,7 +19,6 @@ import { Screen } from '../../ui/Screen';
 import { moved, SortableGrid } from '../../ui/SortableGrid';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
-import { DocumentCard } from './DocumentCard';
 import { mergeObstacle, prepareMerge } from './merge';
 import { toggled } from './page-order';
 
@@ -86,7 +85,7 @@ export function MergeScreen({ route }: ScreenProps<'Merge'>): ReactNode {
       {isPicking && (
         <DocumentPicker
           title={t('pdfTools.merge.add')}
-          accepts={canBecomePdf}
+          accepts={() => true}
           selectedIds={ids}
           onPick={toggle}
           onClose={() => setIsPicking(false)}

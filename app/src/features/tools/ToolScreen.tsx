@@ -2,10 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Document } from '../../documents/document';
+import { DocumentCard } from '../../documents/DocumentCard';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { FormScreen } from '../../ui/Screen';
-import { DocumentCard } from './DocumentCard';
 
 interface ToolScreenProps {
   tool: 'split' | 'watermark' | 'protect' | 'shrink';

@@ -6,7 +6,6 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Shrink from 'lucide-react-native/icons/shrink';
 import Stamp from 'lucide-react-native/icons/stamp';
-import { canBecomePdf, takesPassword } from '../../documents/as-pdf';
 import type { DocumentAction, Feature } from '../../shell/feature';
 import { MergeScreen } from './MergeScreen';
 import { ProtectScreen } from './ProtectScreen';
@@ -21,9 +20,10 @@ export { runToolAndShow } from './run-tool';
 type ToolName = 'sortPages' | 'merge' | 'split' | 'shrink' | 'watermark' | 'protect' | 'unprotect';
 type ToolScreen = 'SortPages' | 'Split' | 'Shrink' | 'Watermark' | 'Protect';
 
-function tool(name: ToolName): Pick<DocumentAction, 'group' | 'label' | 'detail'> {
+function tool(name: ToolName): Pick<DocumentAction, 'group' | 'label' | 'detail' | 'appliesTo'> {
   return {
     group: 'tools',
+    appliesTo: () => true,
     label: (t) => t(`pdfTools.${name}.title`),
     detail: (t) => t(`pdfTools.${name}.detail`),
   };
@@ -56,16 +56,14 @@ export const tools: Feature = {
     {
       ...tool('merge'),
       icon: Combine,
-      appliesTo: canBecomePdf,
       run: ({ navigation, document }) => navigation.navigate('Merge', { documentIds: [document.id] }),
     },
-    { ...tool('split'), icon: Scissors, appliesTo: canBecomePdf, run: opens('Split') },
-    { ...tool('shrink'), icon: Shrink, appliesTo: canBecomePdf, run: opens('Shrink') },
-    { ...tool('watermark'), icon: Stamp, appliesTo: canBecomePdf, run: opens('Watermark') },
+    { ...tool('split'), icon: Scissors, run: opens('Split') },
+    { ...tool('shrink'), icon: Shrink, run: opens('Shrink') },
+    { ...tool('watermark'), icon: Stamp, run: opens('Watermark') },
     {
       ...tool('protect'),
       icon: Lock,
-      appliesTo: (document) => takesPassword(document) || canBecomePdf(document),
       run: opens('Protect'),
     },
     { ...tool('unprotect'), icon: LockOpen, appliesTo: ({ encrypted }) => encrypted, run: removePassword },
@@ -74,7 +72,7 @@ export const tools: Feature = {
     {
       icon: Combine,
       label: (t) => t('pdfTools.merge.title'),
-      appliesTo: (documents) => documents.length >= MERGE_INPUTS.min && documents.every(canBecomePdf),
+      appliesTo: (documents) => documents.length >= MERGE_INPUTS.min,
       run: ({ navigation, documents }) =>
         navigation.navigate('Merge', { documentIds: documents.map(({ id }) => id) }),
     },

@@ -70,6 +70,11 @@ export const errors = strings<Record<ErrorCode, string>>({
     recognitionFailed: 'The phone’s text recognition failed. Please try again.',
     nothingRecognized: 'No text was recognised. Folio reads upright print in Latin script.',
     alreadySearchable: 'This document’s text can already be searched and copied.',
+    // Conversion
+    noSuchConversion:
+      'Folio can’t convert this into that format. Choose one document, or several pictures, and a format that is offered.',
+    nothingToConvert: 'There is nothing in this document that could be converted.',
+    noTables: 'No table was found in this document. You can convert it to text instead.',
     // PDF tools
     mergeCount: 'Choose {{min}} to {{max}} documents.',
     mergeTooLarge:
@@ -177,6 +182,11 @@ export const errors = strings<Record<ErrorCode, string>>({
     nothingRecognized:
       'Es wurde kein Text erkannt. Folio liest aufrecht stehende Druckschrift in lateinischen Buchstaben.',
     alreadySearchable: 'Der Text dieses Dokuments lässt sich bereits durchsuchen und kopieren.',
+    // Conversion
+    noSuchConversion:
+      'In dieses Format kann Folio das nicht umwandeln. Wählen Sie ein Dokument oder mehrere Bilder und eines der angebotenen Formate.',
+    nothingToConvert: 'Dieses Dokument enthält nichts, was sich umwandeln ließe.',
+    noTables: 'In diesem Dokument wurde keine Tabelle gefunden. Sie können es stattdessen in Text umwandeln.',
     // PDF tools
     mergeCount: 'Wählen Sie {{min}} bis {{max}} Dokumente.',
     mergeTooLarge:

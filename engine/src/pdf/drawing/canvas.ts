@@ -11,6 +11,9 @@ import { loadFont, parseFont } from './typeface';
 
 type Box = [x: number, y: number, width: number, height: number];
 
+/** Letters that are any wider look distorted. */
+const MAX_STRETCH = 1.15;
+
 /** Draws on a canvas. */
 export type Draw = (canvas: PdfCanvas) => void | Promise<void>;
 
@@ -61,6 +64,11 @@ export class PdfCanvas extends ShapeCanvas {
 
   fillText(text: string, x: number, y: number, maxWidth?: number): void {
     this.addText(text, 'fill', this.anchoredAt(x, y, maxWidth));
+  }
+
+  /** Squeezes or stretches text to the width that it was laid out with. */
+  fitText(text: string, x: number, y: number, width: number): void {
+    this.addText(text, 'fill', this.anchoredAt(x, y, width, MAX_STRETCH));
   }
 
   strokeText(text: string, x: number, y: number, maxWidth?: number): void {
@@ -123,13 +131,13 @@ export class PdfCanvas extends ShapeCanvas {
     return { face, size, mode, color, spacing: parseFloat(this.letterSpacing) / size || 0 };
   }
 
-  private anchoredAt(x: number, y: number, maxWidth = Infinity): (size: TextSize) => Matrix {
+  private anchoredAt(x: number, y: number, maxWidth = Infinity, stretch = 1): (size: TextSize) => Matrix {
     const { textAlign, textBaseline, direction } = this;
     const em = parseFont(this.font).size;
     const start = direction === 'rtl' ? 1 : 0;
     const shareBefore = { left: 0, center: 0.5, right: 1, start, end: 1 - start }[textAlign];
     return (size) => {
-      const width = Math.min(size.width, maxWidth);
+      const width = Math.min(size.width * stretch, maxWidth);
       const top = shareAboveBaseline(size);
       const drop = {
         alphabetic: 0,

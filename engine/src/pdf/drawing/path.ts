@@ -1,4 +1,14 @@
-import { IDENTITY, multiply, rotation, transformPoint, type Matrix, type Point } from './matrix';
+import type { Rect } from '../../pages/source';
+import {
+  boundsOf,
+  IDENTITY,
+  invert,
+  multiply,
+  rotation,
+  transformPoint,
+  type Matrix,
+  type Point,
+} from './matrix';
 import { operands } from './operators';
 
 const FULL_TURN = 2 * Math.PI;
@@ -79,6 +89,39 @@ export class PathBuilder {
     this.closePath();
   }
 
+  /** Takes one radius, or one for each corner clockwise from the top left. */
+  roundRect(x: number, y: number, width: number, height: number, radii: number | number[] = 0): void {
+    const fitting = [radii]
+      .flat()
+      .map((radius) => Math.min(radius, Math.abs(width) / 2, Math.abs(height) / 2));
+    const [topLeft = 0, topRight = topLeft, bottomRight = topLeft, bottomLeft = topRight] = fitting;
+    this.moveTo(x + width / 2, y);
+    this.arcTo(x + width, y, x + width, y + height, topRight);
+    this.arcTo(x + width, y + height, x, y + height, bottomRight);
+    this.arcTo(x, y + height, x, y, bottomLeft);
+    this.arcTo(x, y, x + width, y, topLeft);
+    this.closePath();
+  }
+
+  arcTo(cornerX: number, cornerY: number, x: number, y: number, radius: number): void {
+    const inverse = invert(this.matrix);
+    if (!this.current || !inverse) return this.moveTo(cornerX, cornerY);
+    const [fromX, fromY] = transformPoint(inverse, this.current);
+    const [arriving, leaving] = [
+      Math.atan2(cornerY - fromY, cornerX - fromX),
+      Math.atan2(y - cornerY, x - cornerX),
+    ];
+    const turn = Math.atan2(Math.sin(leaving - arriving), Math.cos(leaving - arriving));
+    if (Math.abs(Math.sin(turn)) < 1e-6 || radius === 0) return this.lineTo(cornerX, cornerY);
+    const side = Math.sign(turn);
+    const center = transformPoint(rotation(arriving, [cornerX, cornerY]), [
+      -radius * Math.tan((side * turn) / 2),
+      side * radius,
+    ]);
+    const start = arriving - (side * Math.PI) / 2;
+    this.arc(...center, radius, start, start + turn, turn < 0);
+  }
+
   arc(x: number, y: number, radius: number, from: number, to: number, counterclockwise = false): void {
     this.ellipse(x, y, radius, radius, 0, from, to, counterclockwise);
   }
@@ -107,6 +150,18 @@ export class PathBuilder {
       const end = from + (curve + 1) * step;
       this.bezierCurveTo(...onTangent(end - step, handle), ...onTangent(end, -handle), ...onTangent(end, 0));
     }
+  }
+
+  /** A box on the page that holds the path. */
+  pathBounds(): Rect {
+    return boundsOf(this.segments.flatMap(({ points }) => points));
+  }
+
+  /** The path on the page, as `Path2D` takes it. */
+  svgPath(): string {
+    return this.segments
+      .map(({ operator, points }) => operator.replace('h', 'z').toUpperCase() + points.join(' '))
+      .join('');
   }
 
   /** The path as PDF operators, with `matrix` applied to its points on the page. */

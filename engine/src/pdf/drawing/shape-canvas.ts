@@ -66,6 +66,11 @@ export class ShapeCanvas extends PathBuilder {
     this.operators.push(`${this.pathOperators() || '0 0 0 0 re'} ${rule === 'evenodd' ? 'W*' : 'W'} n`);
   }
 
+  /** Leaves the current path as it is. */
+  clipRect(x: number, y: number, width: number, height: number): void {
+    this.operators.push(`${this.rectangle(x, y, width, height).pathOperators()} W n`);
+  }
+
   fillRect(x: number, y: number, width: number, height: number): void {
     // PDF would paint a hairline for a box without area.
     if (width !== 0 && height !== 0) this.fillPath(this.rectangle(x, y, width, height), 'nonzero');

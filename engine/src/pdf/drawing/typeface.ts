@@ -98,9 +98,9 @@ export function parseFont(font: string): CssFont {
   };
 }
 
-/** As on a canvas, tabs and line breaks are spaces. */
+/** As on a canvas, tabs and line breaks are spaces. So is the no-break space, whose Carlito glyph fontkit can't read. */
 export function drawableText(text: string): string {
-  return text.normalize('NFC').replace(/[\p{Cc}\p{Zl}\p{Zp}]/gu, ' ');
+  return text.normalize('NFC').replace(/[\p{Cc}\p{Zl}\p{Zp}\u00a0]/gu, ' ');
 }
 
 const loaded = new Map<string, Typeface>();

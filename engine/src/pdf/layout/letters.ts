@@ -55,7 +55,10 @@ export function typedText(drawn: string): string {
     .toWellFormed()
     .replace(LIGATURES_AND_LETTER_FORMS, (form) => form.normalize('NFKC'))
     .replace(/[\uf000-\uf0ff]/g, (symbol) => SYMBOLS[symbol] ?? symbol)
-    .replace(/([¨´ˆ˜ˇ])([aeiouncz])/gi, (_, accent: string, letter: string) => `${letter}${ACCENTS[accent]}`)
+    .replace(
+      /([¨´ˆ˜ˇ])([aeiıouncz])/gi,
+      (_, accent: string, letter: string) => `${letter.replace('ı', 'i')}${ACCENTS[accent]}`,
+    )
     .replace(/\u00ad/g, '-')
     .replace(/[\p{Cc}\ufffe\uffff]/gu, '')
     .normalize('NFC');

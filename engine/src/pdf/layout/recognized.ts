@@ -3,19 +3,23 @@ import type { Size } from '../../pages/source';
 import { rotation, transformPoint, type Point } from '../drawing/matrix';
 import { ASCENT, DESCENT } from './letters';
 import type { PageMarks, Word } from './model';
-import { median } from './statistics';
+import { median, sum } from './statistics';
 
 type Recognized = RecognizedLine['words'][number];
 
 const MIN_SKEW_RADIANS = 0.002;
+/** Arial's, on average. Text that is set in it must not need more room than the print did. */
+const LETTER_WIDTH_EMS = 0.48;
+/** What recognition makes of the lines between a table's cells. */
+const TABLE_LINE = /^[|_[\]]+$/;
 
 /** Recognised words as a page's marks. The slant of a crooked scan becomes their angle. */
-export function recognizedMarks(lines: RecognizedLine[], size: Size): PageMarks {
+export function recognizedMarks(lines: RecognizedLine[], size: Size, pointsPerUnit = 1): PageMarks {
   const skew = median(lines.flatMap(slantOf)) ?? 0;
   const angle = Math.abs(skew) < MIN_SKEW_RADIANS ? 0 : skew;
   return {
     size,
-    words: lines.flatMap((line) => wordsOf(line, angle)),
+    words: lines.flatMap((line) => wordsOf(line, angle, pointsPerUnit)),
     rules: [],
     fills: [],
     pictures: [],
@@ -32,23 +36,25 @@ function slantOf({ words }: RecognizedLine): number[] {
   return [Math.atan2(y2 - y1, x2 - x1)];
 }
 
-function wordsOf({ words }: RecognizedLine, angle: number): Word[] {
+function wordsOf({ words }: RecognizedLine, angle: number, scale: number): Word[] {
   const isOnItsSide = Math.abs(Math.sin(angle)) > Math.SQRT1_2;
-  const upright = words.map((word) => {
-    const [x, y] = transformPoint(rotation(-angle), centerOf(word));
-    const { width, height } = word.box;
-    return {
-      text: word.text,
-      x,
-      y,
-      width: isOnItsSide ? height : width,
-      height: isOnItsSide ? width : height,
-    };
-  });
-  const size = Math.max(
-    1,
-    Math.round(median(upright.map(({ text, height }) => height / inkHeightOf(text))) ?? 0),
-  );
+  const upright = words
+    .filter(({ text }) => !TABLE_LINE.test(text))
+    .map((word) => {
+      const [x, y] = transformPoint(rotation(-angle), centerOf(word));
+      const [width, height] = [word.box.width * scale, word.box.height * scale];
+      return {
+        text: word.text,
+        x: x * scale,
+        y: y * scale,
+        width: isOnItsSide ? height : width,
+        height: isOnItsSide ? width : height,
+      };
+    });
+  const byHeight = median(upright.map(({ text, height }) => height / inkHeightOf(text))) ?? 0;
+  const byWidth =
+    sum(upright, ({ width }) => width) / sum(upright, ({ text }) => text.length * LETTER_WIDTH_EMS);
+  const size = Math.max(1, Math.round(upright.length > 2 ? Math.min(byHeight, byWidth) : byHeight));
   const baseline = median(upright.map(({ text, y, height }) => y + height / 2 - descentOf(text) * size)) ?? 0;
   const look = { font: 'Arial', size, bold: false, italic: false, color: '#000000', isRecognized: true };
   return upright.map(({ text, x, width }) => ({

@@ -52,13 +52,18 @@ export function runningLinesOf(page: LinedPage, index: number, pages: LinedPage[
 }
 
 /** A table's repeated heading comes again too, but has its rows close under it. */
+function headsTable(line: Line, next: Line): boolean {
+  return (
+    Math.min(line.phrases.length, next.phrases.length) > 1 &&
+    Math.abs(next.baseline - line.baseline) < 2.6 * line.size
+  );
+}
+
 function leadingLines(fromEdge: Line[], isRunning: (line: Line) => boolean): Line[] {
   let count = 0;
   for (const [index, line] of fromEdge.slice(0, MAX_LINES).entries()) {
     const next = fromEdge[index + 1];
-    const isTableRow =
-      next && line.phrases.length > 2 && next.phrases.length === line.phrases.length && !isRunning(next);
-    if (!isRunning(line) || (isTableRow && Math.abs(next.baseline - line.baseline) < 3 * line.size)) break;
+    if (!isRunning(line) || (next && headsTable(line, next) && !isRunning(next))) break;
     if (!next || Math.abs(next.baseline - line.baseline) > 1.7 * line.size) count = index + 1;
   }
   return count === fromEdge.length ? [] : fromEdge.slice(0, count);

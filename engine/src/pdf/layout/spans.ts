@@ -9,7 +9,7 @@ const MIN_TAB_EMS = 1.6;
 /** After "Ein-" in "Ein- und Ausgang", the hyphen stands for a word's end. */
 const CONJUNCTION = /^(und|oder|bzw|sowie|and|or)\b/;
 
-export function isSameLook(a: Look, b: Look): boolean {
+function isSameLook(a: Look, b: Look): boolean {
   return a === b || lookKey(a) === lookKey(b);
 }
 
@@ -93,7 +93,8 @@ export function joinLines(lines: LookSpan[][]): LookSpan[] {
   return mergeSpans(joined);
 }
 
-function endBefore(end: string, next: string): string {
+/** How a line's text ends where the next line's follows it. */
+export function endBefore(end: string, next: string): string {
   const lastTwo = end.slice(-2);
   if (isWrittenWithoutSpaces(end.slice(-1) + next.charAt(0))) return end;
   if (!/\S[-‐]/.test(lastTwo) || CONJUNCTION.test(next)) return `${end} `;

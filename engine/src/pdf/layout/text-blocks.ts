@@ -3,7 +3,7 @@ import { endsSentence, isBullet, isRightToLeft, isWrittenWithoutSpaces, startsIn
 import { markerOf, wordsOf, type Line } from './lines';
 import type { Alignment, TextBlock } from './model';
 import { joinLines, lineSpans, tabsOf } from './spans';
-import { median, pairsOf, runsOf } from './statistics';
+import { median, pairsOf, runsOf, shareOf } from './statistics';
 
 /** Double spacing, in font sizes from one baseline to the next. */
 const MAX_PITCH = 2.5;
@@ -28,7 +28,9 @@ export function textBlocksOf(lines: Line[], frame: Extent): TextBlock[] {
       pitchOf(above, line) < usualPitch * (readsOn(above, line) ? 1.35 : 1.18),
   );
   return stacks.flatMap((stack) => {
-    const room = around(stack);
+    // Lines that each end a sentence say nothing of where the text would have wrapped.
+    const room =
+      stack.length > 3 && shareOf(stack, ({ text }) => endsSentence(text)) > 0.7 ? frame : around(stack);
     return runsOf(
       stack,
       (line, above, paragraph) => isWrapped(above, line, room, frame) && linesUp(paragraph, above, line),

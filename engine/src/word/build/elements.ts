@@ -40,25 +40,42 @@ interface PlacedPicture {
   width: number;
   height: number;
   description?: string;
+  /** For one that text flows around: its corner, from the page's left edge and from its paragraph's top. */
+  float?: { x: number; y: number };
 }
 
-/** A picture in the line, as the content of a run. */
+const FLOATING =
+  'simplePos="0" relativeHeight="1" behindDoc="0" locked="0" layoutInCell="1" allowOverlap="1" ';
+
+function positionXml({ x, y }: { x: number; y: number }): string {
+  const offset = (points: number): string =>
+    `<wp:posOffset>${Math.round(points * EMU_PER_POINT)}</wp:posOffset>`;
+  return (
+    `<wp:simplePos x="0" y="0"/><wp:positionH relativeFrom="page">${offset(x)}</wp:positionH>` +
+    `<wp:positionV relativeFrom="paragraph">${offset(y)}</wp:positionV>`
+  );
+}
+
+/** A picture, as the content of a run. */
 export function drawingXml(
-  { relationshipId, width, height, description = '' }: PlacedPicture,
+  { relationshipId, width, height, description = '', float }: PlacedPicture,
   isStrict = false,
 ): string {
   const drawingml = (name: string): string => namespaceOf('drawingml', name, isStrict);
   const size = `cx="${Math.round(width * EMU_PER_POINT)}" cy="${Math.round(height * EMU_PER_POINT)}"`;
   const identity = `id="${freshId()}" name="Picture" descr="${escapeXml(description)}"`;
+  const [frame, flags, position, wrap] = float
+    ? ['anchor', FLOATING, positionXml(float), '<wp:wrapSquare wrapText="bothSides"/>']
+    : ['inline', '', '', ''];
   return (
-    `<w:drawing><wp:inline xmlns:wp="${drawingml('wordprocessingDrawing')}" xmlns:a="${drawingml('main')}">` +
-    `<wp:extent ${size}/><wp:docPr ${identity}/>` +
+    `<w:drawing><wp:${frame} ${flags}xmlns:wp="${drawingml('wordprocessingDrawing')}" xmlns:a="${drawingml('main')}">` +
+    `${position}<wp:extent ${size}/>${wrap}<wp:docPr ${identity}/>` +
     '<wp:cNvGraphicFramePr><a:graphicFrameLocks noChangeAspect="1"/></wp:cNvGraphicFramePr>' +
     `<a:graphic><a:graphicData uri="${drawingml('picture')}"><pic:pic xmlns:pic="${drawingml('picture')}">` +
     `<pic:nvPicPr><pic:cNvPr ${identity}/><pic:cNvPicPr/></pic:nvPicPr>` +
     `<pic:blipFill><a:blip ${relationshipAttribute('embed', relationshipId, isStrict)}/><a:stretch><a:fillRect/></a:stretch></pic:blipFill>` +
     `<pic:spPr><a:xfrm><a:off x="0" y="0"/><a:ext ${size}/></a:xfrm><a:prstGeom prst="rect"><a:avLst/></a:prstGeom></pic:spPr>` +
-    '</pic:pic></a:graphicData></a:graphic></wp:inline></w:drawing>'
+    `</pic:pic></a:graphicData></a:graphic></wp:${frame}></w:drawing>`
   );
 }
 

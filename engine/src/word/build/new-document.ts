@@ -75,21 +75,24 @@ function stylesXml(locale: string): string {
   ].join('');
 }
 
+export function partXml(root: string, content: string): string {
+  return `${DECLARATION}<w:${root} xmlns:w="${namespaceOf('wordprocessingml', 'main', false)}">${content}</w:${root}>`;
+}
+
 /**
- * A new Word file with the styles Normal, Title, Subtitle, Heading1 to Heading3, Quote, Caption and Hyperlink.
+ * A new Word file, by default with the styles Normal, Title, Subtitle, Heading1 to 3, Quote, Caption and Hyperlink.
  * `buildBody` gives its blocks and its section, and may add pictures, links and other parts on the way.
  */
 export async function newDocument(
   locale: string,
   buildBody: (edits: PackageEdits, mainPart: string) => string | Promise<string>,
+  styles = stylesXml(locale),
 ): Promise<Bytes> {
   const edits = new PackageEdits(
     await OfficePackage.open(sourceOf(await writeZip([[CONTENT_TYPES_PART, CONTENT_TYPES]]))),
   );
-  const partXml = (root: string, content: string): string =>
-    `${DECLARATION}<w:${root} xmlns:w="${namespaceOf('wordprocessingml', 'main', false)}">${content}</w:${root}>`;
 
-  for (const [kind, content] of Object.entries({ styles: stylesXml(locale), settings: SETTINGS })) {
+  for (const [kind, content] of Object.entries({ styles, settings: SETTINGS })) {
     edits.addPart(`word/${kind}.xml`, partXml(kind, content), `${WORD_CONTENT_TYPE}.${kind}+xml`);
     edits.relate(MAIN_PART, kind, `word/${kind}.xml`);
   }

@@ -71,7 +71,10 @@ export class WordCollector {
     ];
     const word = this.words.at(-1);
     const gap = (from - this.end) / look.size;
-    const isAdjacent = gap < WORD_GAP_EMS && gap > -(continuesRun ? MAX_STEP_BACK_EMS : WORD_GAP_EMS);
+    const isAdjacent =
+      gap < WORD_GAP_EMS &&
+      gap > -(continuesRun ? MAX_STEP_BACK_EMS : WORD_GAP_EMS) &&
+      right > (word?.left ?? 0) + 0.5;
     if (
       word &&
       isAdjacent &&

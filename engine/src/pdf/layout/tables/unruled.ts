@@ -84,14 +84,16 @@ function gridOf(lines: Line[], horizontal: Rule[]): Grid | undefined {
   const rules = horizontal.filter(
     (rule) => sharedWidth(rule, box) > 0 && rule.top > box.top - reach && rule.top < box.bottom + reach,
   );
-  const rows = rowsOf(
-    lines,
-    rules.filter((rule) => widthOf(rule) > widthOf(box) / 2),
-  );
+  const across = rules.filter((rule) => widthOf(rule) > widthOf(box) / 2);
+  const outline = around([
+    { ...box, left: box.left - CELL_PADDING, right: box.right + CELL_PADDING },
+    ...across,
+  ]);
+  const rows = rowsOf(lines, across);
   const edgeBetween = (top: number, bottom: number): number | undefined =>
     rules.find((rule) => rule.top > top - 1 && rule.top < bottom + 1)?.top;
   return {
-    columnEdges: [box.left - CELL_PADDING, ...pairsOf(lanes).map(columnEdge), box.right + CELL_PADDING],
+    columnEdges: [outline.left, ...pairsOf(lanes).map(columnEdge), outline.right],
     rowEdges: [
       edgeBetween(-Infinity, box.top) ?? box.top - 1,
       ...pairsOf(rows.map(around)).map(

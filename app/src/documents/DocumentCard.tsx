@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
-import type { Document } from '../../documents/document';
-import { Thumbnail } from '../../documents/Thumbnail';
-import { formatSize } from '../../i18n/format';
-import { useLocale } from '../../i18n/use-locale';
-import { Text } from '../../ui/Text';
-import { radius, space, useTheme } from '../../ui/theme';
+import type { Document } from './document';
+import { Thumbnail } from './Thumbnail';
+import { formatSize } from '../i18n/format';
+import { useLocale } from '../i18n/use-locale';
+import { Text } from '../ui/Text';
+import { radius, space, useTheme } from '../ui/theme';
 
 interface DocumentCardProps extends AccessibilityProps {
   document: Document;

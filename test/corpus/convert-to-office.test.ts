@@ -1,0 +1,48 @@
+import { textOf } from '@folio/contract/engine/paragraphs';
+import { openParagraphs } from '../../engine/src/paragraphs/open';
+import { nodeContext } from '../engine/context';
+import { convertAll, everyNth, report, spacedOut } from './converting';
+import { corpus } from './corpus';
+import { ooxmlFaults, popplerText, shareOfWords } from './readers';
+
+const faultsIn = (converted: { result: string; password?: string }[]) =>
+  converted.flatMap(({ result, password }) => (password ? [] : ooxmlFaults(result)));
+
+describe('PDF to Word', () => {
+  let conversions: Awaited<ReturnType<typeof convertAll>>;
+
+  beforeAll(async () => {
+    conversions = await convertAll(
+      corpus('pdf').filter(({ facts }) => process.env.CORPUS_ALL || !facts.exercises?.includes('scan')),
+      'docx',
+    );
+  });
+
+  test('every file gives a document that Word would not repair', () => {
+    expect([...conversions.failed, ...faultsIn(everyNth(conversions.converted, 3))]).toEqual([]);
+  });
+
+  test('it keeps at least 95% of the words that Poppler finds', async () => {
+    const shares = [];
+    for (const { name, path, password, result } of conversions.converted) {
+      const { paragraphs } = await openParagraphs(nodeContext(), {
+        access: 'read',
+        path: result,
+        extension: 'docx',
+        password,
+      });
+      const text = paragraphs.map((paragraph) => `${paragraph.label ?? ''} ${textOf(paragraph)}`).join('\n');
+      const expected = popplerText(path, password);
+      if (expected.trim()) shares.push({ name, share: shareOfWords(spacedOut(expected), spacedOut(text)) });
+    }
+    expect(report('Words kept from PDF', shares)).toBeGreaterThanOrEqual(0.95);
+  });
+});
+
+test.each([
+  ['docx', 'xlsx', 'noTables'],
+  ['xlsx', 'docx', 'nothingToConvert'],
+] as const)('%s to %s gives files that Office would not repair', async (folder, to, fairRefusal) => {
+  const { converted, failed } = await convertAll(everyNth(corpus(folder), 6), to);
+  expect([...failed.filter(({ error }) => error !== fairRefusal), ...faultsIn(converted)]).toEqual([]);
+});
