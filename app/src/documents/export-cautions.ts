@@ -23,7 +23,7 @@ export async function askToGoOn(
 
 /** Names the cells whose values can't be relied on, before they leave the workbook. */
 export async function warnOfOutOfDateCells(folio: Folio, sheets: SheetToExport[]): Promise<void> {
-  const cells = sheets.flatMap(({ name, outOfDate }) => outOfDate.map((cell) => `${name}!${cell}`));
+  const cells = sheets.flatMap(({ outOfDate }) => outOfDate);
   if (cells.length === 0) return;
   const named = cells.length > MAX_CELLS_NAMED ? [...cells.slice(0, MAX_CELLS_NAMED), '…'] : cells;
   await askToGoOn(folio, {

@@ -30,7 +30,7 @@ export interface Conversion {
 
 export interface SheetToExport {
   name: string;
-  /** The formula cells whose value can't be relied on, like "B2". */
+  /** The formula cells whose value can't be relied on, like "Offer!B2". */
   outOfDate: string[];
 }
 

@@ -3,11 +3,10 @@ import type { SheetToExport } from '@folio/contract/engine/convert';
 import type { DocumentFile } from '@folio/contract/engine/files';
 import { FolioError } from '@folio/contract/errors';
 import type { CallContext } from '../page/context';
-import { cellName } from '../sheet/model/address';
 import { hasContent } from '../sheet/model/cell';
-import { forEachShownCell, type Sheet } from '../sheet/model/sheet';
+import type { Sheet } from '../sheet/model/sheet';
 import { visibleSheets, type Workbook } from '../sheet/model/workbook';
-import { openWorkbook } from '../sheet/open';
+import { openWorkbook, outOfDateCells } from '../sheet/open';
 
 function sheetsWithContent(workbook: Workbook): Sheet[] {
   return visibleSheets(workbook).filter(
@@ -25,11 +24,8 @@ export function sheetsToExport(workbook: Workbook, chosen: string[] | undefined)
 
 export async function listSheets(context: CallContext, file: DocumentFile): Promise<SheetToExport[]> {
   const { workbook } = await openWorkbook(context, file);
-  return sheetsWithContent(workbook).map((sheet) => {
-    const outOfDate: string[] = [];
-    forEachShownCell(sheet, ({ doubt }, row, column) => {
-      if (doubt === 'outOfDate') outOfDate.push(cellName({ row, column }));
-    });
-    return { name: sheet.name, outOfDate };
-  });
+  return sheetsWithContent(workbook).map((sheet) => ({
+    name: sheet.name,
+    outOfDate: outOfDateCells(workbook, [sheet]),
+  }));
 }

@@ -42,7 +42,7 @@ export const printWorkbook: Print = async (context, { file, sheets, locale, titl
   }
   if (pages.length === 0) throw new FolioError('nothingToConvert', 'The print areas are empty.');
 
-  const images = new SheetImages(open);
+  const images = new SheetImages(context.assets, open);
   const fields = { pageCount: pages.length, fileName: title, locale, now: new Date() };
   await withBitmaps(async (bitmaps) => {
     for (const [index, page] of pages.entries()) {
