@@ -11,11 +11,12 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { IconButton } from './Button';
-import { Icon } from './Icon';
+import { Icon, type IconShape } from './Icon';
 import { radius, space, TOUCH_TARGET, typography, useTheme } from './theme';
 
 interface SearchFieldProps extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing' | 'submitBehavior'> {
   label: string;
+  icon?: IconShape;
   value: string;
   onChangeText: (text: string) => void;
   /** Stands at the end of the field in place of the Clear button. */
@@ -23,12 +24,18 @@ interface SearchFieldProps extends Pick<TextInputProps, 'autoFocus' | 'onSubmitE
   style?: StyleProp<ViewStyle>;
 }
 
-export function SearchField({ label, trailing, style, ...input }: SearchFieldProps): ReactNode {
+export function SearchField({
+  label,
+  icon = Search,
+  trailing,
+  style,
+  ...input
+}: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
     <View style={[styles.field, { backgroundColor: colors.fill }, style]}>
-      <Icon shape={Search} color="mutedText" size={18} />
+      <Icon shape={icon} color="mutedText" size={18} />
       <TextInput
         {...input}
         aria-label={label}

@@ -74,3 +74,5 @@ export const viewMoved: EngineEvent<ViewState> = { name: 'viewMoved' };
 export const selectionChanged: EngineEvent<Selection | null> = { name: 'selectionChanged' };
 /** A link never navigates by itself: the app shows the address and asks. */
 export const linkTapped: EngineEvent<{ url: string }> = { name: 'linkTapped' };
+/** The first pages are on the screen, but the others can't be laid out. */
+export const layoutBrokeOff: EngineEvent<null> = { name: 'layoutBrokeOff' };

@@ -1,4 +1,5 @@
 import {
+  layoutBrokeOff,
   selectionChanged,
   viewerEngine,
   viewMoved,
@@ -47,6 +48,15 @@ export function useViewer(document: Document, passage?: Passage): Viewer {
   const { page, state } = surface;
   const view = state.status === 'shown' ? { ...state.opened, ...moved } : undefined;
 
+  function switchTo(mode: ViewMode): void {
+    lastPlace.note({ mode, position: { page: view?.position.page ?? 1, offset: 0 } });
+    surface.reopen();
+  }
+
+  useEngineEvent(page, layoutBrokeOff, () => {
+    switchTo('reading');
+    showError(new FolioError('layoutFailed'));
+  });
   useEngineEvent(page, selectionChanged, setSelection);
   useEngineEvent(page, viewMoved, (now) => {
     setMoved(now);
@@ -59,9 +69,6 @@ export function useViewer(document: Document, passage?: Passage): Viewer {
     view,
     selection: selection ?? undefined,
     goTo: (position) => attempt(() => page.call(viewerEngine, 'goTo', position)),
-    switchTo: (mode) => {
-      lastPlace.note({ mode, position: { page: view?.position.page ?? 1, offset: 0 } });
-      surface.reopen();
-    },
+    switchTo,
   };
 }

@@ -1,4 +1,10 @@
-import { linkTapped, selectionChanged, viewMoved, type Selection } from '@folio/contract/engine/viewer';
+import {
+  layoutBrokeOff,
+  linkTapped,
+  selectionChanged,
+  viewMoved,
+  type Selection,
+} from '@folio/contract/engine/viewer';
 import { discardCanvas, drawWholePage } from '../../pages/canvas';
 import { openPages } from '../../pages/open';
 import type { PageSource } from '../../pages/source';
@@ -28,6 +34,7 @@ export async function openPagesView({
     onPageReady: () => search?.highlight(),
   });
   search = new PageSearch(source, list);
+  source.layout?.finished().catch(() => context.emit(layoutBrokeOff, null));
   document.addEventListener(
     'selectionchange',
     throttled(() => context.emit(selectionChanged, currentSelection())),

@@ -1,4 +1,5 @@
 import { inputFile } from '@folio/contract/engine/files';
+import { surfaceEngine } from '@folio/contract/engine/surface';
 import { wordEditorEngine } from '@folio/contract/engine/word-editor';
 import { appearance, documentFile, emptyOutput, surfacePage } from '@folio/test/engine/page';
 import { smallPicture } from '@folio/test/engine/word-editor';
@@ -7,6 +8,7 @@ import {
   bold,
   bookmark,
   docx,
+  field,
   listItem,
   paragraph,
   paragraphWith,
@@ -14,13 +16,18 @@ import {
 } from '@folio/test/fixtures/docx';
 import { readFileSync } from 'node:fs';
 
-async function open(...blocks) {
+const open = (...blocks) => openAs('Chrome/140', ...blocks);
+
+/** ProseMirror goes by the user agent in how it takes keys. */
+async function openAs(userAgent, ...blocks) {
   const page = await surfacePage();
   const call = (method, params) => page.call(wordEditorEngine, method, params);
-  await call('open', { file: documentFile('docx', docx(...blocks)), appearance });
-  await call('setTyping', { isTyping: true });
+  await page.call(surfaceEngine, 'restyle', appearance);
   const tab = await page.tab();
   const session = await tab.context().newCDPSession(tab);
+  await session.send('Emulation.setUserAgentOverride', { userAgent });
+  await call('open', { file: documentFile('docx', docx(...blocks)), appearance });
+  await call('setTyping', { isTyping: true });
   return {
     call,
     tab,
@@ -58,6 +65,30 @@ test('list numbers follow as items are typed', async () => {
     'Two',
     'Three',
   ]);
+});
+
+test('on Android, where the browser splits a paragraph itself, both halves keep their format', async () => {
+  const centred = (text) => paragraphWith('<w:jc w:val="center"/>', bold(text));
+  const { press, savedBody } = await openAs('Android 15 Chrome/140', centred('AB'));
+
+  await press('ArrowRight', 'Enter', 'Shift', 'x');
+
+  expect(await savedBody()).toBe(centred('A') + centred('xB'));
+});
+
+test('on Android, where the browser joins paragraphs itself, a field stays a field', async () => {
+  const content = [bold('B'), field('DATE', 'today'), 'C'];
+  const { tab, press, savedBody } = await openAs(
+    'Android 15 Chrome/140',
+    paragraph('A'),
+    paragraph(...content),
+  );
+  await press('End', 'ArrowRight');
+
+  await tab.evaluate(`document.execCommand('delete')`);
+  await press('Shift');
+
+  expect(await savedBody()).toBe(paragraph('A', ...content));
 });
 
 test('a composed word is typed once, also where it moves a bookmark', async () => {

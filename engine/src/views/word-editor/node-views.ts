@@ -5,6 +5,7 @@ import { foldedOf, frameOf, itemOf, paragraphOf, runOf, wrappersOf } from '../..
 import { tableCss } from '../../word/look/table-look';
 import { estimatedHeightPx, styleParagraph, tableFrame, wrapperSpan } from '../reading/block-painter';
 import type { ItemPainter } from '../reading/item-painter';
+import { Drawn } from './drawn';
 
 function box(className: string, label?: string): HTMLElement {
   const element = Object.assign(document.createElement('div'), { className });
@@ -36,8 +37,9 @@ function restyling(
 export function editorViews(
   editor: WordEditor,
   items: ItemPainter,
-): Pick<EditorProps, 'nodeViews' | 'markViews'> {
+): Pick<EditorProps, 'nodeViews' | 'markViews' | 'domParser'> {
   const { looks, labels } = items;
+  const drawn = new Drawn();
   const holding = (dom: HTMLElement): NodeView => ({ dom, contentDOM: dom });
 
   const nodeViews: Record<string, NodeViewConstructor> = {
@@ -49,7 +51,7 @@ export function editorViews(
       const dom = document.createElement('p');
       const propertiesOf = (node: Node): string => paragraphOf(node).properties;
       return restyling(first, holding(dom), propertiesOf, (node) =>
-        styleParagraph(looks, dom, propertiesOf(node)),
+        styleParagraph(looks, drawn.tag(dom, node), propertiesOf(node)),
       );
     },
     table: (first) => {
@@ -72,16 +74,17 @@ export function editorViews(
       return { dom };
     },
     item: (node, { state }, getPos) => ({
-      dom: items.item(itemOf(node), editor.storyAt(state.doc.resolve(getPos() ?? 0))),
+      dom: drawn.tag(items.item(itemOf(node), editor.storyAt(state.doc.resolve(getPos() ?? 0))), node),
     }),
   };
 
   return {
+    domParser: drawn.parser,
     nodeViews,
     markViews: {
-      run: (mark) => ({ dom: items.run(runOf([mark]).properties) }),
-      openWrappers: (mark) => ({ dom: wrapperSpan(wrappersOf([mark])) }),
-      closedWrappers: (mark) => ({ dom: wrapperSpan(wrappersOf([mark])) }),
+      run: (mark) => ({ dom: drawn.tag(items.run(runOf([mark]).properties), mark) }),
+      openWrappers: (mark) => ({ dom: drawn.tag(wrapperSpan(wrappersOf([mark])), mark) }),
+      closedWrappers: (mark) => ({ dom: drawn.tag(wrapperSpan(wrappersOf([mark])), mark) }),
     },
   };
 }

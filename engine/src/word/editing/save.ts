@@ -44,11 +44,14 @@ export async function save(editor: WordEditor): Promise<Bytes> {
 
 /** A picture or a link's address that was deleted must not stay hidden in the file. */
 function dropRemovedContent(edits: PackageEdits, part: Part, sourceNow: string): void {
-  for (const { id, kind } of part.relationships.values()) {
-    const isNamedIn = (source: string): boolean => source.includes(`"${id}"`) || source.includes(`'${id}'`);
-    if (CONTENT_RELATIONSHIPS.includes(kind) && !isNamedIn(sourceNow) && isNamedIn(part.source))
-      edits.unrelate(part.name, id);
-  }
+  const content = [...part.relationships.values()].filter(({ kind }) => CONTENT_RELATIONSHIPS.includes(kind));
+  if (content.length === 0 || sourceNow === part.source) return;
+  const [before, now] = [attributeValuesIn(part.source), attributeValuesIn(sourceNow)];
+  for (const { id } of content) if (before.has(id) && !now.has(id)) edits.unrelate(part.name, id);
+}
+
+function attributeValuesIn(source: string): Set<string> {
+  return new Set(source.match(/(?<==\s?["'])[^"'<]+/g));
 }
 
 /** A note whose mark was deleted must go too, or its text would travel on unseen. */

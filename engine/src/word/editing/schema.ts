@@ -39,7 +39,6 @@ export const schema = new Schema({
       group: 'block',
       content: 'inline*',
       attrs: withDefaults({ ...NEW_PARAGRAPH, properties: '', wrappers: [] }),
-      parseDOM: [{ tag: 'p' }],
     },
     table: {
       group: 'block',
