@@ -55,6 +55,7 @@ export type ErrorCode =
   | 'accessDenied'
   | 'draftDamaged'
   | 'notALibraryArchive'
+  | 'slideTooFull'
   // Scanning and text recognition
   | 'cameraFailed'
   | 'notAPhoto'

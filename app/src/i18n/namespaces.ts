@@ -1,8 +1,9 @@
 export { aiGate } from './strings/ai-gate';
+export { annotate } from './strings/annotate';
 export { appLock } from './strings/app-lock';
 export { archive } from './strings/archive';
-export { annotate } from './strings/annotate';
 export { convert } from './strings/convert';
+export { diagram } from './strings/diagram';
 export { errors } from './strings/errors';
 export { general } from './strings/general';
 export { idCopy } from './strings/id-copy';
@@ -11,6 +12,7 @@ export { pdfTools } from './strings/pdf-tools';
 export { scanner } from './strings/scanner';
 export { settings } from './strings/settings';
 export { sheetEditor } from './strings/sheet-editor';
+export { slides } from './strings/slides';
 export { subscription } from './strings/subscription';
 export { viewer } from './strings/viewer';
 export { wordEditor } from './strings/word-editor';

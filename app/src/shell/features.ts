@@ -1,6 +1,7 @@
 import { annotate } from '../features/annotate';
 import { appLock } from '../features/app-lock';
 import { archive } from '../features/archive';
+import { diagram } from '../features/diagram';
 import { idCopy } from '../features/id-copy';
 import { convert } from '../features/convert';
 import { library } from '../features/library';
@@ -8,6 +9,7 @@ import { print } from '../features/print';
 import { scanner } from '../features/scanner';
 import { settings } from '../features/settings';
 import { sheetEditor } from '../features/sheet-editor';
+import { slides } from '../features/slides';
 import { subscription } from '../features/subscription';
 import { tools } from '../features/tools';
 import { viewer } from '../features/viewer';
@@ -30,6 +32,8 @@ export const FEATURES: Feature[] = [
   scanner,
   idCopy,
   // Translation and AI
+  diagram,
+  slides,
   // The app itself
   subscription,
   settings,

@@ -1,8 +1,16 @@
-import type { Passage } from '@folio/contract/engine/viewer';
+import type { Diagram, LabelledDiagram } from '@folio/contract/engine/diagram';
+import type { Passage, Selection } from '@folio/contract/engine/viewer';
 import type { Meter, PaidTier } from '@folio/contract/relay/tiers';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Document } from '../documents/document';
+
+/** Where a diagram's text comes from. With `isForEditor`, the diagram goes back to the Word editor that is open. */
+interface DiagramSource {
+  documentId?: string;
+  selection?: Selection;
+  isForEditor?: boolean;
+}
 
 export type Routes = {
   Library: undefined;
@@ -29,11 +37,21 @@ export type Routes = {
   ScanReview: undefined;
   ScanRetake: { pageId: string };
   IdCopy: undefined;
+  Slides: undefined;
+  SlidesOutline: undefined;
+  Diagram: DiagramSource;
+  DiagramPreview: DiagramSource & { diagram: Diagram };
   Results: { documentIds: string[] };
   /** Opens at `passage`, or with `query` found, or else where the reader left off. */
   Viewer: { documentId: string; query?: string; passage?: Passage };
   /** Opens at `passage`, or else on `page`. `isNew` marks an empty document that is kept only if it is saved. */
-  WordEditor: { documentId: string; passage?: Passage; page?: number; isNew?: boolean };
+  WordEditor: {
+    documentId: string;
+    passage?: Passage;
+    page?: number;
+    isNew?: boolean;
+    diagram?: LabelledDiagram;
+  };
 };
 
 export type Navigation = NativeStackNavigationProp<Routes>;

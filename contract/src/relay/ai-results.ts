@@ -5,7 +5,7 @@ export const MAX_DIAGRAM_NODES = 40;
 export const MAX_COMPARED_OPTIONS = 6;
 export const MAX_BULLETS = 6;
 /** The most that any one title, bullet, label or cell holds. */
-const MAX_LABEL_CHARS = 200;
+export const MAX_LABEL_CHARS = 200;
 
 const label = v.pipe(v.string(), v.maxLength(MAX_LABEL_CHARS));
 

@@ -1,13 +1,20 @@
-import type { Bytes } from '../page/context';
-import { CONTENT_TYPES_PART, type OfficePackage } from './package';
+import { sourceOf, type Bytes } from '../page/context';
+import { CONTENT_TYPES_PART, OfficePackage } from './package';
 import { relationshipsPartOf } from './relationships';
 import { attribute, childElements, escapeXml, parsePart } from './xml';
+import { writeZip } from './zip';
 
 const NO_RELATIONSHIPS =
   '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n' +
   '<Relationships xmlns="http://schemas.openxmlformats.org/package/2006/relationships"/>';
 
 const STRICT_BASE = 'http://purl.oclc.org/ooxml';
+
+const NO_PARTS =
+  '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n' +
+  '<Types xmlns="http://schemas.openxmlformats.org/package/2006/content-types">' +
+  '<Default Extension="rels" ContentType="application/vnd.openxmlformats-package.relationships+xml"/>' +
+  '<Default Extension="xml" ContentType="application/xml"/></Types>';
 
 /** The address of a namespace, like that of ("drawingml", "main"), as Strict or Transitional files spell it. */
 export function namespaceOf(area: string, name: string, isStrict: boolean): string {
@@ -35,6 +42,13 @@ export class PackageEdits {
   private readonly links: (Link & { kind: string; targetAttributes: string })[] = [];
 
   constructor(private readonly office: OfficePackage) {}
+
+  /** For a file that starts with no parts. */
+  static async ofNewPackage(): Promise<PackageEdits> {
+    return new PackageEdits(
+      await OfficePackage.open(sourceOf(await writeZip([[CONTENT_TYPES_PART, NO_PARTS]]))),
+    );
+  }
 
   /** Gives a part new content. `null` removes it. */
   setPart(name: string, content: string | Uint8Array | null): void {

@@ -6,6 +6,7 @@ import PanelTop from 'lucide-react-native/icons/panel-top';
 import Separator from 'lucide-react-native/icons/separator-horizontal';
 import Superscript from 'lucide-react-native/icons/superscript';
 import Table from 'lucide-react-native/icons/table';
+import Workflow from 'lucide-react-native/icons/workflow';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../i18n/use-locale';
@@ -74,11 +75,15 @@ export function EditorSheet({ name, ...props }: SheetProps & { name: SheetName }
   }
 }
 
-function InsertSheet({ tools: { selection, choices, run, pickPicture }, onShow }: SheetProps): ReactNode {
+function InsertSheet({
+  tools: { selection, choices, run, pickPicture, makeDiagram },
+  onShow,
+}: SheetProps): ReactNode {
   const { t } = useTranslation();
   const labels = WORD_LABELS[useLocale().language];
   const commands: Command[] = [
     { icon: Image, label: labels.picture, onPress: pickPicture },
+    { icon: Workflow, label: t('diagram.title'), detail: t('diagram.detail'), onPress: makeDiagram },
     { icon: Table, label: t('wordEditor.table'), onPress: () => onShow('newTable') },
     { icon: Link, label: t('wordEditor.link'), onPress: () => onShow('link') },
     {

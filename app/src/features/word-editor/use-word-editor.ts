@@ -16,6 +16,7 @@ import { useEditor, type Editor } from '../../editing/use-editor';
 import { useEngineEvent } from '../../engine/use-engine-event';
 import { useFolio } from '../../shell/folio-context';
 import type { Routes } from '../../shell/routes';
+import { useDiagramInsertion } from './use-diagram-insertion';
 
 /** What the editor's bars and sheets work with. */
 export interface WordTools {
@@ -24,10 +25,17 @@ export interface WordTools {
   run: (command: WordCommand) => void;
   setTyping: (isTyping: boolean) => void;
   pickPicture: () => void;
+  makeDiagram: () => void;
 }
 
 /** `tools` are there once the document is on the screen. */
-export function useWordEditor({ documentId, passage, page: firstPage = 1, isNew }: Routes['WordEditor']): {
+export function useWordEditor({
+  documentId,
+  passage,
+  page: firstPage = 1,
+  isNew,
+  diagram,
+}: Routes['WordEditor']): {
   editor: Editor;
   tools?: WordTools;
 } {
@@ -60,6 +68,7 @@ export function useWordEditor({ documentId, passage, page: firstPage = 1, isNew 
   }, [state.status, attempt]);
 
   useRetiringBlank(documentId, wordEditorEngine, isNew);
+  const makeDiagram = useDiagramInsertion(page, documentId, diagram);
 
   async function pickPicture(): Promise<void> {
     const [photo] = await services.inbox.pickPhotos({ several: false });
@@ -75,6 +84,6 @@ export function useWordEditor({ documentId, passage, page: firstPage = 1, isNew 
   return {
     editor,
     tools: selection &&
-      choices && { selection, choices, run, setTyping, pickPicture: () => attempt(pickPicture) },
+      choices && { selection, choices, run, setTyping, makeDiagram, pickPicture: () => attempt(pickPicture) },
   };
 }

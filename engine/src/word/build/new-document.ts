@@ -1,7 +1,5 @@
-import { CONTENT_TYPES_PART, OfficePackage } from '../../ooxml/package';
 import { namespaceOf, PackageEdits } from '../../ooxml/package-edits';
-import { writeZip } from '../../ooxml/zip';
-import { sourceOf, type Bytes } from '../../page/context';
+import type { Bytes } from '../../page/context';
 import { twips } from '../format';
 import { propertyXml, unlessEmpty } from '../properties';
 
@@ -9,10 +7,6 @@ export const WORD_CONTENT_TYPE = 'application/vnd.openxmlformats-officedocument.
 const MAIN_PART = 'word/document.xml';
 
 const DECLARATION = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
-const CONTENT_TYPES =
-  `${DECLARATION}<Types xmlns="http://schemas.openxmlformats.org/package/2006/content-types">` +
-  '<Default Extension="rels" ContentType="application/vnd.openxmlformats-package.relationships+xml"/>' +
-  '<Default Extension="xml" ContentType="application/xml"/></Types>';
 
 /** Without it, Word opens the file in compatibility mode. */
 const SETTINGS =
@@ -88,9 +82,7 @@ export async function newDocument(
   buildBody: (edits: PackageEdits, mainPart: string) => string | Promise<string>,
   styles = stylesXml(locale),
 ): Promise<Bytes> {
-  const edits = new PackageEdits(
-    await OfficePackage.open(sourceOf(await writeZip([[CONTENT_TYPES_PART, CONTENT_TYPES]]))),
-  );
+  const edits = await PackageEdits.ofNewPackage();
 
   for (const [kind, content] of Object.entries({ styles, settings: SETTINGS })) {
     edits.addPart(`word/${kind}.xml`, partXml(kind, content), `${WORD_CONTENT_TYPE}.${kind}+xml`);

@@ -1,0 +1,80 @@
+import { MAX_LABEL_CHARS, type OutlineSlide } from '@folio/contract/relay/ai-results';
+import { Fragment, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { TextField } from '../../ui/TextField';
+import { space } from '../../ui/theme';
+
+interface SlideFieldsProps {
+  number: number;
+  slide: OutlineSlide;
+  onChange: (slide: OutlineSlide) => void;
+}
+
+/** A field for each text that the slide's layout shows. */
+export function SlideFields({ number, slide, onChange }: SlideFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const { layout, columns } = slide;
+  const hasSubtitle = layout !== 'bullets' && layout !== 'twoColumn';
+  const hasBullets = layout === 'bullets' || layout === 'closing';
+  return (
+    <View style={styles.slide}>
+      <TextField
+        label={t('slides.slideTitle', { number })}
+        value={slide.title}
+        maxLength={MAX_LABEL_CHARS}
+        onChangeText={(title) => onChange({ ...slide, title })}
+        style={styles.title}
+      />
+      {hasSubtitle && (
+        <TextField
+          label={t('slides.subtitle')}
+          value={slide.subtitle}
+          maxLength={MAX_LABEL_CHARS}
+          onChangeText={(subtitle) => onChange({ ...slide, subtitle })}
+        />
+      )}
+      {hasBullets && (
+        <BulletsField bullets={slide.bullets} onChange={(bullets) => onChange({ ...slide, bullets })} />
+      )}
+      {columns.map((column, index) => {
+        const changeColumn = (changes: Partial<typeof column>): void =>
+          onChange({
+            ...slide,
+            columns: columns.map((each) => (each === column ? { ...column, ...changes } : each)),
+          });
+        return (
+          <Fragment key={index}>
+            <TextField
+              label={t('slides.columnHeading', { number: index + 1 })}
+              value={column.heading}
+              maxLength={MAX_LABEL_CHARS}
+              onChangeText={(heading) => changeColumn({ heading })}
+            />
+            <BulletsField bullets={column.bullets} onChange={(bullets) => changeColumn({ bullets })} />
+          </Fragment>
+        );
+      })}
+    </View>
+  );
+}
+
+function BulletsField({
+  bullets,
+  onChange,
+}: {
+  bullets: string[];
+  onChange: (bullets: string[]) => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      multiline
+      label={t('slides.bullets')}
+      value={bullets.join('\n')}
+      onChangeText={(text) => onChange(text.split('\n').map((line) => line.slice(0, MAX_LABEL_CHARS)))}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ slide: { gap: space.s }, title: { fontWeight: '600' } });

@@ -1,0 +1,41 @@
+import { diagramEngine, type LabelledDiagram } from '@folio/contract/engine/diagram';
+import { inputFile, outputFolder } from '@folio/contract/engine/files';
+import { wordEditorEngine } from '@folio/contract/engine/word-editor';
+import { useEffect } from 'react';
+import type { EnginePage } from '../../engine/engine-page';
+import { useFolio } from '../../shell/folio-context';
+import { useAppNavigation } from '../../shell/routes';
+
+/** Inserts each diagram that comes back, and returns a function that takes the selected text to Text to diagram. */
+export function useDiagramInsertion(
+  page: EnginePage,
+  documentId: string,
+  diagram: LabelledDiagram | undefined,
+): () => void {
+  const { attempt, storage, jobPage } = useFolio();
+  const navigation = useAppNavigation();
+
+  useEffect(() => {
+    if (!diagram) return;
+    attempt(() =>
+      storage.inScratch(async (folder) => {
+        const { path } = await jobPage.call(diagramEngine, 'writePng', {
+          ...diagram,
+          out: outputFolder(folder),
+        });
+        await page.call(wordEditorEngine, 'insertPicture', {
+          picture: inputFile(path),
+          below: true,
+          description: diagram.label,
+          aiGenerated: true,
+        });
+      }),
+    );
+  }, [diagram, page, attempt, storage, jobPage]);
+
+  return () =>
+    attempt(async () => {
+      const text = await page.call(wordEditorEngine, 'selectedText', {});
+      navigation.navigate('Diagram', { documentId, selection: { text, page: 1 }, isForEditor: true });
+    });
+}

@@ -1,0 +1,20 @@
+import type { SlidesCalls } from '@folio/contract/engine/slides';
+import { writeOffice } from '../ooxml/office-file';
+import type { Handlers } from '../page/context';
+import { buildDeck } from '../slides/build/deck';
+import { preparePicture } from '../word/build/prepare-picture';
+
+export const calls: Handlers<SlidesCalls> = {
+  build: async ({ logo, out, ...deck }, context) => {
+    const zip = await buildDeck(context.assets, {
+      ...deck,
+      logo: logo && (await preparePicture(await context.read(logo))),
+    });
+    return writeOffice(context, out, {
+      zip,
+      extension: 'pptx',
+      password: undefined,
+      pageCount: deck.slides.length,
+    });
+  },
+};
