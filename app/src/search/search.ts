@@ -85,10 +85,10 @@ export class Search {
   }
 
   /** Uses of the index take turns. One that finds it damaged gets a new, empty one. */
-  private withIndex<T>(use: (index: TextIndex) => Promise<T>): Promise<T> {
+  private withIndex<T>(work: (index: TextIndex) => Promise<T>): Promise<T> {
     const openAndUse = async (): Promise<T> => {
       this.database ??= await this.parts.openDatabase(INDEX_FILE);
-      return use((this.index ??= await TextIndex.open(this.database)));
+      return work((this.index ??= await TextIndex.open(this.database)));
     };
     return this.inTurn(() =>
       openAndUse().catch(async (error: unknown) => {

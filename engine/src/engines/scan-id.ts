@@ -6,27 +6,29 @@ import { createCanvas, encodeCanvas, paperOf } from '../pages/canvas';
 import { writeNewPdf } from '../pdf/drawing/new-pdf';
 import { jpegPicture } from '../pdf/drawing/pictures';
 import { drawWatermark, WATERMARK_FACE } from '../pdf/tools/watermark-look';
+import { brighten } from '../scan/filters';
 import { A4 } from '../pages/paper';
 import { scaledSize } from '../scan/page-size';
 import { trueAspectOf } from '../scan/perspective';
 import { withPhoto } from '../scan/photo';
+import type { Pixels } from '../scan/plane';
 import { cornersIn, straighten } from '../scan/straighten';
 
 const POINTS_PER_MM = 72 / 25.4;
 const PIXELS_PER_MM = 400 / 25.4;
+const CORNER_RADIUS_PX = 3.5 * PIXELS_PER_MM;
 const TOP_MARGIN_POINTS = 40 * POINTS_PER_MM;
 const GAP_POINTS = 20 * POINTS_PER_MM;
 
 export const calls: Handlers<IdCopyCalls> = {
   cutOut: async ({ photo: file, crop, isUpsideDown, kind, out }, context) => {
-    const { data, width, height } = await withPhoto(await context.read(file), (photo) => {
+    const side = await withPhoto(await context.read(file), (photo) => {
       const standsOnEnd = trueAspectOf(cornersIn(photo, crop, 0), photo) < 1;
       const corners = cornersIn(photo, crop, (standsOnEnd ? 270 : 0) + (isUpsideDown ? 180 : 0));
       return straighten(photo, corners, scaledSize(ID_SIZES[kind], PIXELS_PER_MM));
     });
-    const canvas = createCanvas(width, height);
-    paperOf(canvas).putImageData(new ImageData(data, width, height), 0, 0);
-    return context.write(out, 'side.jpg', await encodeCanvas(canvas, 'image/jpeg', 0.95));
+    brighten(side);
+    return context.write(out, 'side.jpg', await encodeCanvas(withRoundCorners(side), 'image/jpeg', 0.95));
   },
 
   writeCopy: async ({ sides, kind, watermark, out }, context) => {
@@ -45,6 +47,16 @@ export const calls: Handlers<IdCopyCalls> = {
     );
   },
 };
+
+/** Paints out the desk that shows beyond an ID's round corners. */
+function withRoundCorners({ data, width, height }: Pixels): HTMLCanvasElement {
+  const pen = paperOf(createCanvas(width, height));
+  pen.putImageData(new ImageData(data, width, height), 0, 0);
+  pen.rect(0, 0, width, height);
+  pen.roundRect(0, 0, width, height, CORNER_RADIUS_PX);
+  pen.fill('evenodd');
+  return pen.canvas;
+}
 
 /** Paints over the pixels themselves, so that no PDF editor can lift a box or the watermark. */
 function burnIn(side: ImageBitmap, blackBoxes: Box[], watermark: string): Promise<Bytes> {

@@ -1,7 +1,7 @@
 import type { ScanFilter } from '@folio/contract/engine/scan';
 import { findInk } from './ink';
 import { barePaperOf } from './paper';
-import { brightnessAt, type Pixels, type Plane } from './plane';
+import { brightnessAt, quantileOf, shrinkColors, type Pixels, type Plane } from './plane';
 
 /** Maps a pixel's share of the bare paper's brightness, in 255ths, to its new value. */
 type Curve = Uint8ClampedArray;
@@ -19,6 +19,7 @@ const CRISP = curve({ black: 0.1, white: 0.89, gamma: 1.25 });
 const GENTLE = curve({ black: 0.04, white: 0.96, gamma: 1.05 });
 
 const ROWS_PER_GAIN = 4;
+const WELL_LIT = 240;
 
 /** Keeps a nearly black photo from turning into noise. */
 const DARKEST_PAPER = 40;
@@ -32,6 +33,14 @@ export function applyFilter(page: Pixels, filter: ScanFilter): void {
     const ink = findInk(page);
     paintGrey(page, (pixel) => (ink[pixel] ? 0 : 255));
   }
+}
+
+/** Makes up for dim light alone, and leaves every tint and pattern as it is. */
+export function brighten(picture: Pixels): void {
+  const brightest = Math.max(...shrinkColors(picture, 8).map((plane) => quantileOf(plane, 0.98)));
+  const gain = Math.max(1, WELL_LIT / Math.max(DARKEST_PAPER, brightest));
+  const { data } = picture;
+  for (let at = 0; at < data.length; at++) data[at] = gain * (data[at] ?? 0);
 }
 
 function paintGrey({ data }: Pixels, greyAt: (pixel: number) => number): void {

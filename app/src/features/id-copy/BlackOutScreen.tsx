@@ -13,8 +13,9 @@ import { space } from '../../ui/theme';
 import { Toolbar } from '../../ui/Toolbar';
 import { useStep } from '../../ui/use-step';
 import { boxBetween } from './black-box';
+import { aspectOf } from './id-shape';
 import { SidePicture } from './SidePicture';
-import { aspectOf, type Side } from './use-sides';
+import type { Side } from './use-sides';
 
 interface BlackOutScreenProps {
   side: Side;

@@ -10,8 +10,9 @@ import { Segments } from '../../ui/Choices';
 import { CameraScreen, CornersScreen } from '../scanner';
 import { BlackOutScreen } from './BlackOutScreen';
 import { FinishScreen } from './FinishScreen';
+import { aspectOf } from './id-shape';
 import type { SideTask } from './SideCard';
-import { aspectOf, useSides, type SideName } from './use-sides';
+import { useSides, type SideName } from './use-sides';
 
 /** Leads from the front to the back and on to the form, and from there to whatever a side still needs. */
 export function IdCopyScreen(): ReactNode {
@@ -60,7 +61,14 @@ export function IdCopyScreen(): ReactNode {
   if (side && task === 'corners') {
     const keepCrop = (crop: Crop): void =>
       attempt(() => copy.recut(name, { ...side, crop }).finally(endStep));
-    return <CornersScreen photoPath={side.photoPath} crop={side.crop} onDone={keepCrop} />;
+    return (
+      <CornersScreen
+        photoPath={side.photoPath}
+        hint={t(`idCopy.cornerHints.${kind}`)}
+        crop={side.crop}
+        onDone={keepCrop}
+      />
+    );
   }
 
   async function keepPhoto(path: string): Promise<void> {

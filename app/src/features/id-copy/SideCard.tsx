@@ -11,8 +11,9 @@ import { Image, StyleSheet, View } from 'react-native';
 import { useFolio } from '../../shell/folio-context';
 import { Section } from '../../ui/Row';
 import { Toolbar } from '../../ui/Toolbar';
+import { aspectOf } from './id-shape';
 import { SidePicture } from './SidePicture';
-import { aspectOf, type Side } from './use-sides';
+import type { Side } from './use-sides';
 
 export type SideTask = 'photo' | 'corners' | 'blackOut';
 

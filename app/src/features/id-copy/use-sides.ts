@@ -1,15 +1,10 @@
-import {
-  detectEngine,
-  mapCorners,
-  WHOLE_PHOTO,
-  type Crop,
-  type Detection,
-} from '@folio/contract/engine/detect';
+import { detectEngine, type Crop } from '@folio/contract/engine/detect';
 import { inputFile, outputFolder } from '@folio/contract/engine/files';
 import type { Box } from '@folio/contract/engine/recognition';
-import { ID_SIZES, idCopyEngine, type IdKind } from '@folio/contract/engine/scan-id';
+import { idCopyEngine, type IdKind } from '@folio/contract/engine/scan-id';
 import { useEffect, useRef, useState } from 'react';
 import { useFolio } from '../../shell/folio-context';
+import { isSurelyTheId, middleOf } from './id-shape';
 
 export const SIDE_NAMES = ['front', 'back'] as const;
 export type SideName = (typeof SIDE_NAMES)[number];
@@ -31,10 +26,6 @@ export interface Sides {
   /** Cuts a side out of its photo again. */
   recut: (name: SideName, side: Omit<Side, 'picture'>) => Promise<void>;
   setSide: (name: SideName, side: Side) => void;
-}
-
-export function aspectOf(kind: IdKind): number {
-  return ID_SIZES[kind].width / ID_SIZES[kind].height;
 }
 
 /** The side turned by half a turn. Its boxes stay on what they cover. */
@@ -77,19 +68,10 @@ export function useSides(kind: IdKind): Sides {
       isUpsideDown: false,
       blackBoxes: [],
     });
-    return found.crop !== null;
+    return isSurelyTheId(found, kind);
   };
 
   return { sides, setPhoto, recut, setSide };
-}
-
-/** About where the camera's guide is. */
-function middleOf(photo: Detection, kind: IdKind): Crop {
-  const width = 0.84 * Math.min(photo.width, photo.height * aspectOf(kind));
-  return mapCorners(WHOLE_PHOTO, ({ x, y }) => ({
-    x: 0.5 + ((x - 0.5) * width) / photo.width,
-    y: 0.5 + ((y - 0.5) * width) / aspectOf(kind) / photo.height,
-  }));
 }
 
 /** Returns a function that lends an empty folder until the screen closes. After a crash, the next launch removes it. */

@@ -49,7 +49,7 @@ export function DocumentList({
         data={documents}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => row(item)}
-        ListHeaderComponent={BackupNote}
+        ListHeaderComponent={matches ? undefined : BackupNote}
         // The list would otherwise stay on the old first row, and hide a new Document above it.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

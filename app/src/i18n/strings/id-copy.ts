@@ -12,12 +12,17 @@ export const idCopy = strings({
       back: 'Turn the card over and fit the back into the frame',
       passport: 'Fit the page with the photo into the frame',
     },
+    cornerHints: {
+      card: 'Put the corners onto those of the card, so that the copy has its true size.',
+      passport:
+        'Put the corners onto those of the page with the photo alone, so that the copy has its true size.',
+    },
     skip: 'Skip',
     addBack: 'Add the back',
     blackOut: 'Black out',
     picture: 'The ID',
     blackOutHint:
-      'Drag a box over each number that the recipient does not need. It can’t be removed from the copy.',
+      'Drag a box over each number that the recipient does not need. The lines with <<< repeat the serial number.',
     watermark: 'Watermark (optional)',
     watermarkHint: 'Name the purpose, like “Copy for rental only”. It becomes part of the pictures.',
     firstWatermark: 'Copy',
@@ -37,12 +42,16 @@ export const idCopy = strings({
       back: 'Drehen Sie die Karte um und bringen Sie die Rückseite in den Rahmen',
       passport: 'Bringen Sie die Seite mit dem Foto in den Rahmen',
     },
+    cornerHints: {
+      card: 'Ziehen Sie die Ecken auf die der Karte, damit die Kopie Originalgröße hat.',
+      passport: 'Rahmen Sie nur die Seite mit dem Foto ein, damit die Kopie Originalgröße hat.',
+    },
     skip: 'Auslassen',
     addBack: 'Rückseite hinzufügen',
     blackOut: 'Schwärzen',
     picture: 'Der Ausweis',
     blackOutHint:
-      'Ziehen Sie einen Balken über jede Nummer, die der Empfänger nicht braucht. Aus der Kopie lässt er sich nicht entfernen.',
+      'Ziehen Sie einen Balken über jede Nummer, die der Empfänger nicht braucht. Die Zeilen mit <<< wiederholen die Seriennummer.',
     watermark: 'Wasserzeichen (optional)',
     watermarkHint: 'Nennen Sie den Zweck, etwa „Kopie nur für den Mietvertrag“. Es wird Teil der Bilder.',
     firstWatermark: 'Kopie',

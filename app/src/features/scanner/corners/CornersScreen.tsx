@@ -5,10 +5,13 @@ import Maximize from 'lucide-react-native/icons/maximize';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useFolio } from '../../../shell/folio-context';
 import { TextButton } from '../../../ui/Button';
+import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import { Busy, Failed } from '../../../ui/States';
+import { space } from '../../../ui/theme';
 import { Toolbar } from '../../../ui/Toolbar';
 import { useStep } from '../../../ui/use-step';
 import { CornerEditor } from './CornerEditor';
@@ -16,12 +19,13 @@ import { reachOf } from './crop';
 
 interface CornersScreenProps {
   photoPath: string;
+  hint?: string;
   crop: Crop;
   onDone: (crop: Crop) => void;
 }
 
 /** A step in which the user puts the corners onto those of the page. Going back keeps them too. */
-export function CornersScreen({ photoPath, crop: firstCrop, onDone }: CornersScreenProps): ReactNode {
+export function CornersScreen({ photoPath, hint, crop: firstCrop, onDone }: CornersScreenProps): ReactNode {
   const { t } = useTranslation();
   const { jobPage, storage } = useFolio();
   const [crop, setCrop] = useState(firstCrop);
@@ -69,7 +73,14 @@ export function CornersScreen({ photoPath, crop: firstCrop, onDone }: CornersScr
       headerActions={<TextButton label={t('done')} onPress={() => onDone(crop)} />}
       bottom={<Toolbar commands={commands} />}
     >
+      {hint !== undefined && (
+        <View style={styles.hint}>
+          <Notice message={hint} />
+        </View>
+      )}
       {content()}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ hint: { padding: space.l, paddingBottom: 0 } });

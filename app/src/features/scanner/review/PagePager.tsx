@@ -25,21 +25,24 @@ export function PagePager(props: PagePagerProps): ReactNode {
 
 function Pager({ pages, index, onChangeIndex, width }: PagePagerProps & { width: number }): ReactNode {
   const [firstIndex] = useState(index);
+  const [height, setHeight] = useState<number>();
   return (
     <FlatList
       horizontal
       pagingEnabled
       data={pages}
+      style={styles.pager}
       initialScrollIndex={firstIndex}
       initialNumToRender={1}
       windowSize={3}
       showsHorizontalScrollIndicator={false}
       getItemLayout={(_, place) => ({ index: place, length: width, offset: place * width })}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       onScroll={({ nativeEvent }) =>
         onChangeIndex(Math.max(0, Math.round(nativeEvent.contentOffset.x / width)))
       }
       renderItem={({ item, index: place }) => (
-        <View style={[styles.page, { width }]}>
+        <View style={[styles.page, { width, height }]}>
           <FinishedPage page={item} number={place + 1} />
         </View>
       )}
@@ -66,7 +69,8 @@ function FinishedPage({ page, number }: { page: ScanPage; number: number }): Rea
 }
 
 const styles = StyleSheet.create({
-  page: { height: '100%', padding: space.l, gap: space.m },
+  pager: { flex: 1 },
+  page: { padding: space.l, gap: space.m },
   picture: { flex: 1 },
   outdated: { opacity: 0.5 },
 });
