@@ -66,6 +66,7 @@ export type ErrorCode =
   | 'mergeCount'
   | 'mergeTooLarge'
   | 'pdfTooComplex'
+  | 'tooLargeToProtect'
   | 'rangeMissing'
   | 'rangeUnreadable'
   | 'rangeOutside'

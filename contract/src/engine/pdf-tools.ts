@@ -5,8 +5,8 @@ import type { DocumentFile, OutputFolder, WrittenDocument } from './files';
 
 export const MERGE_INPUTS = { min: 2, max: 50 };
 
-/** What the files of one merge may add up to. docs/pdf.md has the measurements behind it. */
-export const MAX_MERGE_BYTES = 400 * MEGABYTE;
+/** What the files of one merge may add up to. The result must be a file that Folio can open. */
+export const MAX_MERGE_BYTES = 200 * MEGABYTE;
 
 export const WATERMARK_OPACITY = { min: 0.1, max: 0.8 };
 export const MAX_WATERMARK_LENGTH = 100;

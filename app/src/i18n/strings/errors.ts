@@ -82,6 +82,8 @@ export const errors = strings<Record<ErrorCode, string>>({
       'Together these documents are larger than {{limit}} MB, which is more than a phone can merge. Shrink some first.',
     pdfTooComplex:
       'This has too many parts for a phone’s memory. Use fewer documents, or split a long one on a computer.',
+    tooLargeToProtect:
+      'A phone can protect Word, Excel and PowerPoint files of up to {{limit}} MB. Convert this one to PDF and protect that.',
     rangeMissing: 'Enter pages, like 1-3, 5.',
     rangeUnreadable: '“{{range}}” is not a page or a range. Write it like 1-3, 5.',
     rangeOutside: '“{{range}}” is outside the document, which has pages 1 to {{pageCount}}.',
@@ -195,6 +197,8 @@ export const errors = strings<Record<ErrorCode, string>>({
       'Zusammen sind diese Dokumente größer als {{limit}} MB. So viel kann ein Telefon nicht zusammenfügen. Verkleinern Sie zuerst einige.',
     pdfTooComplex:
       'Das sind zu viele Bestandteile für den Arbeitsspeicher eines Telefons. Nehmen Sie weniger Dokumente oder teilen Sie ein langes am Computer auf.',
+    tooLargeToProtect:
+      'Ein Telefon kann Word-, Excel- und PowerPoint-Dateien bis {{limit}} MB schützen. Wandeln Sie diese in ein PDF um und schützen Sie das.',
     rangeMissing: 'Geben Sie Seiten an, etwa 1-3, 5.',
     rangeUnreadable: '„{{range}}“ ist weder eine Seite noch ein Bereich. Schreiben Sie etwa 1-3, 5.',
     rangeOutside: '„{{range}}“ liegt außerhalb des Dokuments. Es hat die Seiten 1 bis {{pageCount}}.',

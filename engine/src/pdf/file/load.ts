@@ -8,7 +8,7 @@ import type { Pdf, Protection } from './pdf';
 const INHERITED_ENTRIES = ['Resources', 'MediaBox', 'CropBox', 'Rotate'];
 
 /** What a phone's WebView can hold at once. docs/pdf.md has the measurements behind it. */
-const MAX_OBJECTS = 250_000;
+const MAX_OBJECTS = 400_000;
 
 /** Counts the objects of the PDFs that one job holds. Many small ones take far more memory than their file. */
 export class ObjectBudget {

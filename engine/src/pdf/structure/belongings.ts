@@ -8,6 +8,12 @@ export class Belongings {
   private readonly pageCounts = new Map<Dict, number>();
 
   constructor({ catalog, pages }: Pdf) {
+    // Some programs leave copies of fields behind that are on no page, with their values.
+    const fields = new Set(catalog.dict('AcroForm')?.dicts('Fields'));
+    for (const field of fields) {
+      this.pageCounts.set(field, 0);
+      for (const kid of field.dicts('Kids')) fields.add(kid);
+    }
     for (const page of pages) {
       this.byPage.set(page, new Set());
       for (const annotation of page.dicts('Annots')) this.add(page, chain(annotation, 'Parent'));

@@ -1,3 +1,4 @@
+import { decodedText } from '../file/decode';
 import { Dict, isDict, type PdfValue } from '../file/objects';
 import type { Pdf } from '../file/pdf';
 import { Belongings } from './belongings';
@@ -26,6 +27,9 @@ const LISTS = new Set(['K', 'Kids', 'Fields', 'CO']);
 /** The entries in which a tag repeats or describes its content. */
 const TAG_TEXTS = new Set(['ActualText', 'Alt', 'E']);
 
+/** Adobe's programs put pictures of the pages into the metadata. */
+const PREVIEW_IN_METADATA = 'GImg:image';
+
 /** Makes documents of some of a PDF's pages, which hold nothing of the other pages. */
 export class PageExtractor {
   private readonly belongings: Belongings;
@@ -51,6 +55,8 @@ export class PageExtractor {
     const needed = new Set<PdfValue>();
     const isLeftOut = (value: PdfValue | undefined): boolean => {
       if (!isDict(value)) return false;
+      // A digital signature points back at the original's catalog.
+      if (value === this.pdf.catalog) return true;
       if (value.name('Type') === 'Page') return !keptPages.has(value);
       return this.belongings.pageCountOf(value) !== undefined && !kept.has(value);
     };
@@ -58,6 +64,7 @@ export class PageExtractor {
     const entryOf = (owner: Dict, key: string, value: PdfValue): PdfValue => {
       if (LEFT_OUT_ENTRIES.has(key) || (key === 'B' && keptPages.has(owner))) return null;
       if (TAG_TEXTS.has(key) && kept.get(owner) !== this.belongings.pageCountOf(owner)) return null;
+      if (key === 'Metadata' && decodedText(value).includes(PREVIEW_IN_METADATA)) return null;
       if (key === 'Resources' && isDict(value)) return usedResources(owner, value, needed);
       if (key === 'DR' && isDict(value))
         return new Dict({ Font: value.get('Font'), Encoding: value.get('Encoding') });

@@ -22,7 +22,7 @@ const link = (destination) => `/Annots [<< /Subtype /Link /Rect [0 0 9 9] /Dest 
 
 /** Two pages that share their resources. Page 2 has a drawing, a field, a tag and a bookmark, and page 1 links to it. */
 const interwoven = pdfOfObjects([
-  '<< /Pages 2 0 R /AcroForm << /Fields [9 0 R] >> /Outlines << /First 10 0 R >> /StructTreeRoot << /K [11 0 R] >> >>',
+  '<< /Pages 2 0 R /AcroForm << /Fields [9 0 R << /T (Pay) /V (secret copy) >>] >> /Outlines << /First 10 0 R >> /StructTreeRoot << /K [11 0 R] >> >>',
   '<< /Type /Pages /Count 2 /Kids [3 0 R 4 0 R] /Resources << /XObject << /A 7 0 R /B 8 0 R >> >> >>',
   `<< /Type /Page /Parent 2 0 R /Contents 5 0 R ${link('[4 0 R /Fit]')} >>`,
   '<< /Type /Page /Parent 2 0 R /Contents 6 0 R /Annots [9 0 R] >>',
