@@ -24,7 +24,7 @@ const CHARACTER_ELEMENTS: Record<string, string> = {
 };
 
 /** Text as the content of a run. */
-export function textXml(text: string): string {
+function textXml(text: string): string {
   return text
     .replace(/\r\n?/g, '\n')
     .replace(/([\t\n\u2011\u00ad])|[^\t\n\u2011\u00ad]+/g, (piece, special?: string) =>

@@ -46,12 +46,14 @@ export async function save(editor: WordEditor): Promise<Bytes> {
 function dropRemovedContent(edits: PackageEdits, part: Part, sourceNow: string): void {
   const content = [...part.relationships.values()].filter(({ kind }) => CONTENT_RELATIONSHIPS.includes(kind));
   if (content.length === 0 || sourceNow === part.source) return;
-  const [before, now] = [attributeValuesIn(part.source), attributeValuesIn(sourceNow)];
-  for (const { id } of content) if (before.has(id) && !now.has(id)) edits.unrelate(part.name, id);
+  const [before, now] = [idsIn(part.source), idsIn(sourceNow)];
+  for (const { id } of content) {
+    if (before.has(id) && !now.has(id) && !sourceNow.includes(`"${id}"`)) edits.unrelate(part.name, id);
+  }
 }
 
-function attributeValuesIn(source: string): Set<string> {
-  return new Set(source.match(/(?<==\s?["'])[^"'<]+/g));
+function idsIn(source: string): Set<string | undefined> {
+  return new Set(Array.from(source.matchAll(/:(?:id|embed|link)=["']([^"']*)/g), ([, id]) => id));
 }
 
 /** A note whose mark was deleted must go too, or its text would travel on unseen. */

@@ -2,10 +2,10 @@ import type { Node } from 'prosemirror-model';
 import { applySplices } from '../../ooxml/xml';
 import { paragraphXml } from '../build/elements';
 import type { Part } from '../excerpt';
-import { withMarkers, type PlacedMarker, type Visible } from '../markers';
-import type { Range, Wrapped, Wrapper } from '../model';
+import { withMarkers, type Visible } from '../markers';
+import type { Inline, Marker, Range, Wrapped, Wrapper } from '../model';
 import { withProperties } from '../properties';
-import { readStretch, readTextBoxes } from '../read-blocks';
+import { readStretch, readTextBoxes, type TextBox } from '../read-blocks';
 import { splitLead, wrapAsRead, wrapEdited, writeParagraph, writeWrapped } from '../write';
 import {
   foldedOf,
@@ -79,21 +79,30 @@ export class StoryWriter {
   }
 
   private paragraph(node: Node, section: string | undefined): string {
-    const { source, open, properties, markers } = paragraphOf(node);
+    const { source, open, markers, properties: own } = paragraphOf(node);
+    const properties = section ? withProperties('pPr', own, { sectPr: section }) : own;
     const visible = node.children.map((inline) => this.inline(inline));
     const { lead, content } = splitLead(
       withMarkers(
         visible,
-        markers.flatMap((placed) => this.withTextBoxes(placed)),
+        markers.filter(({ marker }) => !this.isDeletedDrawing(marker)),
       ),
     );
-    const paragraph = {
-      open,
-      properties: section ? withProperties('pPr', properties, { sectPr: section }) : properties,
-      inlines: content,
-    };
-    const isUnchanged = source && isSameXml(writeParagraph(paragraph, wrapAsRead), this.rewritten(source));
-    return lead + (isUnchanged ? this.sourceOf(source) : writeParagraph(paragraph, this.wrap));
+
+    const asRead = writeParagraph({ open, properties, inlines: content }, wrapAsRead);
+    if (source && isSameXml(asRead, this.rewritten(source)))
+      return lead + this.withTextBoxes(source, content);
+    const inlines = content.map((inline) => {
+      if (inline.type !== 'marker' || inline.drawingStart === undefined) return inline;
+      return {
+        ...inline,
+        xml: this.withTextBoxes(
+          { start: inline.drawingStart, end: inline.drawingStart + inline.xml.length },
+          [inline],
+        ),
+      };
+    });
+    return lead + writeParagraph({ open, properties, inlines }, this.wrap);
   }
 
   /** How a paragraph of the file would be written if nothing in it was changed. */
@@ -109,25 +118,34 @@ export class StoryWriter {
     return { ...itemOf(node), xml: this.references.savedItem(itemOf(node).xml), wrappers };
   }
 
-  /** Puts a drawing's text back into it. The drawing goes once all its boxes have been deleted. */
-  private withTextBoxes(placed: PlacedMarker): PlacedMarker[] {
-    const { drawingStart, xml } = placed.marker;
-    if (drawingStart === undefined) return [placed];
-    const read = readTextBoxes(this.part, { xml, start: drawingStart });
-    const kept = this.textBoxes.filter((node) => textBoxOf(node).drawingStart === drawingStart);
-    if (kept.length === 0 && read.length > 0) return [];
+  /** A drawing's text boxes as they were read, each with its node unless that has been deleted. */
+  private textBoxesOf({ drawingStart: start, xml }: Marker): (TextBox & { node?: Node })[] {
+    if (start === undefined) return [];
+    const nodes = this.textBoxes.filter((node) => textBoxOf(node).drawingStart === start);
+    return readTextBoxes(this.part, { xml, start }).map((box, index) => ({
+      ...box,
+      node: nodes.find((node) => textBoxOf(node).index === index),
+    }));
+  }
 
-    const splices = read.flatMap(({ range, twin }, index) => {
-      const node = kept.find((box) => textBoxOf(box).index === index);
+  private isDeletedDrawing(marker: Marker): boolean {
+    const boxes = this.textBoxesOf(marker);
+    return boxes.length > 0 && boxes.every(({ node }) => !node);
+  }
+
+  /** A range of the source, with the present text in the boxes that hang on `inlines`. */
+  private withTextBoxes(whole: Range, inlines: Inline[]): string {
+    const boxes = inlines.flatMap((inline) => (inline.type === 'marker' ? this.textBoxesOf(inline) : []));
+    const splices = boxes.flatMap(({ range, twin, node }) => {
       const text = node ? this.content(node) : paragraphXml();
       if (text === this.sourceOf(range)) return [];
       return (twin ? [range, twin.range] : [range]).map(({ start, end }) => ({
-        start: start - drawingStart,
-        end: end - drawingStart,
+        start: start - whole.start,
+        end: end - whole.start,
         text,
       }));
     });
-    return [{ ...placed, marker: { ...placed.marker, xml: applySplices(xml, splices) } }];
+    return applySplices(this.sourceOf(whole), splices);
   }
 
   private sourceOf({ start, end }: Range): string {
