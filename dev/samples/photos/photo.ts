@@ -38,7 +38,7 @@ export function drawPhoto(newPen: NewPen, changes: Scene): Pen {
   const desk = newPen(Math.round(scene.width * DESK_OVERHANG), Math.round(scene.height * DESK_OVERHANG));
   drawFromAbove(desk, scene);
   const photo = newPen(scene.width, scene.height);
-  tilt(desk.canvas, photo, scene);
+  tilt(desk, photo, scene);
   if (scene.blurPx > 0) {
     photo.filter = `blur(${scene.blurPx}px)`;
     photo.drawImage(photo.canvas, 0, 0);
@@ -99,24 +99,32 @@ function drawFromAbove(pen: Pen, scene: FullScene): void {
 }
 
 /** Each row of the photo shows one row of the desk, which is the smaller the farther away it is. */
-function tilt(desk: HTMLCanvasElement, photo: Pen, scene: FullScene): void {
+function tilt(desk: Pen, photo: Pen, scene: FullScene): void {
+  const from = desk.getImageData(0, 0, desk.canvas.width, desk.canvas.height);
+  const to = photo.createImageData(scene.width, scene.height);
   const angle = radians(scene.tiltDegrees);
   const slope = Math.sin(angle) / (FOCAL_LENGTH * longerSide(scene));
-  const deskRow = (row: number): number => row / (Math.cos(angle) + row * slope);
-  for (let row = 0; row < scene.height; row++) {
-    const [top, bottom] = [deskRow(row - scene.height / 2), deskRow(row + 1 - scene.height / 2)];
-    const width = scene.width * (1 - top * slope);
-    photo.drawImage(
-      desk,
-      (desk.width - width) / 2,
-      desk.height / 2 + top,
-      width,
-      bottom - top,
-      0,
-      row,
-      scene.width,
-      1,
-    );
+  const rowOf = ({ data, width }: ImageData, row: number): Uint8ClampedArray =>
+    data.subarray(4 * width * row, 4 * width * (row + 1));
+  for (let row = 0; row < to.height; row++) {
+    const fromCentre = row + 0.5 - to.height / 2;
+    const onDesk = fromCentre / (Math.cos(angle) + fromCentre * slope);
+    const y = from.height / 2 + onDesk - 0.5;
+    const [above, below] = [rowOf(from, Math.floor(y)), rowOf(from, Math.ceil(y))];
+    const share = y % 1;
+    const between = above.map((value, at) => value + share * ((below[at] ?? 0) - value));
+    stretchRow(between, rowOf(to, row), 1 - onDesk * slope);
+  }
+  photo.putImageData(to, 0, 0);
+}
+
+/** Fills a row of pixels from the middle of another, going `step` pixels there for each of its own. */
+function stretchRow(from: Uint8ClampedArray, to: Uint8ClampedArray, step: number): void {
+  const first = (from.length / 4 - 1 - step * (to.length / 4 - 1)) / 2;
+  for (let at = 0; at < to.length; at++) {
+    const x = first + step * (at >> 2);
+    const left = 4 * (x | 0) + (at & 3);
+    to[at] = (from[left] ?? 0) + (x - (x | 0)) * ((from[left + 4] ?? 0) - (from[left] ?? 0));
   }
 }
 

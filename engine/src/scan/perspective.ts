@@ -22,10 +22,10 @@ export function projectionOnto([p0, p1, p2, p3]: Quad): Projection {
 const TELLING_CONVERGENCE = 0.04;
 
 /**
- * Width by height of the rectangle that a camera sees as this quad, which is in the photo's pixels. The focal
- * length is the one that makes its corners square, or else a usual phone's.
+ * Width by height of the rectangle that a camera sees as this quad, which is in the photo's pixels. A quad
+ * that is surely a rectangle's may tell the focal length. Otherwise a usual phone's is assumed.
  */
-export function trueAspectOf(quad: Quad, { width, height }: Size): number {
+export function trueAspectOf(quad: Quad, { width, height }: Size, { isSurelyRectangle = true } = {}): number {
   const { a, b, d, e, g, h } = projectionOnto(quad);
   const across = { x: a - (g * width) / 2, y: d - (g * height) / 2 };
   const down = { x: b - (h * width) / 2, y: e - (h * height) / 2 };
@@ -34,6 +34,6 @@ export function trueAspectOf(quad: Quad, { width, height }: Size): number {
   const squaring = Math.sqrt(-(across.x * down.x + across.y * down.y) / (g * h));
   const isTelling =
     Math.min(Math.abs(g), Math.abs(h)) > TELLING_CONVERGENCE && squaring > usual / 2 && squaring < 3 * usual;
-  const focalLength = isTelling ? squaring : usual;
+  const focalLength = isSurelyRectangle && isTelling ? squaring : usual;
   return Math.hypot(across.x, across.y, g * focalLength) / Math.hypot(down.x, down.y, h * focalLength);
 }

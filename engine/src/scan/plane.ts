@@ -96,7 +96,8 @@ function sweep({ width, height, values }: Plane, radius: number, sign: 1 | -1): 
       const last = y * width + Math.min(width - 1, x + radius);
       let best = -Infinity;
       for (let at = y * width + Math.max(0, x - radius); at <= last; at++) {
-        best = Math.max(best, sign * (values[at] ?? 0));
+        const value = sign * (values[at] ?? 0);
+        if (value > best) best = value;
       }
       result.values[x * height + y] = sign * best;
     }

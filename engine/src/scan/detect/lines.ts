@@ -24,9 +24,7 @@ export function liesOn(line: Line, edge: EdgePoint): boolean {
 
 /** The longest straight edges, by a Hough transform. Each line takes its points' votes away, so none is found twice. */
 export function findLines(edges: EdgePoint[], size: Size): Line[] {
-  const ballot = new Ballot(size);
-  for (const edge of edges) ballot.vote(edge, 1);
-
+  const ballot = new Ballot(size, edges);
   const lines: Line[] = [];
   const taken = new Set<EdgePoint>();
   for (let round = 0; round < MAX_LINES; round++) {
@@ -46,10 +44,18 @@ export function findLines(edges: EdgePoint[], size: Size): Line[] {
 class Ballot {
   private readonly reach: number;
   private readonly votes: Float32Array;
+  /** Votes are only ever taken away, so no other line can win. */
+  private readonly contenders: number[] = [];
 
-  constructor(private readonly size: Size) {
+  constructor(
+    private readonly size: Size,
+    edges: EdgePoint[],
+  ) {
     this.reach = Math.ceil(Math.hypot(size.width, size.height) / 2) + 1;
     this.votes = new Float32Array(DEGREES * 2 * this.reach);
+    for (const edge of edges) this.vote(edge, 1);
+    for (let at = 0; at < this.votes.length; at++)
+      if ((this.votes[at] ?? 0) > MIN_VOTES) this.contenders.push(at);
   }
 
   vote(edge: EdgePoint, sign: 1 | -1): void {
@@ -70,7 +76,7 @@ class Ballot {
     const { votes, reach, size } = this;
     let winner = -1;
     let most = MIN_VOTES;
-    for (let at = 0; at < votes.length; at++) {
+    for (const at of this.contenders) {
       const count = votes[at] ?? 0;
       if (count <= most) continue;
       most = count;

@@ -68,7 +68,8 @@ function edgeScoreOf(outline: Outline, [photo]: Ground): number {
   const contrasts = seen.map(({ track, from, to }) => track.contrast(from, to));
   const strengths = contrasts.map(strengthOf);
   const faintest = Math.min(...strengths);
-  const oddness = Math.abs(Math.abs(Math.log(trueAspectOf(corners, photo))) - Math.log(USUAL_ASPECT));
+  const aspect = trueAspectOf(corners, photo, { isSurelyRectangle: false });
+  const oddness = Math.abs(Math.abs(Math.log(aspect)) - Math.log(USUAL_ASPECT));
   return (
     WEIGHTS.worstSideCover * Math.min(...seen.map(({ cover }) => cover)) +
     WEIGHTS.cornerCover * mean(seen.map(cornerCoverOf)) +

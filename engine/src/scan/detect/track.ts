@@ -1,5 +1,5 @@
+import type { Size } from '../../pages/source';
 import { pointAt, type Line } from '../geometry';
-import { isWithin } from '../plane';
 import { addTones, type Tone } from '../tone';
 import type { EdgePoint } from './edges';
 import { toneAt, type Ground } from './ground';
@@ -35,13 +35,11 @@ export class Track {
     this.edged = new Float32Array(hasEdge.length + 1);
     let contrast: Tone = [0, 0, 0];
     for (let step = 0; step < hasEdge.length; step++) {
-      const right = pointAt(line, step + 0.5 - this.reach, CONTRAST_REACH);
-      const left = pointAt(line, step + 0.5 - this.reach, -CONTRAST_REACH);
-      const isVisible = hasEdge[step] || (isWithin(ground[0], right) && isWithin(ground[0], left));
-      this.visible[step + 1] = (this.visible[step] ?? 0) + Number(isVisible);
+      const along = step + 0.5 - this.reach;
+      const isVisible = hasEdge[step] || showsBothSides(line, along, ground[0]);
+      this.visible[step + 1] = (this.visible[step] ?? 0) + (isVisible ? 1 : 0);
       this.edged[step + 1] = (this.edged[step] ?? 0) + (hasEdge[step] ?? 0);
-      if (hasEdge[step])
-        contrast = addTones(addTones(contrast, toneAt(ground, right)), toneAt(ground, left), -1);
+      if (hasEdge[step]) contrast = addTones(contrast, contrastAt(line, along, ground));
       this.contrasts.push(contrast);
     }
   }
@@ -69,4 +67,16 @@ export class Track {
   private stepAt(along: number): number {
     return Math.max(0, Math.min(2 * this.reach, Math.round(along + this.reach)));
   }
+}
+
+function showsBothSides({ x, y, dx, dy }: Line, along: number, { width, height }: Size): boolean {
+  return (
+    Math.abs(x + along * dx - width / 2) + CONTRAST_REACH * Math.abs(dy) < width / 2 &&
+    Math.abs(y + along * dy - height / 2) + CONTRAST_REACH * Math.abs(dx) < height / 2
+  );
+}
+
+function contrastAt(line: Line, along: number, ground: Ground): Tone {
+  const right = toneAt(ground, pointAt(line, along, CONTRAST_REACH));
+  return addTones(right, toneAt(ground, pointAt(line, along, -CONTRAST_REACH)), -1);
 }
