@@ -78,6 +78,7 @@ export type ErrorCode =
   | 'noSuchConversion'
   | 'nothingToConvert'
   | 'noTables'
+  | 'tooLongToConvert'
   // Any call
   | 'noSuchPage'
   | 'layoutFailed'

@@ -39,9 +39,11 @@ function gridsOf(flatSpreadsheet: string): Grid[] {
 
 /** The workbook's first run of rows with several printed cells each, without its empty columns. */
 function firstTable(grids: Grid[], printed: string): Grid | undefined {
+  // A narrow column cuts its text off, and LibreOffice prints some truth values as 0 and 1.
+  const isPrinted = (text = '') => text !== '' && printed.includes(text) && !/^(TRUE|FALSE)$/.test(text);
   let run: Grid = [];
   for (const row of grids.flatMap((grid) => [...grid, []])) {
-    if (row.filter((text) => text && printed.includes(text)).length > 1) run.push(row);
+    if (row.filter(isPrinted).length > 1) run.push(row);
     else if (run.length >= MIN_TABLE_ROWS) break;
     else run = [];
   }
@@ -49,7 +51,7 @@ function firstTable(grids: Grid[], printed: string): Grid | undefined {
     ...new Set(run.flatMap((row) => row.flatMap((text, column) => (text ? column : [])))),
   ].sort((a, b) => a - b);
   return run.length > 0
-    ? run.map((row) => columns.map((column) => (printed.includes(row[column]) ? row[column] : '')))
+    ? run.map((row) => columns.map((column) => (isPrinted(row[column]) ? row[column] : '')))
     : undefined;
 }
 

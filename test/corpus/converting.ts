@@ -18,7 +18,7 @@ export async function convertAll(files: Pick<CorpusFile, 'name' | 'path' | 'pass
 export const everyNth = <T>(files: T[], step: number) =>
   files.filter((_, index) => process.env.CORPUS_ALL || index % step === 0);
 
-export const mean = (values: number[]) => values.reduce((sum, value) => sum + value, 0) / values.length;
+const mean = (values: number[]) => values.reduce((sum, value) => sum + value, 0) / values.length;
 
 /** Chinese and Japanese have no spaces, so each of their characters counts as a word. */
 export const spacedOut = (text: string) => text.replace(/[\u3040-\u9fff]/g, ' $& ');

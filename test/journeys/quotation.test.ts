@@ -13,7 +13,7 @@ const quotation = xlsx({
   },
 });
 
-test('a new price in a quotation takes the VAT and the total with it', async () => {
+test('a new price in a quotation takes the VAT and the total with it, also into the PDF', async () => {
   const { page, tap, pick, share, surface } = await startJourney({ locale: 'de-DE' });
 
   await tap('Importieren');
@@ -28,7 +28,14 @@ test('a new price in a quotation takes the VAT and the total with it', async () 
   await tap('Speichern');
   await page.getByRole('heading', { name: 'Angebot (bearbeitet)' }).waitFor();
   const copy = await share('Teilen');
+  await tap('Werkzeuge');
+  await tap('Umwandeln');
+  await page.getByText('Umwandeln in').waitFor();
+  await tap('Umwandeln');
+  await surface().getByText('2.938,11').waitFor();
+  const sent = await share('Teilen');
 
   const results = partText(copy.bytes, 'xl/worksheets/sheet1.xml').matchAll(/<\/f><v>(.*?)</g);
   expect([...results].map(([, result]) => Number(result))).toEqual([2469, 469.11, 2938.11]);
+  expect(sent.name).toBe('Angebot (bearbeitet).pdf');
 });

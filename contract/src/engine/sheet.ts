@@ -3,8 +3,6 @@ import type { DocumentFile, OutputFolder, WrittenDocument } from './files';
 
 export interface SheetCalls {
   newWorkbook: Call<{ sheetName: string; out: OutputFolder }, WrittenDocument>;
-  /** The visible cells that have no result until Excel calculates them, like "Offer!D12". */
-  outOfDateCells: Call<{ file: DocumentFile }, string[]>;
   /**
    * Every formula's result, calculated afresh, by names like "Offer!D12". Dates are serial numbers, errors are
    * like "#N/A", and `null` is a result that Folio can't compute.

@@ -2,6 +2,7 @@ import type { DocumentFile, OutputFolder, WrittenDocument } from '@folio/contrac
 import type { CallContext } from '../page/context';
 import { drawWholePage, encodeCanvas } from '../pages/canvas';
 import { withPages } from '../pages/open';
+import { requireConvertibleLength } from './task';
 
 /** 200 dpi, at which small print is legible and an A4 page is small enough to mail. */
 const PIXELS_PER_POINT = 200 / 72;
@@ -14,6 +15,7 @@ export function writePagePictures(
   out: OutputFolder,
 ): Promise<WrittenDocument[]> {
   return withPages(context, pdf, async (pages) => {
+    requireConvertibleLength(pages.pageCount);
     const written: WrittenDocument[] = [];
     for (let index = 0; index < pages.pageCount; index++) {
       context.progress(index, pages.pageCount);

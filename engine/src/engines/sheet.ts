@@ -1,7 +1,7 @@
 import type { SheetCalls } from '@folio/contract/engine/sheet';
 import { writeOffice } from '../ooxml/office-file';
 import type { Handlers } from '../page/context';
-import { openWorkbook, outOfDateCells } from '../sheet/open';
+import { openWorkbook } from '../sheet/open';
 import { newWorkbook } from '../sheet/write/new-workbook';
 
 export const calls: Handlers<SheetCalls> = {
@@ -9,8 +9,6 @@ export const calls: Handlers<SheetCalls> = {
     const zip = await newWorkbook([{ name: sheetName, rows: [] }]);
     return writeOffice(context, out, { zip, extension: 'xlsx', password: undefined });
   },
-
-  outOfDateCells: async ({ file }, context) => outOfDateCells((await openWorkbook(context, file)).workbook),
 
   recalculate: async ({ file, locale }, context) => {
     const [open, { freshResults }] = await Promise.all([

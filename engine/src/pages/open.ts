@@ -27,9 +27,9 @@ export async function withPages<T>(
   file: DocumentFile,
   work: (pages: PageSource) => T | Promise<T>,
 ): Promise<T> {
-  const pages = await openPages(context, file);
+  const open = formatOf(file) === 'docx' ? (await import('./word')).openAllWordPages : openPages;
+  const pages = await open(context, file);
   try {
-    await pages.layout?.finished();
     return await work(pages);
   } finally {
     await pages.close();

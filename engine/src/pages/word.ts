@@ -3,21 +3,24 @@ import { withCode } from '@folio/contract/errors';
 import { DocxDocument, fontResolver, type DocxTextRunInfo, type LoadOptions } from '@silurus/ooxml/docx';
 import type { CallContext } from '../page/context';
 import { bundledFonts, drawRegion, layoutInput, withLineEnds } from './office-layout';
-import type { LinkTarget, PageLink, PageSource, Rect, Size } from './source';
+import type { GrowingLayout, LinkTarget, PageLink, PageSource, Rect, Size } from './source';
 
-async function layOutWord(
-  context: CallContext,
-  file: DocumentFile,
-  pacing: LoadOptions,
-): Promise<DocxDocument> {
-  const { zip, options } = await layoutInput(context, file, 'docx');
+function layOut(context: CallContext, zip: ArrayBuffer, options: LoadOptions): Promise<DocxDocument> {
   const fonts = [fontResolver(bundledFonts(context.assets))];
-  return DocxDocument.load(zip, { ...options, ...pacing, fonts, signal: context.signal }).catch(failLayout);
+  return DocxDocument.load(zip, { ...options, fonts, signal: context.signal });
 }
 
 /** Showing the first pages early costs time, so work that needs all of them goes without. */
-export function layOutWholeWord(context: CallContext, file: DocumentFile): Promise<DocxDocument> {
-  return layOutWord(context, file, { progressiveLayout: false });
+export async function layOutWholeWord(context: CallContext, file: DocumentFile): Promise<DocxDocument> {
+  const { zip, options } = await layoutInput(context, file, 'docx');
+  try {
+    return await layOut(context, zip.slice(0), options);
+  } catch (error) {
+    // On rare files, floating objects push the text that anchors them from page to page without end.
+    if (!String(error).includes('NON_CONVERGENCE')) return failLayout(error);
+    const { withoutFloats } = await import('./word-without-floats');
+    return layOut(context, (await withoutFloats(new Uint8Array(zip))).buffer, options).catch(failLayout);
+  }
 }
 
 export function wordPageSize(word: DocxDocument, index: number): Size {
@@ -40,12 +43,20 @@ function failLayout(error: unknown): never {
 export async function openWordPages(context: CallContext, file: DocumentFile): Promise<PageSource> {
   const listeners: (() => void)[] = [];
   const tell = (): void => listeners.forEach((listener) => listener());
-  const word = await layOutWord(context, file, {
-    progressiveLayout: true,
-    onLayoutPartial: tell,
-    onLayoutComplete: tell,
+  const { zip, options } = await layoutInput(context, file, 'docx');
+  const pacing = { progressiveLayout: true, onLayoutPartial: tell, onLayoutComplete: tell };
+  const word = await layOut(context, zip, { ...options, ...pacing }).catch(failLayout);
+  return pagesOf(word, {
+    finished: () => word.waitUntilLayoutComplete().catch(failLayout),
+    onMorePages: (listener) => listeners.push(listener),
   });
+}
 
+export async function openAllWordPages(context: CallContext, file: DocumentFile): Promise<PageSource> {
+  return pagesOf(await layOutWholeWord(context, file));
+}
+
+function pagesOf(word: DocxDocument, layout?: GrowingLayout): PageSource {
   const sizeOf = (index: number): Size => wordPageSize(word, index);
   const runsOf = (index: number): Promise<DocxTextRunInfo[]> =>
     word.collectPageRuns(index, { width: sizeOf(index).width });
@@ -54,10 +65,7 @@ export async function openWordPages(context: CallContext, file: DocumentFile): P
     get pageCount() {
       return word.pageCount;
     },
-    layout: {
-      finished: () => word.waitUntilLayoutComplete().catch(failLayout),
-      onMorePages: (listener) => listeners.push(listener),
-    },
+    layout,
     size: (index) => Promise.resolve(sizeOf(index)),
     draw: (index, region) =>
       drawRegion(sizeOf(index), region, (canvas, size) => word.renderPage(canvas, index, size)),

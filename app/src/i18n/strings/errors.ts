@@ -75,6 +75,8 @@ export const errors = strings<Record<ErrorCode, string>>({
     noSuchConversion:
       'Folio can’t convert this into that format. Choose one document, or several pictures, and a format that is offered.',
     nothingToConvert: 'There is nothing in this document that could be converted.',
+    tooLongToConvert:
+      'Folio converts up to {{limit}} pages at a time. Split the document, or choose fewer sheets.',
     noTables: 'No table was found in this document. You can convert it to text instead.',
     // PDF tools
     mergeCount: 'Choose {{min}} to {{max}} documents.',
@@ -189,6 +191,8 @@ export const errors = strings<Record<ErrorCode, string>>({
     // Conversion
     noSuchConversion:
       'In dieses Format kann Folio das nicht umwandeln. Wählen Sie ein Dokument oder mehrere Bilder und eines der angebotenen Formate.',
+    tooLongToConvert:
+      'Folio wandelt höchstens {{limit}} Seiten auf einmal um. Teilen Sie das Dokument auf oder wählen Sie weniger Blätter.',
     nothingToConvert: 'Dieses Dokument enthält nichts, was sich umwandeln ließe.',
     noTables: 'In diesem Dokument wurde keine Tabelle gefunden. Sie können es stattdessen in Text umwandeln.',
     // PDF tools

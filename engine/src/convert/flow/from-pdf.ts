@@ -4,13 +4,14 @@ import { createCanvas, discardCanvas, encodeCanvas, paperOf, scaleThatFits } fro
 import type { PageSource } from '../../pages/source';
 import { analyseLayout } from '../../pdf/layout/analyse';
 import { areaOf, rectOf, turned } from '../../pdf/layout/boxes';
-import { withCheckBoxes } from '../../pdf/layout/check-boxes';
+import { withDrawnSigns } from '../../pdf/layout/drawn-signs';
 import { blocksOf, type FigureBlock, type PageLayout, type PageMarks } from '../../pdf/layout/model';
 import { openForLayout, readAllMarks } from '../../pdf/layout/read/open';
 import { recognizedMarks } from '../../pdf/layout/recognized';
 import { sum } from '../../pdf/layout/statistics';
 import { pdfPages } from '../../pdf/pages';
 import { recognizePage } from '../../scan/recognize';
+import { requireConvertibleLength } from '../task';
 import { flowOfLayout } from './layout/sections';
 import type { FigureImages } from './layout/blocks';
 import type { ReadFlow } from './model';
@@ -27,7 +28,8 @@ export const flowOfPdf: ReadFlow = async (context, { file, to, out }) => {
   const pdf = await openForLayout(context, file, { withPictures: true });
   const pages = pdfPages(pdf);
   try {
-    const marks = (await readAllMarks(pdf, context.progress)).map(withCheckBoxes);
+    requireConvertibleLength(pdf.numPages);
+    const marks = (await readAllMarks(pdf, context.progress)).map(withDrawnSigns);
     const layout = analyseLayout(await withScansRead(context, pages, marks, out));
     return flowOfLayout(layout, to === 'docx' ? await drawFigures(context, pages, layout) : undefined);
   } finally {
@@ -52,11 +54,12 @@ async function withScansRead(
 ): Promise<PageMarks[]> {
   const read = [...marks];
   for (const [index, page] of marks.entries()) {
-    if (!looksScanned(page)) continue;
+    if (!page.isGarbled && !looksScanned(page)) continue;
     context.progress(index, marks.length);
     const recognized = recognizedMarks(await recognizePage(context, pages, index, out), page.size);
     const realWords = recognized.words.filter(({ text }) => /[\p{L}\d]{3}/u.test(text));
-    if (realWords.length >= 2 * page.words.length + MIN_WORDS_GAINED) read[index] = recognized;
+    if (realWords.length >= (page.isGarbled ? 0 : 2 * page.words.length) + MIN_WORDS_GAINED)
+      read[index] = recognized;
     await pages.release?.(index);
   }
   return read;

@@ -1,4 +1,5 @@
 import { A4, sideways } from '../../pages/paper';
+import { sum } from '../../pdf/layout/statistics';
 import { shownText } from '../../sheet/locale/display';
 import { areaAt, cornerOf, intersection, type Address, type Area } from '../../sheet/model/address';
 import { hasContent } from '../../sheet/model/cell';
@@ -10,6 +11,7 @@ import type { Scene } from '../../sheet/paint/scene';
 import { screenScene } from '../../sheet/screen/scene';
 import { cut } from '../print/sheet-pages';
 import { sheetsToExport } from '../sheets';
+import { requireConvertibleLength } from '../task';
 import {
   PLAIN_MARGIN,
   plainSection,
@@ -25,6 +27,7 @@ import {
 /** A sheet that would have to shrink further goes on in more tables. */
 const MIN_SCALE = 0.65;
 const HEADING_SIZE = 14;
+const CELLS_PER_PAGE = 150;
 /** The width of an average letter, in font sizes. */
 const LETTER_WIDTH = 0.5;
 
@@ -32,6 +35,12 @@ const LETTER_WIDTH = 0.5;
 export const flowOfWorkbook: ReadFlow = async (context, { file, sheets, locale }) => {
   const open = await openWorkbook(context, file, locale);
   const chosen = sheetsToExport(open.workbook, sheets);
+  requireConvertibleLength(
+    Math.ceil(
+      sum(chosen, ({ rows }) => rows.reduce((cells, row) => cells + (row?.cells.length ?? 0), 0)) /
+        CELLS_PER_PAGE,
+    ),
+  );
   const flow: Section[] = [];
   for (const sheet of chosen) {
     context.progress(flow.length, chosen.length);

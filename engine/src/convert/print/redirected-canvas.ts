@@ -41,6 +41,8 @@ export async function canvasThatDrawsOn(
     width: { value: 1, writable: true },
     height: { value: 1, writable: true },
   });
+  // Setting the language makes a canvas look its font up anew, and the library sets it twice for every word.
+  Object.defineProperty(pen, 'lang', { value: '', writable: true });
   new Redirection(pen, page, bitmaps, pixelsPerPoint).install();
   await draw(pen);
 }

@@ -12,6 +12,7 @@ import { readPrintSetup, type PrintSetup } from '../../sheet/read/print-setup';
 import { SheetImages } from '../../sheet/screen/images';
 import { screenScene } from '../../sheet/screen/scene';
 import { sheetsToExport } from '../sheets';
+import { requireConvertibleLength } from '../task';
 import { withBitmaps } from './bitmaps';
 import type { Print } from './printout';
 import { canvasThatDrawsOn } from './redirected-canvas';
@@ -40,6 +41,7 @@ export const printWorkbook: Print = async (context, { file, sheets, locale, titl
       if (showsAnything(page, scene, measure)) pages.push({ ...page, scene, setup });
     }
   }
+  requireConvertibleLength(pages.length);
   if (pages.length === 0) throw new FolioError('nothingToConvert', 'The print areas are empty.');
 
   const images = new SheetImages(context.assets, open);

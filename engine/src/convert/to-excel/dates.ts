@@ -45,9 +45,11 @@ export function readDate(text: string, order: DayOrder | undefined): TypedValue 
   const [, first, separator, second, year] = SLASHED.exec(text) ?? [];
   const known = dayOrderOf([text]) ?? order ?? (first === second ? 'dayFirst' : undefined);
   if (!year || !known) return undefined;
+  const [day, month] = /\b\d\b/.test(text) ? ['d', 'm'] : ['dd', 'mm'];
+  const format = (...parts: string[]): string => [...parts, 'y'.repeat(year.length)].join(`\\${separator}`);
   return known === 'dayFirst'
-    ? dateOf(year, second, first, `dd\\${separator}mm\\${separator}yyyy`)
-    : dateOf(year, first, second, `mm\\${separator}dd\\${separator}yyyy`);
+    ? dateOf(year, second, first, format(day, month))
+    : dateOf(year, first, second, format(month, day));
 }
 
 function monthNamed(name = ''): string {

@@ -66,10 +66,8 @@ export function readNumber(text: string, mark: DecimalMark | undefined): TypedVa
   const figures = (group ? '#,##0' : '0') + (fraction && `.${'0'.repeat(fraction.length)}`);
   const prefix = before ? `"${before}${parts.spaceBefore ?? ''}"` : '';
   const unit = after === '%' ? '%' : after && `"${after}"`;
-  return {
-    value: isNegative ? 0 - value : value,
-    numberFormat: prefix + figures + (unit ? (parts.spaceAfter ?? '') + unit : ''),
-  };
+  const format = prefix + figures + (unit ? (parts.spaceAfter ?? '') + unit : '');
+  return { value: isNegative ? 0 - value : value, numberFormat: open ? `${format};(${format})` : format };
 }
 
 function spellingOf(

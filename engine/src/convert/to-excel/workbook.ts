@@ -7,6 +7,7 @@ import { MAX_TEXT_LENGTH } from '../../sheet/model/cell';
 import { newWorkbook, type NewCell, type NewSheet } from '../../sheet/write/new-workbook';
 import { textOfCell, textOfParagraph, type Cell, type Flow, type Table } from '../flow/model';
 import type { Task } from '../task';
+import { tablesOf } from './tables';
 import { columnReader, conventionOf, type Convention } from './values';
 
 /** Marks the cells that were read from a picture. */
@@ -31,9 +32,7 @@ export async function writeTables(
 
 function sheetsOf(flow: Flow, title: string): NewSheet[] {
   const blocks = flow.flatMap((section) => section.blocks);
-  const tables = blocks
-    .filter((block) => block.kind === 'table')
-    .filter((table) => cellsOf(table).some(textOfCell));
+  const tables = tablesOf(flow);
   if (tables.length === 0) throw new FolioError('noTables', 'The document has no table.');
   const prose = blocks.filter((block) => block.kind === 'paragraph').map(textOfParagraph);
   const convention = conventionOf(tables.flatMap(cellsOf).map(textOfCell), prose);

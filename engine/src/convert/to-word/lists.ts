@@ -35,6 +35,8 @@ export function listsOf(paragraphs: Paragraph[]): { ids: Map<Paragraph, number>;
 }
 
 function kindOf(marker: string): Omit<List, 'items'> | undefined {
+  // A check box stays a character, so that it can be changed.
+  if (/[☐☒]/.test(marker)) return undefined;
   if (isBullet(marker) || marker === 'o')
     return { format: 'bullet', pattern: marker.replace('o', '◦'), start: 1 };
   const [, before, value = '', after] = /^(\(?)([1-9]\d*|[a-z])([.)])$/i.exec(marker) ?? [];

@@ -2,6 +2,7 @@ import { textOf } from '@folio/contract/engine/paragraphs';
 import fc from 'fast-check';
 import { cells, page, rule, text } from '../../../../test/fixtures/page-marks';
 import { analyseLayout } from './analyse';
+import { withDrawnSigns } from './drawn-signs';
 import { listLayout } from './listing';
 import { blocksOf, type PageMarks } from './model';
 import { recognizedMarks } from './recognized';
@@ -205,4 +206,39 @@ test('wherever words, lines and pictures lie, each word is listed once', () => {
     ),
     { seed: 7, numRuns: 150 },
   );
+});
+
+test('an address and the details beside it are read one after the other, and before the letter', () => {
+  const marks = page([
+    text(50, 200, 'Kiosk\nMarkt 1\nDresden'),
+    text(400, 204, 'No. 12\nJanuary\nCustomer 7'),
+    text(50, 300, 'Invoice'),
+  ]);
+  expect(texts(marks)).toEqual(['Kiosk', 'Markt 1', 'Dresden', 'No. 12', 'January', 'Customer 7', 'Invoice']);
+});
+
+test('a sum under the last line of a table is one of its rows', () => {
+  const rules = [
+    ...[200, 220].map((y) => rule(50, y, 250, y)),
+    ...[50, 150, 250].map((x) => rule(x, 200, x, 220)),
+  ];
+  const rows = [
+    ['Bolts', '1.50'],
+    ['Total', '1.50'],
+  ];
+  expect(rowsOf(page([cells(200, ...rows)], { rules }))).toEqual(rows);
+});
+
+test('drawn check boxes say which of them is ticked', () => {
+  const square = (x: number) => [
+    rule(x, 192, x + 8, 192),
+    rule(x, 200, x + 8, 200),
+    rule(x, 192, x, 200),
+    rule(x + 8, 192, x + 8, 200),
+  ];
+  const marks = page([text(62, 200, 'Yes'), text(94, 200, 'No')], {
+    rules: [...square(50), ...square(82)],
+    shapes: [rule(82, 192, 90, 200)],
+  });
+  expect(texts(withDrawnSigns(marks))).toEqual(['☐ Yes ☒ No']);
 });

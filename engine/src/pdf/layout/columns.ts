@@ -10,6 +10,9 @@ const MIN_GUTTER_EMS = 0.7;
 const MIN_PROSE_EMS = 9;
 const MIN_PROSE_LINES = 3;
 const MAX_GUTTERS_TRIED = 8;
+const MAX_LETTERHEAD_ITEMS = 20;
+/** In points. */
+const LETTERHEAD_GAP = 24;
 
 export const isPhrase = (item: Item): item is Phrase => 'words' in item;
 
@@ -68,25 +71,32 @@ function splitsAt(start: Phrase, items: Item[]): { left: Item[]; right: Item[] }
     .filter(({ left, right }) => areColumns(left.filter(isPhrase), right.filter(isPhrase)));
 }
 
-/** Leaves out what stands on the left well above the right side, such as a short title. */
+/** Leaves out what stands on the left above the right side, such as a title, and a letter's text below its head. */
 function sideBySide(left: Item[], right: Item[]): { left: Item[]; right: Item[] } {
-  const { top } = around(right);
-  return { left: left.filter(({ bottom }) => bottom > top - 1), right };
+  const { top, bottom } = around(right);
+  const level = left.filter((item) => item.bottom > top - 1);
+  if (right.length > MAX_LETTERHEAD_ITEMS) return { left: level, right };
+  const [head = []] = runsOf(
+    level,
+    (item, above) => item.top < bottom || item.top - above.bottom < LETTERHEAD_GAP,
+  );
+  return { left: head, right };
 }
 
 /** A table is drawn row by row, and its rows share their baselines. Columns are drawn one after the other. */
 function areColumns(left: Phrase[], right: Phrase[]): boolean {
   if (Math.min(left.length, right.length) < MIN_PROSE_LINES || sharedHeight(around(left), around(right)) <= 0)
     return false;
-  const [leftLines, rightLines] = [linesOf(left).length, linesOf(right).length];
-  const fewer = Math.min(leftLines, rightLines);
+  const fewer = Math.min(linesOf(left).length, linesOf(right).length);
   const onTheLeft = new Set(left);
   const drawn = [...left, ...right].sort((a, b) => a.order - b.order);
   const crossings = pairsOf(drawn).filter(([a, b]) => onTheLeft.has(a) !== onTheLeft.has(b)).length;
   const isDrawnApart = crossings <= Math.max(2, fewer / 4);
   if (isProse(left) && isProse(right)) return isDrawnApart || (fewer > 8 && flows(left) && flows(right));
-  const sharedBaselines = leftLines + rightLines - linesOf(drawn).length;
-  return isDrawnApart && sharedBaselines < 0.7 * fewer;
+  const isLevel = (a: Phrase, b: Phrase): boolean =>
+    Math.abs(a.baseline - b.baseline) < (a.words[0]?.look.isRecognized ? a.size / 2 : 0.7);
+  const rows = linesOf(right.filter((phrase) => left.some((other) => isLevel(phrase, other))));
+  return isDrawnApart && rows.length < 0.7 * fewer;
 }
 
 function isProse(phrases: Phrase[]): boolean {

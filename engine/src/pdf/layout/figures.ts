@@ -32,7 +32,7 @@ export function takeFigures(
     );
   };
   const pictures = marks.pictures.filter((box) => !isBackground(box));
-  const drawings = drawingsOf(marks, tables).filter((box) => !isBackground(box));
+  const drawings = drawingsOf(marks, tables, phrases).filter((box) => !isBackground(box));
 
   let rest = phrases;
   const figures = clustersOf([...pictures, ...drawings], 1)
@@ -55,18 +55,28 @@ export function takeFigures(
 }
 
 /** Curves and slopes, with the straight lines and boxes that they touch, such as a chart's axes. */
-function drawingsOf({ shapes, rules, fills, size }: PageMarks, tables: Box[]): Box[] {
+function drawingsOf({ shapes, rules, fills, size }: PageMarks, tables: Box[], phrases: Phrase[]): Box[] {
   const isFree = (box: Box): boolean =>
     areaOf(box) < (size.width * size.height) / 2 &&
     !tables.some((table) => touches(table, box) && areaOf(intersection(table, box)) >= areaOf(box) / 2);
   const curved = new Set(shapes.filter(isFree));
-  const bars = new Set<Box>(fills.filter(isFree));
-  return clustersOf([...curved, ...rules.filter(isFree), ...bars], REACH)
+  const bars = new Set<Box>(
+    fills.filter((fill) => isFree(fill) && !phrases.some((phrase) => holds(fill, phrase))),
+  );
+  return clustersOf([...curved, ...rules.filter(isFree), ...fills.filter(isFree)], REACH)
     .filter(
-      (parts) => parts.some((part) => curved.has(part)) || isBarChart(parts.filter((part) => bars.has(part))),
+      (parts) =>
+        areMoreThanCorners(parts.filter((part) => curved.has(part))) ||
+        isBarChart(parts.filter((part) => bars.has(part))),
     )
     .map(around)
     .filter((box) => Math.min(widthOf(box), heightOf(box)) >= MIN_DRAWING_SIDE);
+}
+
+function areMoreThanCorners(curves: Box[]): boolean {
+  return (
+    curves.length > 4 || curves.some((curve) => Math.max(widthOf(curve), heightOf(curve)) >= MIN_DRAWING_SIDE)
+  );
 }
 
 /** Shaded cells come in a few sizes, and bars in many. */

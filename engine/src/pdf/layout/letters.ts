@@ -10,7 +10,7 @@ export const WORD_GAP_EMS = 0.12;
 const RIGHT_TO_LEFT = /[\u0590-\u065f\u066e-\u06ef\u06fa-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 const WRITTEN_WITHOUT_SPACES = /[\u3000-\u30ff\u3400-\u9fff\uff00-\uffef]/;
 const LIGATURES_AND_LETTER_FORMS = /[\u2f00-\u2fdf\ufb00-\ufdff\ufe70-\ufefc]/g;
-const BULLET = /^[•◦▪▫■□●○◆◇►▶▸‣⁃∙·➢➤✓✔❖*–—-]$/;
+const BULLET = /^[•◦▪▫■□●○◆◇►▶▸‣⁃∙·➢➤✓✔❖☐☒*–—-]$/;
 const ITEM_NUMBER = /^(\(?(\d{1,3}|[a-zA-Z]|[ivx]{2,5})\)|(\d{1,3}|[a-z]|[ivx]{2,5}|[IVX]{1,5})\.)$/;
 
 /** Symbol and Wingdings have no Unicode of their own. These are the signs that Word's lists and forms use. */

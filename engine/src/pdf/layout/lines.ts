@@ -35,20 +35,23 @@ function phraseOf(words: Word[], order: number): Phrase {
 
 /** `words` share an angle. No phrase crosses one of the vertical `rules`. */
 export function phrasesOf(words: Word[], rules: Rule[]): Phrase[] {
-  const apart = pairsOf(words).filter(
-    ([a, b]) => gapEms(a, b) > WORD_GAP_EMS && gapEms(a, b) < MAX_SPACE_EMS,
-  );
-  // TeX draws no spaces. Where a file does, a gap without one lies between two cells, however narrow it is.
-  const drawsSpaces =
-    shareOf(apart, ([, word]) => word.continuesRun && word.spacesBefore === 0) < 0.2 &&
-    (apart.some(([, word]) => word.spacesBefore > 0) ||
-      shareOf(apart, ([word]) => isFigure(word.text)) > 0.5);
+  const drawsSpaces = hasDrawnSpaces(words);
   const runs = runsOf(
     words,
     (word, last) => follows(last, word, drawsSpaces) && !isRuledOff(last, word, rules),
   );
   const usualSize = median(words.filter(({ look }) => look.isRecognized).map(({ look }) => look.size));
   return runs.map((run, order) => phraseOf(usualSize ? withSteadySize(run, usualSize) : run, order));
+}
+
+/** TeX draws no spaces. Where a file does, a gap without one lies between two cells, however narrow it is. */
+function hasDrawnSpaces(words: Word[]): boolean {
+  const close = pairsOf(words).filter(
+    ([a, b]) => gapEms(a, b) > WORD_GAP_EMS && gapEms(a, b) < MAX_SPACE_EMS,
+  );
+  const unspaced = close.filter(([before, word]) => word.spacesBefore === 0 && !isFigure(before.text));
+  const withinRuns = unspaced.filter(([, word]) => word.continuesRun);
+  return withinRuns.length <= 0.2 * close.length && unspaced.length < 0.45 * words.length;
 }
 
 function gapEms(before: Word, word: Word): number {

@@ -54,6 +54,8 @@ export interface PageMarks {
   pictures: Box[];
   /** Paths with curves or slopes, of which logos and charts are made. */
   shapes: Box[];
+  /** Its fonts don't tell which letters their glyphs are, so only recognition can read it. */
+  isGarbled?: boolean;
 }
 
 export interface TextLine extends Box {

@@ -10,12 +10,14 @@ const MAX_PITCH = 2.5;
 const SINGLE_PITCH = 1.2;
 /** Lines at least this long were wrapped, even where their column has room for more. */
 const PROSE_EMS = 22;
+const MAX_ADDRESS_LINES = 8;
+const MAX_ADDRESS_POINTS = 180;
 
 const CAPTION = /^(fig(ure|\.)|table|abb(ildung|\.)|tab(elle|\.))\s*\d+([.-]\d+)*\s*([.:–—-]|$)/i;
 const CONTENTS_ENTRY = /(\. ?){4}\s*[\divx]+$/;
 
 /** Joins the lines of one column or cell into paragraphs. */
-export function textBlocksOf(lines: Line[], frame: Extent): TextBlock[] {
+export function textBlocksOf(lines: Line[], frame: Extent, { isCell = false } = {}): TextBlock[] {
   const pitches = pairsOf(lines)
     .filter(([above, line]) => isSameType(above, line) && readsOn(above, line))
     .map(([above, line]) => pitchOf(above, line));
@@ -28,6 +30,7 @@ export function textBlocksOf(lines: Line[], frame: Extent): TextBlock[] {
       pitchOf(above, line) < usualPitch * (readsOn(above, line) ? 1.35 : 1.18),
   );
   return stacks.flatMap((stack) => {
+    if (!isCell && isAddress(stack)) return stack.map((line) => textBlockOf([line], frame));
     // Lines that each end a sentence say nothing of where the text would have wrapped.
     const room =
       stack.length > 3 && shareOf(stack, ({ text }) => endsSentence(text)) > 0.7 ? frame : around(stack);
@@ -47,6 +50,12 @@ function readsOn(above: Line, line: Line): boolean {
     (startsInLowerCase(line.text) ||
       (isWrittenWithoutSpaces(line.text) && widthOf(above) > PROSE_EMS * above.size))
   );
+}
+
+/** A few short lines, none of which goes on with the sentence above. */
+function isAddress(stack: [Line, ...Line[]]): boolean {
+  const isSmall = stack.length <= MAX_ADDRESS_LINES && widthOf(around(stack)) < MAX_ADDRESS_POINTS;
+  return isSmall && !isBold(stack[0]) && !pairsOf(stack).some(([above, line]) => readsOn(above, line));
 }
 
 function isSameType(above: Line, line: Line): boolean {

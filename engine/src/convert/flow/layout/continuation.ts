@@ -17,7 +17,8 @@ export function continueWith(blocks: Block[], next: Block[]): boolean {
     !first.pictures?.length &&
     second?.kind === 'table';
   let taken = 0;
-  if (last?.kind === 'table' && startsWithTable && continueTable(last, second)) taken = 2;
+  if (last?.kind === 'table' && startsWithTable && continueTable(last, second, first.starts === 'page'))
+    taken = 2;
   if (last?.kind === 'paragraph' && first?.kind === 'paragraph' && continueParagraph(last, first)) taken = 1;
   blocks.push(...next.slice(taken));
   return taken > 0;
@@ -25,7 +26,8 @@ export function continueWith(blocks: Block[], next: Block[]): boolean {
 
 function continueParagraph(paragraph: Paragraph, rest: Paragraph): boolean {
   const [end, start] = [paragraph.runs.at(-1), rest.runs[0]];
-  if (!end || !start || paragraph.headingLevel || rest.marker || rest.pictures?.length) return false;
+  if (!end || !start || paragraph.headingLevel || rest.starts || rest.marker || rest.pictures?.length)
+    return false;
   if (endsSentence(end.text) || !startsInLowerCase(start.text) || end.size !== start.size) return false;
   paragraph.runs = [
     ...paragraph.runs.with(-1, { ...end, text: endBefore(end.text, start.text) }),
@@ -35,7 +37,8 @@ function continueParagraph(paragraph: Paragraph, rest: Paragraph): boolean {
 }
 
 /** A column without lines is not found on a page where it is empty, so either part may have fewer columns. */
-function continueTable(table: Table, rest: Table): boolean {
+function continueTable(table: Table, rest: Table, isAfterPageBreak: boolean): boolean {
+  if (isAfterPageBreak && repeatedRows(table, rest) === 0) return false;
   const [coarse, fine] = rest.columnEdges.length > table.columnEdges.length ? [table, rest] : [rest, table];
   const isSameShape = coarse.columnEdges.length === fine.columnEdges.length;
   const places = placesOf(coarse, fine);

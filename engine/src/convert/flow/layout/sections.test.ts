@@ -1,7 +1,9 @@
 import { cells, page, text } from '../../../../../test/fixtures/page-marks';
 import { analyseLayout } from '../../../pdf/layout/analyse';
 import type { PageMarks } from '../../../pdf/layout/model';
+import { tablesOf } from '../../to-excel/tables';
 import { plainTextOf } from '../../to-text';
+import { textOfCell } from '../model';
 import { flowOfLayout } from './sections';
 
 const flowOf = (...pages: PageMarks[]) => flowOfLayout(analyseLayout(pages));
@@ -45,4 +47,15 @@ test('the page number in a footer becomes a field', () => {
     ...[1, 2].map((number) => page([text(50, 200, `Clause ${number}.`), text(50, 800, `Page ${number}`)])),
   );
   expect(section.footer[0].runs).toMatchObject([{ text: 'Page ' }, { isPageNumber: true }]);
+});
+
+test('the columns that had no room on a page join their table for Excel', () => {
+  const rows = (...columns: string[]) => [1, 2, 3, 4].map((row) => columns.map((column) => column + row));
+  const flow = flowOf(
+    page([cells(60, ...rows('A', 'B', 'C', 'D', 'E'))]),
+    page([cells(60, ...rows('F', 'G'))]),
+  );
+  expect(tablesOf(flow).map((table) => table.rows[3].cells.map(textOfCell).join())).toEqual([
+    'A4,B4,C4,D4,E4,F4,G4',
+  ]);
 });

@@ -37,7 +37,7 @@ export async function readPageMarks(pdf: PDFDocumentProxy, index: number): Promi
   for (const word of reader.marks.words) word.text = typedText(word.text);
   const words = reader.marks.words.filter(({ text }) => text !== '');
   await addLinks(words, pdf, page);
-  return { ...reader.marks, words };
+  return { ...reader.marks, words, isGarbled: reader.collector.isGarbled };
 }
 
 async function addLinks(words: Word[], pdf: PDFDocumentProxy, page: PDFPageProxy): Promise<void> {
@@ -52,7 +52,7 @@ async function addLinks(words: Word[], pdf: PDFDocumentProxy, page: PDFPageProxy
 
 class MarkReader {
   readonly marks: PageMarks;
-  private readonly collector = new WordCollector();
+  readonly collector = new WordCollector();
   private readonly initial: GraphicsState;
   private readonly saved: GraphicsState[] = [];
   /** Whether each open stretch of marked content is shown. */

@@ -9,6 +9,8 @@ export type ShownGlyph = { unicode: string; width: number; isSpace: boolean; vme
 
 /** Fonts without a Unicode map often have their space at a control code. */
 const BLANK = /^[\s\p{Cc}]*$/u;
+const UNKNOWN = /(?!\s)[\p{Cc}\p{Co}\ufffd]/u;
+const MIN_GARBLED_GLYPHS = 100;
 const FILL_AND_STROKE = 2;
 const INVISIBLE = 3;
 const QUARTER_TURN = Math.PI / 2;
@@ -35,9 +37,15 @@ interface Run {
 export class WordCollector {
   readonly words: Word[] = [];
   private readonly looks = new Map<string, Look>();
+  private readonly counts = { all: 0, unknown: 0 };
   private spaces = 0;
   /** Where the last glyph ended, whether or not it was clipped. */
   private end = 0;
+  private clipRight = 0;
+
+  get isGarbled(): boolean {
+    return this.counts.unknown > Math.max(MIN_GARBLED_GLYPHS, this.counts.all / 3);
+  }
 
   /** Adds the glyphs and moves the pen past them. */
   show(glyphs: ShownGlyph[], state: GraphicsState, isHidden: boolean): void {
@@ -59,6 +67,8 @@ export class WordCollector {
   }
 
   private add(text: string, from: number, to: number, run: Run, continuesRun: boolean): void {
+    this.counts.all++;
+    if (UNKNOWN.test(text)) this.counts.unknown++;
     if (BLANK.test(text)) {
       this.spaces += text.length;
       return;
@@ -75,9 +85,12 @@ export class WordCollector {
       gap < WORD_GAP_EMS &&
       gap > -(continuesRun ? MAX_STEP_BACK_EMS : WORD_GAP_EMS) &&
       right > (word?.left ?? 0) + 0.5;
+    const isInSameCell = clip.right === this.clipRight || from < this.clipRight - 1;
+    this.clipRight = clip.right;
     if (
       word &&
       isAdjacent &&
+      isInSameCell &&
       this.spaces === 0 &&
       isInRun(word, run) &&
       isRightToLeft(word.text) === isRightToLeft(text)

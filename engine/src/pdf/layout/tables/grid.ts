@@ -1,10 +1,13 @@
 import { centerOf, middleOf, type Box } from '../boxes';
 import { linesOf, type Phrase } from '../lines';
 import type { TableBlock, TableCell } from '../model';
-import { RULE_REACH, type Rules } from '../rules';
+import type { Rules } from '../rules';
 import { textBlocksOf } from '../text-blocks';
 
-export type Place = Pick<TableCell, 'row' | 'column' | 'rowSpan' | 'columnSpan'>;
+/** The two strokes of a double line are no further apart than this, in points. */
+export const EDGE_REACH = 3.5;
+
+type Place = Pick<TableCell, 'row' | 'column' | 'rowSpan' | 'columnSpan'>;
 
 /** A table whose cells hold phrases that are not yet paragraphs. */
 export interface Grid {
@@ -28,10 +31,10 @@ export function boxAt(
 export function bordersOf(box: Box, { horizontal, vertical }: Rules): TableCell['borders'] {
   const [x, y] = [centerOf(box), middleOf(box)];
   const across = (edge: number): string | undefined =>
-    horizontal.find(({ top, left, right }) => Math.abs(top - edge) <= 2 * RULE_REACH && left < x && right > x)
+    horizontal.find(({ top, left, right }) => Math.abs(top - edge) <= EDGE_REACH && left < x && right > x)
       ?.color;
   const down = (edge: number): string | undefined =>
-    vertical.find(({ left, top, bottom }) => Math.abs(left - edge) <= 2 * RULE_REACH && top < y && bottom > y)
+    vertical.find(({ left, top, bottom }) => Math.abs(left - edge) <= EDGE_REACH && top < y && bottom > y)
       ?.color;
   return { top: across(box.top), bottom: across(box.bottom), left: down(box.left), right: down(box.right) };
 }
@@ -44,7 +47,7 @@ export function tableOf(grid: Grid, rules: Rules): TableBlock {
       ...place,
       ...box,
       borders: bordersOf(box, rules),
-      paragraphs: textBlocksOf(linesOf(phrases), box),
+      paragraphs: textBlocksOf(linesOf(phrases), box, { isCell: true }),
     };
   });
   const whole = { row: 0, column: 0, rowSpan: rowEdges.length - 1, columnSpan: columnEdges.length - 1 };

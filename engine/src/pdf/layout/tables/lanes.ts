@@ -32,15 +32,36 @@ export function lanesOf(lines: Phrase[][]): Lane[] {
   }
   lanes.sort((a, b) => a.left - b.left);
   // A heading at the left of its column need not overlap the figures at the right, nor a centred one its text.
-  const headed = joinLanes(lanes, (before, lane) => !holdsFigures(before) && holdsFigures(lane));
-  return joinLanes(
-    headed,
-    (before, lane) => Math.min(before.entries.length, lane.entries.length) === 1 && isClose(before, lane),
+  const isBridged = (before: Lane, lane: Lane): boolean =>
+    entries.some(({ phrase }) => lanesUnder(phrase, [before, lane]).length === 2);
+  const headed = joinLanes(
+    lanes,
+    (before, lane) => mayBeLeftPart(before) && (holdsFigures(lane) || endsFlush(lane)),
   );
+  const joined = joinLanes(
+    headed,
+    (before, lane) =>
+      (Math.min(before.entries.length, lane.entries.length) === 1 && isClose(before, lane)) ||
+      (isBridged(before, lane) && !(holdsFigures(before) && holdsFigures(lane))),
+  );
+  const alone = entries.filter(({ phrase }) => lanesUnder(phrase, joined).length === 1);
+  return joined.map((lane) => ({
+    ...lane,
+    entries: alone.filter(({ phrase }) => lanesUnder(phrase, [lane]).length > 0),
+  }));
 }
 
 const holdsFigures = ({ entries }: Lane): boolean =>
   shareOf(entries, ({ phrase }) => isFigure(phrase.text)) > 0.5;
+
+const endsFlush = ({ entries, right }: Lane): boolean =>
+  entries.length > 1 && shareOf(entries, ({ phrase }) => right - phrase.right < 1) > 0.6;
+
+const startsFlush = ({ entries, left }: Lane): boolean =>
+  shareOf(entries, ({ phrase }) => phrase.left - left < 1) > 0.9;
+
+const mayBeLeftPart = (lane: Lane): boolean =>
+  !holdsFigures(lane) || (lane.entries.length > 2 && startsFlush(lane) && !endsFlush(lane));
 
 const isClose = (before: Lane, lane: Lane): boolean =>
   lane.left - before.right < 4 * (lane.entries[0]?.phrase.size ?? 0);

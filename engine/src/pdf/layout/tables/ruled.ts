@@ -1,15 +1,23 @@
-import { areaOf, around, centerOf, holds, middleOf } from '../boxes';
+import { areaOf, around, centerOf, holds, middleOf, type Box } from '../boxes';
 import { clustersOf } from '../clusters';
 import { isFigure } from '../letters';
 import { cellPhrasesOf, linesOf, type Line, type Phrase } from '../lines';
-import type { Rule, TableBlock } from '../model';
+import type { TableBlock, TableCell } from '../model';
 import { joinRules, RULE_REACH, type Rules } from '../rules';
 import { tabsOf } from '../spans';
-import { runsOf, shareOf } from '../statistics';
-import { bordersOf, boxAt, tableOf, type Grid } from './grid';
+import { runsOf, shareOf, sum } from '../statistics';
+import { bordersOf, boxAt, EDGE_REACH, tableOf, type Grid } from './grid';
+import { adjoiningRows, goesOnBeside, undrawnRowRules } from './undrawn';
 
 /** A finer mesh is graph paper or a drawing. */
 const MAX_CELLS = 10_000;
+
+/** The room between two neighbouring edges each way. A cell takes one or several. */
+interface Slot extends Box {
+  borders: TableCell['borders'];
+  phrases: Phrase[];
+  isTaken: boolean;
+}
 
 /** The tables whose cells have lines around them, and what remains of the page without them. */
 export function takeRuledTables(phrases: Phrase[], rules: Rules): { tables: TableBlock[]; rest: Phrase[] } {
@@ -19,25 +27,38 @@ export function takeRuledTables(phrases: Phrase[], rules: Rules): { tables: Tabl
   const tables: TableBlock[] = [];
   let rest = phrases;
   for (const mesh of meshes.sort((a, b) => areaOf(around(a)) - areaOf(around(b)))) {
-    const box = around(mesh);
-    const inside = rest.filter((phrase) => holds(box, phrase));
-    if (inside.length < 2 || tables.some((table) => holds(box, table))) continue;
-    const drawn = joinRules(mesh);
-    const grid = gridOf(drawn, inside);
-    if (!grid || !isTable(grid)) continue;
-    const unseen = undrawnRowRules(grid);
-    const finer =
-      unseen.length > 0 && gridOf({ ...drawn, horizontal: [...drawn.horizontal, ...unseen] }, inside);
-    tables.push(tableOf(finer || grid, drawn));
-    rest = rest.filter((phrase) => !holds(box, phrase));
+    const table = tables.some((inner) => holds(around(mesh), inner))
+      ? undefined
+      : tableIn(joinRules(mesh), rest);
+    if (!table) continue;
+    tables.push(table.block);
+    rest = rest.filter((phrase) => !table.phrases.has(phrase));
   }
   return { tables, rest };
+}
+
+function tableIn(drawn: Rules, phrases: Phrase[]): { block: TableBlock; phrases: Set<Phrase> } | undefined {
+  const box = around([...drawn.horizontal, ...drawn.vertical]);
+  const inside = phrases.filter((phrase) => holds(box, phrase));
+  const grid = inside.length > 1 ? gridOf(drawn, inside) : undefined;
+  if (!grid || !isTable(grid)) return undefined;
+  const outside = phrases.filter((phrase) => !holds(box, phrase));
+  if (goesOnBeside(inside, outside)) return undefined;
+
+  const adjoining = adjoiningRows(grid, box, outside);
+  const unseen = [...undrawnRowRules(grid), ...adjoining.horizontal];
+  const all = {
+    horizontal: [...drawn.horizontal, ...unseen],
+    vertical: [...drawn.vertical, ...adjoining.vertical],
+  };
+  const whole = (unseen.length > 0 && gridOf(all, [...inside, ...adjoining.phrases])) || grid;
+  return { block: tableOf(whole, drawn), phrases: new Set(whole.cells.flatMap((cell) => cell.phrases)) };
 }
 
 function edgesAt(positions: number[]): number[] {
   return runsOf(
     positions.sort((a, b) => a - b),
-    (position, _, [first = 0]) => position - first < 2 * RULE_REACH,
+    (position, _, [first = 0]) => position - first < EDGE_REACH,
   ).map(([first]) => first);
 }
 
@@ -48,36 +69,49 @@ function gridOf(rules: Rules, phrases: Phrase[]): Grid | undefined {
   const [columns, rows] = [columnEdges.length - 1, rowEdges.length - 1];
   if (columns < 2 || rows < 1 || columns * rows > MAX_CELLS) return undefined;
 
-  const grid: Grid = { columnEdges, rowEdges, cells: [] };
-  const owners = new Array<Grid['cells'][number] | undefined>(rows * columns);
-  const isOpen = (row: number, column: number, side: 'left' | 'top'): boolean =>
-    !owners[row * columns + column] &&
-    !bordersOf(boxAt(grid, { row, column, rowSpan: 1, columnSpan: 1 }), rules)[side];
-  for (let slot = 0; slot < owners.length; slot++) {
-    if (owners[slot]) continue;
-    const [row, column] = [Math.floor(slot / columns), slot % columns];
-    const cell = { row, column, rowSpan: 1, columnSpan: 1, phrases: [] };
-    while (column + cell.columnSpan < columns && isOpen(row, column + cell.columnSpan, 'left'))
-      cell.columnSpan++;
-    const spanned = Array.from({ length: cell.columnSpan }, (_, offset) => column + offset);
-    while (
-      row + cell.rowSpan < rows &&
-      spanned.every(
-        (at) =>
-          isOpen(row + cell.rowSpan, at, 'top') && (at === column || isOpen(row + cell.rowSpan, at, 'left')),
-      )
-    )
-      cell.rowSpan++;
-    for (let down = 0; down < cell.rowSpan; down++)
-      owners.fill(cell, slot + down * columns, slot + down * columns + cell.columnSpan);
-    grid.cells.push(cell);
+  const edges = { columnEdges, rowEdges };
+  const slots = Array.from({ length: rows }, (_, row) =>
+    Array.from({ length: columns }, (_, column): Slot => {
+      const box = boxAt(edges, { row, column, rowSpan: 1, columnSpan: 1 });
+      return { ...box, borders: bordersOf(box, rules), phrases: [], isTaken: false };
+    }),
+  );
+  for (const phrase of phrases)
+    slots[slotAt(rowEdges, middleOf(phrase))]?.[slotAt(columnEdges, centerOf(phrase))]?.phrases.push(phrase);
+  return {
+    ...edges,
+    cells: slots.flatMap((inRow, row) =>
+      inRow.flatMap((slot, column) => (slot.isTaken ? [] : takeCell(slots, row, column))),
+    ),
+  };
+}
+
+/** A cell reaches as far as the next lines, unless what stands beyond a missing one is a text of its own. */
+function takeCell(slots: Slot[][], row: number, column: number): Grid['cells'][number] {
+  const [open = []] = runsOf(slots[row]?.slice(column) ?? [], (slot) => !slot.isTaken && !slot.borders.left);
+  const reachesBack = (phrase: Phrase, slot: Slot): boolean =>
+    phrase.left < slot.left - 1 ||
+    (Math.abs(centerOf(phrase) - centerOf(around(open))) < phrase.size && !isFigure(phrase.text));
+  const [first = []] = runsOf(open, (slot, _, before) =>
+    slot.phrases.every(
+      (phrase) => reachesBack(phrase, slot) && before.every(({ phrases }) => phrases.length === 0),
+    ),
+  );
+  const taken: Slot[][] = [first];
+  for (const below of slots.slice(row + 1)) {
+    const next = below.slice(column, column + first.length);
+    if (next.some((slot, index) => slot.isTaken || slot.borders.top || (index > 0 && slot.borders.left)))
+      break;
+    taken.push(next);
   }
-  for (const phrase of phrases) {
-    owners[
-      slotAt(rowEdges, middleOf(phrase)) * columns + slotAt(columnEdges, centerOf(phrase))
-    ]?.phrases.push(phrase);
-  }
-  return grid;
+  for (const slot of taken.flat()) slot.isTaken = true;
+  return {
+    row,
+    column,
+    rowSpan: taken.length,
+    columnSpan: first.length,
+    phrases: taken.flat().flatMap(({ phrases }) => phrases),
+  };
 }
 
 function slotAt(edges: number[], position: number): number {
@@ -105,21 +139,13 @@ function isTable({ cells }: Grid): boolean {
     ),
   );
   const lines = cells.flatMap(({ phrases }) => linesOf(phrases));
-  const holdsColumns = (line: Line): boolean => tabsOf(line).length > 0 && cellPhrasesOf(line).length > 1;
-  return cells.filter(hasText).length >= 2 && filled >= 0.5 && shareOf(lines, holdsColumns) < 0.3;
-}
-
-/** Statements and price lists draw no line between their entries. Figures that stand under one another tell them. */
-function undrawnRowRules({ cells, columnEdges }: Grid): Rule[] {
-  const [left = 0, right = 0] = [columnEdges[0], columnEdges.at(-1)];
-  return runsOf(cells, (cell, last) => cell.row === last.row).flatMap((row) => {
-    const stacks = row.filter(({ rowSpan }) => rowSpan === 1).map(({ phrases }) => linesOf(phrases));
-    const figures = stacks.filter((lines) => shareOf(lines, ({ text }) => isFigure(text)) > 0.7).flat();
-    const hasNeighbour = (line: Line): boolean =>
-      stacks.filter((lines) =>
-        lines.some(({ baseline }) => Math.abs(baseline - line.baseline) < line.size / 3),
-      ).length > 1;
-    const entries = linesOf(figures.flatMap(({ phrases }) => phrases)).filter(hasNeighbour);
-    return entries.slice(1).map(({ top }) => ({ left, right, top, bottom: top, color: '#ffffff' }));
-  });
+  const holdsColumns = (line: Line): boolean =>
+    cellPhrasesOf(line).length > 1 &&
+    (tabsOf(line).length > 0 || line.phrases.every(({ text }) => isFigure(text)));
+  const phrasesIn = (some: Line[]): number => sum(some, ({ phrases }) => phrases.length);
+  return (
+    cells.filter(hasText).length >= 2 &&
+    filled >= 0.5 &&
+    phrasesIn(lines.filter(holdsColumns)) < 0.4 * phrasesIn(lines)
+  );
 }
