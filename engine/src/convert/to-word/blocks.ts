@@ -8,6 +8,7 @@ import { CELL_MARGIN } from '../flow/layout/blocks';
 import type { Block, Cell, Paragraph, Picture, Run, Table } from '../flow/model';
 import { border, shading, twips, w } from './markup';
 import { lookXml, type Styles } from './styles';
+import { partsThatWordTakes } from './wide-tables';
 
 /** What the text of one part needs of the document around it. */
 export interface Surroundings {
@@ -26,9 +27,13 @@ const SAFE_LINK = /^(https?|mailto|tel):/i;
 export const EMPTY_LINE: Paragraph = { kind: 'paragraph', runs: [], lineHeight: 1 };
 
 export function blocksXml(blocks: Block[], around: Surroundings): string {
-  return blocks
-    .map((block) => (block.kind === 'table' ? tableXml(block, around) : paragraphXml(block, around)))
-    .join('');
+  const xmlOf = (block: Block): string =>
+    block.kind === 'table'
+      ? partsThatWordTakes(block)
+          .map((part) => tableXml(part, around))
+          .join(w('p'))
+      : paragraphXml(block, around);
+  return blocks.map(xmlOf).join('');
 }
 
 export function paragraphXml(paragraph: Paragraph, around: Surroundings, sectionXml?: string): string {

@@ -1,7 +1,7 @@
 import { around, widthOf, type Box } from './boxes';
 import { isBullet, isFigure, isListMarker, isWrittenWithoutSpaces, WORD_GAP_EMS } from './letters';
 import type { Rule, Word } from './model';
-import { median, pairsOf, prevailing, runsOf, shareOf } from './statistics';
+import { median, pairsOf, prevailing, runsOf } from './statistics';
 
 /** Words that follow one another at no more than a space's distance: a line of a column, or of a cell. */
 export interface Phrase extends Box {
