@@ -27,7 +27,7 @@ export const calls: Handlers<AnnotateCalls> = {
     writeDraftFile(context, out, await session().run(({ edits }) => edits), session().file.password),
 
   saveCopy: async ({ out }, context) => {
-    const { file, flattens } = session();
+    const { flattens } = session();
     const edits = await session().run((editor) => editor.edits);
     const pdf = await applyEdits(context.assets, await session().loadOriginal(), edits, flattens);
     const aiGenerated = edits.marks.some((mark) => mark.kind === 'picture' && mark.aiGenerated);
@@ -49,7 +49,7 @@ export const calls: Handlers<AnnotateCalls> = {
   placeSignature: ({ svgPath, color }) =>
     session().run((editor) => editor.placeInView(signatureInk(svgPath, color), () => SIGNATURE_SIZE)),
 
-  placePicture: async ({ dataUri, aiGenerated }, context) => {
+  placePicture: async ({ dataUri, aiGenerated }) => {
     const bitmap = await decodeImage(pictureBytes(dataUri));
     const box = { x: 0, y: 0, width: bitmap.width, height: bitmap.height };
     bitmap.close();

@@ -35,7 +35,9 @@ export async function fieldShapes(
   if (cells && [...text].length <= cells)
     return [...frame(box, style, cells), ...combed(text, cells, box, style)];
   const wraps = field.isMultiline || (field.kind === 'choice' && !hasFlag(widget.inherited, 'dropDown'));
-  const inner = wraps ? grown(box, -PADDING) : { ...box, x: PADDING, width: box.width - 2 * PADDING };
+  const padded = grown(box, -PADDING - (style.border?.width ?? 0));
+  // A low field needs all of its height for its text.
+  const inner = padded.height < 2 * AUTOMATIC_SIZE ? { ...padded, y: 0, height: box.height } : padded;
   return [...frame(box, style, 1), ...fittedText(text, inner, style, wraps)];
 }
 
