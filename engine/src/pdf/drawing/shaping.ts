@@ -45,7 +45,7 @@ export function shapeLine(line: string, face: Face, direction?: 'ltr' | 'rtl'): 
   return stretches.map((stretch) => shapeStretch(stretch, face));
 }
 
-export function widthOf(runs: ShapedRun[]): number {
+function widthOf(runs: ShapedRun[]): number {
   return runs.reduce((sum, run) => sum + run.width, 0);
 }
 

@@ -14,7 +14,7 @@ export function numberSyntax(value: number): string {
   return value !== 0 && Math.abs(value) < 1e-6 ? value.toFixed(20) : String(value);
 }
 
-export function nameSyntax(name: string): string {
+function nameSyntax(name: string): string {
   const escape = (character: string): string => `#${character.charCodeAt(0).toString(16).padStart(2, '0')}`;
   return `/${name.replace(/[^!-~]|[#%()/<>[\]{}]/g, escape)}`;
 }
