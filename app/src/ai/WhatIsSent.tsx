@@ -1,3 +1,4 @@
+import { withoutObjects } from '@folio/contract/engine/paragraphs';
 import { METER_OF } from '@folio/contract/relay/cost';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -48,7 +49,7 @@ export function WhatIsSent({
           <FlatList
             data={paragraphs}
             contentContainerStyle={styles.text}
-            renderItem={({ item }) => <Text>{item}</Text>}
+            renderItem={({ item }) => <Text>{withoutObjects(item)}</Text>}
           />
         </Sheet>
       )}

@@ -2,9 +2,11 @@ import { annotate } from '../features/annotate';
 import { appLock } from '../features/app-lock';
 import { archive } from '../features/archive';
 import { diagram } from '../features/diagram';
+import { finalCheck } from '../features/final-check';
 import { idCopy } from '../features/id-copy';
 import { convert } from '../features/convert';
 import { library } from '../features/library';
+import { polish } from '../features/polish';
 import { print } from '../features/print';
 import { scanner } from '../features/scanner';
 import { settings } from '../features/settings';
@@ -32,6 +34,8 @@ export const FEATURES: Feature[] = [
   scanner,
   idCopy,
   // Translation and AI
+  polish,
+  finalCheck,
   diagram,
   slides,
   // The app itself

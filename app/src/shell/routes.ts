@@ -37,6 +37,10 @@ export type Routes = {
   ScanReview: undefined;
   ScanRetake: { pageId: string };
   IdCopy: undefined;
+  Polish: { documentId: string };
+  PolishSuggestions: { documentId: string };
+  FinalCheck: { documentId: string };
+  Findings: { documentId: string; isPartial: boolean };
   Slides: undefined;
   SlidesOutline: undefined;
   Diagram: DiagramSource;

@@ -54,6 +54,11 @@ export function Screen({
   );
 }
 
+/** Holds a screen's main buttons, as its `bottom`. */
+export function ActionBar({ children }: { children: ReactNode }): ReactNode {
+  return <View style={[styles.column, styles.action]}>{children}</View>;
+}
+
 interface FormScreenProps extends Pick<ScreenProps, 'title' | 'headerActions' | 'children'> {
   /** The screen's main button, which stays in reach. */
   action?: ReactNode;
@@ -62,7 +67,7 @@ interface FormScreenProps extends Pick<ScreenProps, 'title' | 'headerActions' | 
 /** A screen of fields and sections that scrolls. */
 export function FormScreen({ action, children, ...screen }: FormScreenProps): ReactNode {
   return (
-    <Screen {...screen} bottom={action && <View style={[styles.column, styles.action]}>{action}</View>}>
+    <Screen {...screen} bottom={action && <ActionBar>{action}</ActionBar>}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.column, styles.form]}>
         {children}
       </ScrollView>

@@ -1,6 +1,6 @@
 import type { Call, Engine } from './define';
-import type { DocumentFile, FileFacts, InputFile, OutputFolder } from './files';
-import type { Paragraph } from './paragraphs';
+import type { DocumentFile, FileFacts, InputFile, OutputFolder, WrittenDocument } from './files';
+import type { Paragraph, Replacement } from './paragraphs';
 
 export type Identity =
   | ({ kind: 'document' } & FileFacts)
@@ -17,6 +17,11 @@ export interface DocumentCalls {
   countPages: Call<{ file: DocumentFile }, number>;
   /** `maxCharacters` ends the list early, so that a huge file's text does not flood the app's memory. */
   listParagraphs: Call<{ file: DocumentFile; maxCharacters?: number }, Paragraph[]>;
+  /** Writes a copy in which only these paragraphs differ. */
+  replaceParagraphs: Call<
+    { file: DocumentFile; replacements: Replacement[]; out: OutputFolder },
+    WrittenDocument
+  >;
   /** Writes a picture of a page, counted from 1, and returns its path. */
   render: Call<{ file: DocumentFile; page: number; widthPx: number; out: OutputFolder }, string>;
   /** Writes a small JPEG of the document's beginning, without laying it out, and returns its path. */

@@ -39,3 +39,8 @@ export interface Replacement {
 export function textOf({ spans }: { spans: Span[] }): string {
   return spans.map((span) => span.text).join('');
 }
+
+/** A picture or a note's mark stands in the text as U+FFFC, which is nothing to read. */
+export function withoutObjects(text: string): string {
+  return text.replaceAll('\ufffc', '');
+}

@@ -41,7 +41,7 @@ export const comparisonSchema = v.object({
 });
 export type Comparison = v.InferOutput<typeof comparisonSchema>;
 
-const findingSchema = v.object({
+export const findingSchema = v.object({
   type: v.picklist(['headingNumber', 'figureNumber', 'source', 'numberMismatch']),
   /** From 0: the line of the request's text that holds `quote`, letter for letter. */
   paragraph: v.number(),

@@ -19,6 +19,9 @@ export const calls: Handlers<DocumentCalls> = {
       ? []
       : beginningOf((await openParagraphs(context, file)).paragraphs, maxCharacters),
 
+  replaceParagraphs: async ({ file, replacements, out }, context) =>
+    (await openParagraphs(context, file)).writeCopy(replacements, out),
+
   render: ({ file, page, widthPx, out }, context) =>
     withPages(context, file, async (pages) => {
       const { pageCount } = pages;

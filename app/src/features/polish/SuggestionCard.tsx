@@ -1,0 +1,56 @@
+import { Fragment, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Segments } from '../../ui/Choices';
+import { Notice } from '../../ui/Notice';
+import { Text } from '../../ui/Text';
+import { radius, space, useTheme } from '../../ui/theme';
+import { wordDiff } from './rewording';
+import { changesNumber, type PolishSuggestion } from './suggestions';
+
+interface SuggestionCardProps {
+  suggestion: PolishSuggestion;
+  onDecide: (decision: PolishSuggestion['decision']) => void;
+}
+
+export function SuggestionCard({ suggestion, onDecide }: SuggestionCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { original, proposed, decision } = suggestion;
+  return (
+    <View style={[styles.card, { backgroundColor: colors.surface }]}>
+      <Text aria-label={t('polish.spoken', { original, proposed })}>
+        {wordDiff(original, proposed).map(({ before, after }, index) =>
+          before === after ? (
+            before
+          ) : (
+            <Fragment key={index}>
+              <Text color="danger" style={[styles.removed, { backgroundColor: colors.dangerFill }]}>
+                {before}
+              </Text>
+              <Text color="success" style={[styles.added, { backgroundColor: colors.successFill }]}>
+                {after}
+              </Text>
+            </Fragment>
+          ),
+        )}
+      </Text>
+      {changesNumber(suggestion) && <Notice kind="warning" message={t('polish.changesNumber')} />}
+      <Segments
+        label={t('polish.decision')}
+        options={[
+          { value: 'rejected', label: t('polish.reject') },
+          { value: 'accepted', label: t('polish.accept') },
+        ]}
+        value={decision}
+        onChange={onDecide}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.m, marginTop: space.m, padding: space.m, borderRadius: radius.control },
+  removed: { textDecorationLine: 'line-through' },
+  added: { textDecorationLine: 'underline' },
+});

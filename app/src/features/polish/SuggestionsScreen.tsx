@@ -1,0 +1,82 @@
+import { documentEngine } from '@folio/contract/engine/document';
+import { FlashList } from '@shopify/flash-list';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useKeptResult } from '../../ai/use-kept-result';
+import { useDocument } from '../../documents/use-documents';
+import { useJob } from '../../jobs/use-job';
+import { useFolio } from '../../shell/folio-context';
+import type { ScreenProps } from '../../shell/routes';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { ActionBar, Screen } from '../../ui/Screen';
+import { Empty } from '../../ui/States';
+import { space } from '../../ui/theme';
+import { SuggestionCard } from './SuggestionCard';
+import { isLeftForAcceptAll, KEPT_SUGGESTIONS, withAllAccepted, type PolishSuggestion } from './suggestions';
+
+export function SuggestionsScreen({ route }: ScreenProps<'PolishSuggestions'>): ReactNode {
+  const { t } = useTranslation();
+  const { library, passwords, attempt } = useFolio();
+  const runJob = useJob();
+  const document = useDocument(route.params.documentId);
+  const { result: suggestions = [], keep } = useKeptResult(KEPT_SUGGESTIONS, document);
+  const accepted = suggestions.filter(({ decision }) => decision === 'accepted');
+
+  async function saveCopy(): Promise<void> {
+    const source = await passwords.unlock(document);
+    const replacements = accepted.map(({ paragraphIndex, spans }) => ({ paragraph: paragraphIndex, spans }));
+    await runJob({
+      kind: 'polish',
+      title: t('editing.saving'),
+      inputs: [document],
+      work: async ({ call, out }) => {
+        const file = await call(documentEngine, 'replaceParagraphs', { file: source, replacements, out });
+        return [{ name: library.nameForCopy(document, t('polish.copyLabel')), file }];
+      },
+    });
+  }
+
+  const decide = (suggestion: PolishSuggestion, decision: PolishSuggestion['decision']): void =>
+    attempt(() => keep(suggestions.map((each) => (each === suggestion ? { ...each, decision } : each))));
+
+  if (suggestions.length === 0) {
+    return (
+      <Screen title={t('polish.suggestions')}>
+        <Empty icon={CircleCheck} title={t('polish.noneTitle')} message={t('polish.noneMessage')} />
+      </Screen>
+    );
+  }
+  const buttons = (
+    <ActionBar>
+      {suggestions.some(isLeftForAcceptAll) && (
+        <Button
+          kind="secondary"
+          label={t('polish.acceptAll')}
+          onPress={() => attempt(() => keep(withAllAccepted(suggestions)))}
+        />
+      )}
+      <Button
+        label={t('editing.saveCopy')}
+        disabled={accepted.length === 0}
+        onPress={() => attempt(saveCopy)}
+      />
+    </ActionBar>
+  );
+  return (
+    <Screen title={t('polish.suggestions')} bottom={buttons}>
+      <FlashList
+        data={suggestions}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={<Notice message={t('aiGate.suggestion')} />}
+        renderItem={({ item }) => (
+          <SuggestionCard suggestion={item} onDecide={(decision) => decide(item, decision)} />
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ list: { padding: space.l } });

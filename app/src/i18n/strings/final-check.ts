@@ -1,0 +1,78 @@
+import { strings } from '../strings';
+
+export const finalCheck = strings({
+  en: {
+    title: 'Final check',
+    detail: 'Numbering, sources, and numbers that differ from tables',
+    rules: {
+      title: 'On this phone',
+      text: 'Rules check the numbers of headings, figures and tables, references, citations, and amounts against tables.',
+    },
+    model: {
+      title: 'With AI',
+      text: 'The model adds what rules can’t see, such as claims with no source and mismatches in other words.',
+    },
+    check: 'Check with AI',
+    checkOnDevice: 'Partial check, free and offline',
+    checking: 'Checking…',
+    last: 'Open the last findings',
+    findings_one: '{{count}} finding',
+    findings_other: '{{count}} findings',
+    none: 'Nothing found',
+    partial: 'Partial check: only the rules on this phone have run.',
+    complete: 'Findings are suggestions, and a check can miss things.',
+    place: '{{type}} · Page {{page}}',
+    types: {
+      headingNumber: 'Heading numbers',
+      figureNumber: 'Figures and tables',
+      source: 'Sources',
+      numberMismatch: 'Numbers',
+    },
+    messages: {
+      gap: '“{{name}}” skips a number: {{expected}} was expected.',
+      repeat: '“{{name}}” is used twice.',
+      order: '“{{name}}” is out of order: {{expected}} was expected.',
+      noTarget: 'The text refers to “{{name}}”, which doesn’t exist.',
+      noSource: 'The citation “{{name}}” has no entry among the sources.',
+      neverCited: 'The source “{{name}}” is never cited.',
+      differsFromTable: 'The text says {{stated}}, but the table has {{cell}} for “{{name}}”.',
+    },
+  },
+  de: {
+    title: 'Schlussprüfung',
+    detail: 'Nummerierung, Quellen und Zahlen, die von Tabellen abweichen',
+    rules: {
+      title: 'Auf diesem Telefon',
+      text: 'Regeln prüfen die Nummern von Überschriften, Abbildungen und Tabellen, Verweise, Zitate und Beträge gegen Tabellen.',
+    },
+    model: {
+      title: 'Mit KI',
+      text: 'Das Modell ergänzt, was Regeln nicht sehen, etwa Behauptungen ohne Quelle und anders formulierte Abweichungen.',
+    },
+    check: 'Mit KI prüfen',
+    checkOnDevice: 'Teilprüfung, gratis und offline',
+    checking: 'Wird geprüft …',
+    last: 'Letzte Hinweise öffnen',
+    findings_one: '{{count}} Hinweis',
+    findings_other: '{{count}} Hinweise',
+    none: 'Nichts gefunden',
+    partial: 'Teilprüfung: Es sind nur die Regeln auf diesem Telefon gelaufen.',
+    complete: 'Hinweise sind Vorschläge, und eine Prüfung kann etwas übersehen.',
+    place: '{{type}} · Seite {{page}}',
+    types: {
+      headingNumber: 'Überschriften',
+      figureNumber: 'Abbildungen und Tabellen',
+      source: 'Quellen',
+      numberMismatch: 'Zahlen',
+    },
+    messages: {
+      gap: '„{{name}}“ überspringt eine Nummer: Erwartet war {{expected}}.',
+      repeat: '„{{name}}“ kommt doppelt vor.',
+      order: '„{{name}}“ steht nicht in der Reihenfolge: Erwartet war {{expected}}.',
+      noTarget: 'Der Text verweist auf „{{name}}“, doch das gibt es nicht.',
+      noSource: 'Zum Beleg „{{name}}“ fehlt der Eintrag in den Quellen.',
+      neverCited: 'Die Quelle „{{name}}“ wird nirgends zitiert.',
+      differsFromTable: 'Im Text steht {{stated}}, in der Tabelle aber {{cell}} für „{{name}}“.',
+    },
+  },
+});
