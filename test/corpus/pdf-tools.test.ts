@@ -84,10 +84,17 @@ test.each(files)('the smallest version of $name shows the same pages and text', 
 });
 
 const unprotected = files.filter(({ password }) => !password);
-const batches = Array.from({ length: Math.ceil(unprotected.length / 40) }, (_, batch) => ({
-  batch,
-  inputs: unprotected.slice(Math.max(0, 40 * batch - 1), 40 * (batch + 1)),
-}));
+// Beside other forms we draw the fields of these ourselves, which never gives quite Poppler's pixels.
+const leftToReader = unprotected.filter((file) => qpdfJson(file, 'acroform').needappearances);
+const others = unprotected.filter((file) => !leftToReader.includes(file));
+const batches = [
+  ...Array.from({ length: Math.ceil(others.length / 40) }, (_, batch) =>
+    others.slice(Math.max(0, 40 * batch - 1), 40 * (batch + 1)),
+  ),
+  [...leftToReader, ...leftToReader],
+]
+  .filter((inputs) => inputs.length > 0)
+  .map((inputs, batch) => ({ batch, inputs }));
 
 test.each(batches)(
   'merge $batch keeps every page, bookmark, field value and attachment',
@@ -103,8 +110,7 @@ test.each(batches)(
       attachments: pdfs.flatMap((pdf) => Object.keys(qpdfJson(pdf, 'attachments'))).length,
     });
 
-    // Fields that a form left for the reader to draw are drawn by us, in slightly other fonts than Poppler's.
-    expectSamePages(inputs, merged, 1);
+    expectSamePages(inputs, merged);
     expect(contents(merged)).toEqual(contents(inputs));
   },
 );
