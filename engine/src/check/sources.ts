@@ -8,6 +8,8 @@ const LIST_TITLE =
 /** Like "[3]", "[1, 4–6]" or "[2, p. 14]", and not the index in "a[3]" or "state[748]". */
 const BY_NUMBER =
   /(?<!\b\p{L})(?!(?<=\p{L})\[\d{3})\[([1-9]\d{0,2}(?:\s*[,;–-]\s*\d{1,3})*)(?:,\s*(?:pp?|S)\.[^\]]{0,20})?\]/gu;
+/** Some journals cite as "(3)". That can be a clause or an equation too, so it is never a fault itself. */
+const MAYBE_BY_NUMBER = /\((\d{1,3}(?:\s*[,;–-]\s*\d{1,3})*)\)/g;
 const YEAR = String.raw`(?:19|20)\d\d`;
 const NAME = String.raw`\p{Lu}[\p{L}'’-]{1,40}`;
 const AUTHORS = String.raw`(${NAME})(?:\s(?:et al\.?|u\.\s?a\.)|(?:\s?(?:,|,?\s(?:and|und|&)|/)\s?${NAME}){1,5})?`;
@@ -56,8 +58,8 @@ function numbersIn(list: string): number[] {
   });
 }
 
-function citationsByNumber(line: Line): Citation[] {
-  return Array.from(line.text.matchAll(BY_NUMBER), ([quote, list = '']) => ({
+function citationsByNumber(line: Line, pattern: RegExp): Citation[] {
+  return Array.from(line.text.matchAll(pattern), ([quote, list = '']) => ({
     line,
     quote,
     // In a PDF, several entries can run together as one paragraph.
@@ -89,8 +91,11 @@ export function checkSources(lines: Line[]): RuleFinding[] {
   const isNumbered = entries.some(({ number }) => number === 1);
   // With no list, brackets may be the marks of notes, and a name with a year may be anything.
   if (entries.length === 0 && lines.some(({ shown }) => /^\[\d+\]/.test(shown))) return [];
-  const citations = text.flatMap(isNumbered || entries.length === 0 ? citationsByNumber : citationsByAuthor);
-  const wanted = citations.flatMap((citation) => citation.wanted);
+  const citations = text.flatMap((line) =>
+    isNumbered || entries.length === 0 ? citationsByNumber(line, BY_NUMBER) : citationsByAuthor(line),
+  );
+  const possible = text.flatMap((line) => citationsByNumber(line, MAYBE_BY_NUMBER));
+  const wanted = [...citations, ...possible].flatMap((citation) => citation.wanted);
 
   const missing = citations.filter((citation) => citation.wanted.some((fits) => !entries.some(fits)));
   // A list that is missing altogether is one fault, however much is cited.
