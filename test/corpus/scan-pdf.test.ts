@@ -1,4 +1,5 @@
 import { photoJpeg } from '@folio/dev/node/photos';
+import { a4Page } from '@folio/dev/samples/photos/sheets';
 import { statSync, writeFileSync } from 'node:fs';
 import { FULL_PAGE, FULL_TEXT } from '../fixtures/scenes';
 import { tempFolder } from '../temp-folder';
@@ -58,15 +59,23 @@ describe.each([
   });
 });
 
-test('an invisible word lies within a millimetre of where it is printed on the A4 page', async () => {
+test('an invisible word’s box is within a millimetre of the printed word on every side', async () => {
   const photo = `${tempFolder()}/lease.jpg`;
-  writeFileSync(photo, photoJpeg({ sheet: FULL_PAGE, tiltDegrees: 20 }));
+  writeFileSync(
+    photo,
+    photoJpeg({ sheet: a4Page({ heading: 'Kündigung', paragraphs: [] }), tiltDegrees: 20 }),
+  );
 
-  const boxes = run('pdftotext', '-bbox', await scanned([photo], true), '-').stdout;
+  const pdf = await scanned([photo], true);
 
-  const [, left, top] = /xMin="([\d.]+)" yMin="([\d.]+)"[^>]*>Mietvertrag</.exec(boxes)!;
-  expect(Math.abs(Number(left) / POINTS_PER_MM - 22)).toBeLessThan(1);
-  expect(Math.abs(Number(top) / POINTS_PER_MM - 28)).toBeLessThan(1);
+  run('pdftoppm', '-r', '72', '-gray', '-singlefile', pdf, pdf);
+  const ink = run('convert', `${pdf}.pgm`, '-threshold', '50%', '-format', '%@', 'info:').stdout;
+  const [width, height, x, y] = ink.split(/[x+]/).map(Number);
+  const word = /<word (.*)>Kündigung</.exec(run('pdftotext', '-bbox', pdf, '-').stdout)![1];
+  const gaps = word
+    .match(/[\d.]+/g)!
+    .map((side, index) => Math.abs(Number(side) - [x, y, x + width, y + height][index]));
+  expect(Math.max(...gaps) / POINTS_PER_MM).toBeLessThan(1);
 });
 
 test('all real photos make one sound PDF', async () => {

@@ -9,7 +9,11 @@ import { overrunOf, rankOutlines, type Candidate } from './rank';
 
 /** Edge scores from which an outline is beyond doubt, and from which print inside can make up for its gaps. */
 const CLEAR_OUTLINE = 31;
-const DOUBTFUL_OUTLINE = 21.5;
+const DOUBTFUL_OUTLINE = 22;
+
+/** What much ink inside a doubtful outline adds to its edge score. */
+const PRINT_CREDIT = 2;
+const MUCH_INK = 60;
 
 // Differences in brightness, in a `Tone`'s units.
 const DARKER_THAN_PAPER = -12;
@@ -19,13 +23,16 @@ const MUCH_LIGHTER = 25;
 const MAX_PAPER_HUE = 100;
 
 /** The ink that a doubtful outline must hold: in all, of the photo's, and for its share of the photo's area. */
-const MIN_INK = 2;
+const MIN_INK = 3;
 const MIN_SHARE_OF_INK = 0.3;
 const MIN_INK_DENSITY = 15;
 
 /** Cables and specks look like this many patches of print, and like this share of a page's own. */
 const STRAY_PATCHES = 8;
 const STRAY_SHARE = 0.06;
+
+/** The darkness of sharp black print on a page that fills the frame. */
+const CRISP_PRINT = 0.4;
 
 /** The page's outline, unless there is doubt that it is one or that it holds all of the text. */
 export function choosePage(outlines: Outline[], ground: Ground, print: PrintPatch[]): Outline | undefined {
@@ -51,9 +58,12 @@ function looksLikePage(candidate: Candidate, photo: Record<'area' | 'ink' | 'whi
 
   if (goesOn) return false;
   if (edgeScore > CLEAR_OUTLINE) return isPaper || isPrinted;
+  const credit = PRINT_CREDIT * Math.min(1, ink / MUCH_INK);
   // The more of the photo a page takes, the less there is to gain by cutting it out on a guess.
   return (
-    edgeScore > DOUBTFUL_OUTLINE + share ** 2 * (CLEAR_OUTLINE - DOUBTFUL_OUTLINE) && isPaper && isPrinted
+    edgeScore + credit > DOUBTFUL_OUTLINE + share ** 2 * (CLEAR_OUTLINE - DOUBTFUL_OUTLINE) &&
+    isPaper &&
+    isPrinted
   );
 }
 
@@ -78,7 +88,10 @@ function lighterBy(outline: Outline): number {
 /** Whether the ground around an outline has print as dark as its own, and so is more of the page. */
 function cutsOffPrint(page: Candidate, ground: Ground, print: PrintPatch[]): boolean {
   if (page.edgeScore > CLEAR_OUTLINE && lighterBy(page) > MUCH_LIGHTER) return false;
-  const darkness = Math.min(0.4, mean(page.print.map((patch) => patch.darkness)) || 1);
+  // Around a sheet that is lighter than all beside it, faint marks are the desk's veins or grain.
+  const standsOut = page.sides.every(({ track, from, to }) => track.contrast(from, to)[0] > 0);
+  const ownDarkness = mean(page.print.map((patch) => patch.darkness)) || 1;
+  const darkness = standsOut ? CRISP_PRINT : Math.min(CRISP_PRINT, ownDarkness);
   const around = print.filter((patch) => patch.darkness >= darkness && adjoins(page, patch, ground));
   return around.length > STRAY_PATCHES + STRAY_SHARE * page.print.length;
 }
