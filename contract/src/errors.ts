@@ -79,6 +79,13 @@ export type ErrorCode =
   | 'nothingToConvert'
   | 'noTables'
   | 'tooLongToConvert'
+  // Translation
+  | 'nothingToTranslate'
+  | 'noSuchPack'
+  | 'packNeedsConnection'
+  | 'downloadInterrupted'
+  | 'packDamaged'
+  | 'translatorFailed'
   // Any call
   | 'noSuchPage'
   | 'layoutFailed'

@@ -1,6 +1,7 @@
 import { createApp } from '@folio/app/src/shell/create-app';
 import { lazy, Suspense, type ReactNode } from 'react';
 import { Platform } from 'react-native';
+import { standInTranslator } from '../stand-ins/translation';
 import { withDenial } from './dev-camera';
 import { DevMenu } from './DevMenu';
 
@@ -9,7 +10,11 @@ const App = lazy(async () => {
   const platform =
     Platform.OS === 'web' ? await import('../browser/platform') : await import('./phone-platform');
   const { services, Overlay } = await platform.devPlatform();
-  const Folio = createApp({ ...services, camera: withDenial(services.camera) });
+  const Folio = createApp({
+    ...services,
+    camera: withDenial(services.camera),
+    spareTranslator: standInTranslator,
+  });
   return {
     default: (): ReactNode => (
       <>

@@ -6,6 +6,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { DevPlatform } from '../app/platform';
 import { blobToBase64 } from '../stand-ins/blobs';
 import { drawnDialogs } from '../stand-ins/dialogs';
+import { fetchedRanges } from '../stand-ins/translation';
 import { browserCamera } from './camera';
 import { browserInbox, browserOutbox } from './exchange';
 import { browserFiles } from './files';
@@ -54,6 +55,7 @@ export function devPlatform(): Promise<DevPlatform> {
       device,
       deviceLock,
       dialogs,
+      downloadRange: fetchedRanges(fetch, blobToBase64),
       engineAssets: fetchedEngineAssets(),
       files,
       inbox: browserInbox(files),

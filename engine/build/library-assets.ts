@@ -2,6 +2,7 @@ import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { BUNDLED_FACES, faceAssetName, type Face } from '../src/fonts/catalogue';
 import type { Asset } from './asset';
+import { bergamotAssets } from './bergamot';
 import { licencesAsset } from './licences';
 
 const PACKAGES = path.join(__dirname, '../../node_modules');
@@ -16,6 +17,7 @@ export async function libraryAssets(): Promise<Asset[]> {
     // The Liberation fonts beside these are GPL, so Arimo is served in their place.
     folder('pdfjs', 'pdfjs-dist/standard_fonts', /^Foxit/),
     folder('ooxml', '@silurus/ooxml/dist', /\.wasm$|^mathjax-stix2\.js$/),
+    bergamotAssets(),
   ]);
   return [...groups.flat(), licencesAsset()];
 }

@@ -1,5 +1,6 @@
 import { relayBilling } from '@folio/app/src/billing/provider';
 import { listedNotifications } from '@folio/dev/stand-ins/notifications';
+import { fetchedRanges } from '@folio/dev/stand-ins/translation';
 import { createHash } from 'node:crypto';
 import { nodeFetch } from '../node-fetch';
 import { memoryKeyValues } from './key-values';
@@ -17,6 +18,9 @@ export function relayServices({ relayUrl, allowsNotifications = true }: RelayOpt
   const keychain = memoryKeyValues();
   return {
     billing: relayBilling,
+    downloadRange: jest.fn(
+      fetchedRanges(nodeFetch, async (body) => Buffer.from(await body.arrayBuffer()).toString('base64')),
+    ),
     network: { relayUrl, fetch: jest.fn(nodeFetch), isOnline: jest.fn(async () => true) },
     notifications: listedNotifications(() => allowsNotifications),
     secrets: {

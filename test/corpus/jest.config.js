@@ -1,7 +1,10 @@
-const { nodeProject } = require('../jest-projects');
+const { nodeProject, phoneProject } = require('../jest-projects');
 
 module.exports = {
-  ...nodeProject('corpus', ['test/corpus/*.test.ts']),
+  projects: [
+    nodeProject('corpus', ['test/corpus/*.test.ts']),
+    phoneProject('ios', ['test/corpus/*.test.tsx']),
+  ],
   testTimeout: 20 * 60_000,
   maxWorkers: '75%',
 };

@@ -17,6 +17,8 @@ export const documentSchema = v.object({
   parentId: v.optional(v.string()),
   encrypted: v.boolean(),
   aiGenerated: v.boolean(),
+  /** Set for a translation, whose paragraph pairs lie beside it. */
+  translation: v.optional(v.picklist(['alone', 'sideBySide'])),
   createdAt: timestamp,
   modifiedAt: timestamp,
   /** Set while it lies in Recently deleted. */

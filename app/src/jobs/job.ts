@@ -16,6 +16,7 @@ type JobKind =
   | 'scan'
   | 'ocr'
   | 'translate'
+  | 'download'
   | 'slides'
   | 'diagram'
   | 'polish'

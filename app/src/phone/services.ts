@@ -6,6 +6,7 @@ import { phoneCamera } from './camera';
 import { phoneClipboard, phoneDevice } from './device';
 import { phoneDeviceLock } from './device-lock';
 import { phoneDialogs } from './dialogs';
+import { phoneDownloadRange } from './download';
 import { phoneEngineAssets } from './engine-assets';
 import { phoneFiles } from './files';
 import { phoneFolders } from './folders';
@@ -31,6 +32,7 @@ export function phoneServices(): Services {
     device: phoneDevice,
     deviceLock: phoneDeviceLock,
     dialogs: phoneDialogs,
+    downloadRange: phoneDownloadRange,
     engineAssets: phoneEngineAssets,
     files: phoneFiles(),
     folders: phoneFolders,

@@ -14,6 +14,7 @@ import type { Notifications } from './notifications';
 import type { Secrets } from './secrets';
 import type { OpenDatabase } from './sql';
 import type { TextRecognizer } from './text-recognizer';
+import type { DownloadRange, SpareTranslator } from './translation';
 import type { EngineAssets, WebViewProps } from './web-view';
 
 /** All that the app needs of the phone. An entry point hands these in. */
@@ -24,6 +25,7 @@ export interface Services {
   device: Device;
   deviceLock: DeviceLock;
   dialogs: Dialogs;
+  downloadRange: DownloadRange;
   engineAssets: EngineAssets;
   files: FileStore;
   /** Only where the system lets an app keep its access to a folder. */
@@ -35,6 +37,7 @@ export interface Services {
   openDatabase: OpenDatabase;
   outbox: Outbox;
   secrets: Secrets;
+  spareTranslator?: SpareTranslator;
   textRecognizer: TextRecognizer;
   WebView: ComponentType<WebViewProps>;
 }

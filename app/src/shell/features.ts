@@ -14,6 +14,7 @@ import { sheetEditor } from '../features/sheet-editor';
 import { slides } from '../features/slides';
 import { subscription } from '../features/subscription';
 import { tools } from '../features/tools';
+import { translate } from '../features/translate';
 import { viewer } from '../features/viewer';
 import { wordEditor } from '../features/word-editor';
 import type { Feature } from './feature';
@@ -36,6 +37,7 @@ export const FEATURES: Feature[] = [
   // Translation and AI
   polish,
   finalCheck,
+  translate,
   diagram,
   slides,
   // The app itself

@@ -41,6 +41,9 @@ export type Routes = {
   PolishSuggestions: { documentId: string };
   FinalCheck: { documentId: string };
   Findings: { documentId: string; isPartial: boolean };
+  Translate: { documentId: string };
+  /** `isNew` shows what a translation that has just been made left untranslated, before it is opened. */
+  ParagraphPairs: { documentId: string; isNew?: boolean };
   Slides: undefined;
   SlidesOutline: undefined;
   Diagram: DiagramSource;

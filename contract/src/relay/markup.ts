@@ -11,3 +11,15 @@ const ENTITY = /&#?\w+;/g;
 export function visibleLength(markup: string): number {
   return markup.replace(TAG, '').replace(ENTITY, '&').length;
 }
+
+export function escapeMarkup(text: string): string {
+  return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;');
+}
+
+export function unescapeMarkup(text: string): string {
+  return text
+    .replaceAll('&lt;', '<')
+    .replaceAll('&gt;', '>')
+    .replaceAll('&quot;', '"')
+    .replaceAll('&amp;', '&');
+}

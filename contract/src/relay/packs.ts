@@ -15,7 +15,7 @@ const packFileSchema = v.object({
 export type PackFile = v.InferOutput<typeof packFileSchema>;
 
 /** One direction of translation. Languages are BCP 47 tags, like "de" and "zh-Hant". */
-const packSchema = v.object({
+export const packSchema = v.object({
   source: v.string(),
   target: v.string(),
   sizeBytes: v.number(),

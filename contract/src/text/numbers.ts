@@ -13,14 +13,17 @@ const IBAN = /\b[A-Z]{2}\d{2}(?:[ \u00a0][A-Z\d]{4}){2,7}(?:[ \u00a0]\d{1,3})?\b
 /** Capitals and digits, like "INV-2027/014" and "4B". */
 const REFERENCE =
   /(?<![\p{L}\d])(?:(?:[A-Z]{1,12}[-/_]){0,3}[A-Z]{1,12}[-/_]?\d|\d+[-/_]?[A-Z])[A-Z\d]*(?:[-/_.][A-Z\d]+)*(?!\p{L})/u;
+const CLOCK_TIME = /\b\d\d?(?:[:.]\d\d)? ?(?:[ap]\.m\b\.?|[AP]M\b|pm\b)/u;
 /** A dash is a minus only where nothing but a space, a bracket or a currency stands before it. */
 const NUMBER = /(?:(?<![^\s(\p{Sc}])-\p{Sc}?)?\p{N}+(?:[.,:/'’\u00a0\u202f]\p{N}+|(?:-\p{N}+){2,})*/u;
-const SIGN = /[\p{Sc}\p{Sm}\p{So}§¶%‰†‡]/u;
+const SIGN =
+  /[\p{Sc}\p{Sm}\p{So}§¶%‰†‡]|\b(?:EUR|USD|GBP|CHF|JPY|CNY|CAD|AUD|PLN|CZK|SEK|NOK|DKK|HUF|INR)\b/u;
 
 const PATTERNS: [Figure['kind'], RegExp][] = [
   ['address', WEB_ADDRESS],
   ['address', MAIL_ADDRESS],
   ['reference', IBAN],
+  ['number', CLOCK_TIME],
   ['reference', REFERENCE],
   ['number', NUMBER],
   ['sign', SIGN],

@@ -17,6 +17,10 @@ export function parsePageRanges(text: string, pageCount: number): PageRange[] {
   return typed.map((range) => parseRange(range, pageCount));
 }
 
+export function isInRanges(page: number, ranges: PageRange[]): boolean {
+  return ranges.some(({ first, last }) => page >= first && page <= last);
+}
+
 function parseRange(range: string, pageCount: number): PageRange {
   const [, from, dash, to] = RANGE.exec(range) ?? [];
   if (!(from ?? to) || (to && !dash)) {

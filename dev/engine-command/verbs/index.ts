@@ -6,3 +6,4 @@ export { check } from './check';
 export { slides } from './slides';
 export { replaceText } from './word';
 export { recalculate, setCells } from './sheet';
+export { translate } from './translate';

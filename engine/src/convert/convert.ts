@@ -84,7 +84,7 @@ async function printToPdf(context: CallContext, task: Task): Promise<WrittenDocu
   return writeNewPdf(context, task.out, options, (addPage) => print(context, task, addPage));
 }
 
-async function pdfOf(context: CallContext, task: Task): Promise<DocumentFile> {
+export async function pdfOf(context: CallContext, task: Task): Promise<DocumentFile> {
   if (formatOf(task.file) === 'pdf') return task.file;
   const { path } = await printToPdf(context, task);
   return { ...inputFile(path), extension: 'pdf', password: task.file.password };

@@ -1,10 +1,8 @@
 import type { DocumentFile } from '@folio/contract/engine/files';
-import { FolioError } from '@folio/contract/errors';
 import type { CallContext } from '../page/context';
 import type { ParagraphDocument } from '../paragraphs/document';
-import { analyseLayout } from './layout/analyse';
-import { listLayout } from './layout/listing';
 import { openForLayout, readAllMarks } from './layout/read/open';
+import { rewritablePdf } from './rewrite/document';
 
 /** Lists the text that the file holds, the invisible text of a scan included. It runs no recognition. */
 export async function openPdfParagraphs(
@@ -15,8 +13,5 @@ export async function openPdfParagraphs(
   const marks = await readAllMarks(pdf, () => context.signal.throwIfAborted()).finally(() =>
     pdf.loadingTask.destroy(),
   );
-  return {
-    paragraphs: listLayout(analyseLayout(marks)).map(({ paragraph }) => paragraph),
-    writeCopy: () => Promise.reject(new FolioError('unknownFormat', 'The text of a PDF cannot be replaced.')),
-  };
+  return rewritablePdf(context, file, marks);
 }

@@ -4,7 +4,7 @@ import { writeOffice } from '../ooxml/office-file';
 import type { CallContext } from '../page/context';
 import type { ParagraphDocument } from '../paragraphs/document';
 import { listedCells, type ListedCell } from './listed-cells';
-import { MAX_TEXT_LENGTH, newCell } from './model/cell';
+import { MAX_TEXT_LENGTH, newCell, type Cell } from './model/cell';
 import { putCell, refitRow } from './model/changes';
 import type { Workbook } from './model/workbook';
 import { openWorkbook, textOfCell } from './open';
@@ -25,18 +25,10 @@ export async function openSheetParagraphs(
     listed.cell.formula !== undefined ||
     isFixed(listed.sheet, listed);
 
-  const spansOf = (listed: ListedCell): Span[] => {
-    const { value, runs } = listed.cell;
-    if (typeof value !== 'string' || isLocked(listed))
-      return [{ text: textOfCell(open, listed.cell), style: 0, locked: true }];
-    const styleOf = (properties: string): number =>
-      runs?.findIndex((run) => run.properties === properties) ?? 0;
-    return (
-      runs?.map(({ text, properties }) => ({ text, style: styleOf(properties) })) ?? [
-        { text: value, style: 0 },
-      ]
-    );
-  };
+  const spansOf = (listed: ListedCell): Span[] =>
+    isLocked(listed)
+      ? [{ text: textOfCell(open, listed.cell), style: 0, locked: true }]
+      : spansOfText(listed.cell);
   const paragraphs = cells.map((listed, paragraph): Paragraph => {
     const { page, row, column } = listed;
     return {
@@ -62,7 +54,15 @@ export async function openSheetParagraphs(
   };
 }
 
-function replaceText(workbook: Workbook, listed: ListedCell, spans: Span[]): void {
+export function spansOfText({ value, runs }: Cell): Span[] {
+  if (!runs) return [{ text: typeof value === 'string' ? value : '', style: 0 }];
+  return runs.map(({ text, properties }) => ({
+    text,
+    style: runs.findIndex((run) => run.properties === properties),
+  }));
+}
+
+export function replaceText(workbook: Workbook, listed: ListedCell, spans: Span[]): void {
   const { sheet, cell } = listed;
   const text = textOf({ spans });
   if (text.length > MAX_TEXT_LENGTH) return;

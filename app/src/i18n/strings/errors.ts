@@ -78,6 +78,14 @@ export const errors = strings<Record<ErrorCode, string>>({
     tooLongToConvert:
       'Folio converts up to {{limit}} pages at a time. Split the document, or choose fewer sheets.',
     noTables: 'No table was found in this document. You can convert it to text instead.',
+    // Translation
+    nothingToTranslate: 'No text that could be translated was found in this document.',
+    noSuchPack: 'There is no language pack for these languages. Choose others, or use AI pro.',
+    packNeedsConnection:
+      'You are offline. The language pack has to be downloaded once, which needs a connection.',
+    downloadInterrupted: 'The download was interrupted. It will go on where it stopped.',
+    packDamaged: 'The language pack is damaged. Try again to download the damaged part anew.',
+    translatorFailed: 'The translator stopped. Close other apps to free memory, then try again.',
     // PDF tools
     mergeCount: 'Choose {{min}} to {{max}} documents.',
     mergeTooLarge:
@@ -195,6 +203,16 @@ export const errors = strings<Record<ErrorCode, string>>({
       'Folio wandelt höchstens {{limit}} Seiten auf einmal um. Teilen Sie das Dokument auf oder wählen Sie weniger Blätter.',
     nothingToConvert: 'Dieses Dokument enthält nichts, was sich umwandeln ließe.',
     noTables: 'In diesem Dokument wurde keine Tabelle gefunden. Sie können es stattdessen in Text umwandeln.',
+    // Translation
+    nothingToTranslate: 'In diesem Dokument wurde kein Text gefunden, der sich übersetzen ließe.',
+    noSuchPack: 'Für diese Sprachen gibt es kein Sprachpaket. Wählen Sie andere oder nutzen Sie KI Pro.',
+    packNeedsConnection:
+      'Sie sind offline. Das Sprachpaket muss einmal geladen werden, dafür ist eine Verbindung nötig.',
+    downloadInterrupted: 'Der Download wurde unterbrochen. Er wird an derselben Stelle fortgesetzt.',
+    packDamaged:
+      'Das Sprachpaket ist beschädigt. Versuchen Sie es erneut, um den beschädigten Teil neu zu laden.',
+    translatorFailed:
+      'Die Übersetzung wurde abgebrochen. Schließen Sie andere Apps, um Speicher freizugeben, und versuchen Sie es erneut.',
     // PDF tools
     mergeCount: 'Wählen Sie {{min}} bis {{max}} Dokumente.',
     mergeTooLarge:

@@ -2,6 +2,7 @@
 // around the page's top left corner, so that its text runs from left to right: `rotation(angle)` leads back to
 // the page as it is shown.
 import type { Size } from '../../pages/source';
+import type { Point } from '../drawing/matrix';
 import type { Box, Extent } from './boxes';
 
 export interface Look {
@@ -33,6 +34,8 @@ export interface Word extends Box, LookSpan {
   spacesBefore: number;
   /** Whether it was drawn in one go with the word before it. */
   continuesRun: boolean;
+  /** Where on the shown page the pen was last put down before each stretch of it. Recognised words have none. */
+  penStarts?: Point[];
 }
 
 /** A horizontal or vertical line, as a box without thickness. */

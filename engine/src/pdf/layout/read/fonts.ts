@@ -53,7 +53,8 @@ export function describeFont(font: LoadedFont): PageFont {
   const [, low = 0, , high = 0] = font.bbox ?? [];
   return {
     family: FAMILIES.find(([pattern]) => pattern.test(name))?.[1] ?? familyOfKind(font),
-    bold: Boolean(font.bold) || /bold|black|heavy|demi|-Medi(?!um)|^(CM|SF)(SS)?(BX|SX|B\d)/i.test(name),
+    bold:
+      Boolean(font.bold) || /bold|black|heavy|demi|-Bd|-Blk|-Medi(?!um)|^(CM|SF)(SS)?(BX|SX|B\d)/i.test(name),
     italic: Boolean(font.italic) || /ital|obli|-(Bold)?It$|^(CM|SF)(BX)?(TI|MI|SL)/i.test(name),
     isVertical: Boolean(font.vertical),
     unit,

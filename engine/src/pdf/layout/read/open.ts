@@ -21,13 +21,17 @@ export async function openForLayout(
 export async function readAllMarks(
   pdf: PDFDocumentProxy,
   progress: CallContext['progress'],
+  { maxPages = Infinity, withAnnotations = true } = {},
 ): Promise<PageMarks[]> {
+  const pageCount = Math.min(pdf.numPages, maxPages);
   const pages: PageMarks[] = [];
-  while (pages.length < pdf.numPages) {
-    progress(pages.length, pdf.numPages);
-    const length = Math.min(PAGES_AT_ONCE, pdf.numPages - pages.length);
+  while (pages.length < pageCount) {
+    progress(pages.length, pageCount);
+    const length = Math.min(PAGES_AT_ONCE, pageCount - pages.length);
     pages.push(
-      ...(await Promise.all(Array.from({ length }, (_, ahead) => readPageMarks(pdf, pages.length + ahead)))),
+      ...(await Promise.all(
+        Array.from({ length }, (_, ahead) => readPageMarks(pdf, pages.length + ahead, withAnnotations)),
+      )),
     );
   }
   return pages;

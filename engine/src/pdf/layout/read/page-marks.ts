@@ -1,4 +1,9 @@
-import { OPS, type PDFDocumentProxy, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import {
+  AnnotationMode,
+  OPS,
+  type PDFDocumentProxy,
+  type PDFPageProxy,
+} from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { IDENTITY, multiply, type Matrix } from '../../drawing/matrix';
 import { pdfLinks } from '../../navigation';
 import { boxOf, holds, intersection, touches, transformBox, turned } from '../boxes';
@@ -21,9 +26,14 @@ const UNIT_SQUARE = { left: 0, top: 0, right: 1, bottom: 1 };
  * Follows the operators that pdf.js would draw, filled form fields included. Its text content would be less
  * work, but has no colours or rules, and runs the cells of a tight table together.
  */
-export async function readPageMarks(pdf: PDFDocumentProxy, index: number): Promise<PageMarks> {
+export async function readPageMarks(
+  pdf: PDFDocumentProxy,
+  index: number,
+  withAnnotations = true,
+): Promise<PageMarks> {
   const [page, layers] = await Promise.all([pdf.getPage(index + 1), pdf.getOptionalContentConfig()]);
-  const { fnArray, argsArray } = await page.getOperatorList();
+  const annotationMode = withAnnotations ? AnnotationMode.ENABLE : AnnotationMode.DISABLE;
+  const { fnArray, argsArray } = await page.getOperatorList({ annotationMode });
   const operands = argsArray as (unknown[] | null)[];
   const fonts = new Map<unknown, PageFont>();
   for (const [at, operator] of fnArray.entries()) {

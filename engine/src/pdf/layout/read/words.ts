@@ -1,4 +1,4 @@
-import { multiply, rotation, transformPoint } from '../../drawing/matrix';
+import { multiply, rotation, transformPoint, type Point } from '../../drawing/matrix';
 import { touches, turned, type Box } from '../boxes';
 import { ASCENT, DESCENT, isRightToLeft, WORD_GAP_EMS } from '../letters';
 import type { Look, Word } from '../model';
@@ -31,6 +31,7 @@ interface Run {
   /** Points for each unit that the pen advances. */
   scale: number;
   clip: Box;
+  penStart: Point;
 }
 
 /** Puts a page's glyphs together into words. */
@@ -73,7 +74,7 @@ export class WordCollector {
       this.spaces += text.length;
       return;
     }
-    const { look, angle, baseline, clip } = run;
+    const { look, angle, baseline, clip, penStart } = run;
     // Text that its cell cuts off is kept, but must not reach into the next cell.
     const [left, right] = [
       Math.min(Math.max(from, clip.left), clip.right),
@@ -96,6 +97,7 @@ export class WordCollector {
       isRightToLeft(word.text) === isRightToLeft(text)
     ) {
       word.text += text;
+      if (word.penStarts?.at(-1) !== penStart) word.penStarts?.push(penStart);
       word.right = Math.max(word.right, right);
       this.end = Math.max(this.end, to);
       return;
@@ -112,6 +114,7 @@ export class WordCollector {
       angle,
       spacesBefore: this.spaces,
       continuesRun,
+      penStarts: [penStart],
     });
     this.spaces = 0;
     this.end = to;
@@ -135,6 +138,7 @@ export class WordCollector {
       start: x - pen * scale * forwards,
       scale: scale * forwards,
       clip: turned(state.clip, -angle),
+      penStart: transformPoint(matrix, [0, 0]),
     };
   }
 
