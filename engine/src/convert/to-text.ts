@@ -1,7 +1,15 @@
 import type { WrittenDocument } from '@folio/contract/engine/files';
 import { FolioError } from '@folio/contract/errors';
 import type { CallContext } from '../page/context';
-import { textOfCell, textOfParagraph, type Block, type Flow, type Paragraph, type Row } from './flow/model';
+import {
+  inReadingOrder,
+  textOfCell,
+  textOfParagraph,
+  type Flow,
+  type Paragraph,
+  type Row,
+  type Table,
+} from './flow/model';
 import type { Task } from './task';
 
 /** Room before a paragraph that reads as an empty line, in points. */
@@ -13,7 +21,7 @@ export function plainTextOf(flow: Flow): string {
     [...new Set(paragraphs.map(textOfParagraph))].filter((line) => line.trim() !== '');
   const lines = [
     ...once(flow.flatMap(({ header }) => header)),
-    ...flow.flatMap(({ blocks }) => blocks.flatMap(linesOf)),
+    ...flow.flatMap(({ blocks }) => inReadingOrder(blocks).flatMap(linesOf)),
     ...once(flow.flatMap(({ footer }) => footer)),
   ];
   return lines
@@ -23,7 +31,7 @@ export function plainTextOf(flow: Flow): string {
     .trimEnd();
 }
 
-function linesOf(block: Block): string[] {
+function linesOf(block: Paragraph | Table): string[] {
   if (block.kind === 'table') return block.rows.map(rowText);
   return [...((block.spaceBefore ?? 0) > BLANK_LINE_SPACE ? [''] : []), textOfParagraph(block)];
 }

@@ -5,7 +5,7 @@ import { drawWholePage, encodeCanvas } from '../pages/canvas';
 import type { PageSource } from '../pages/source';
 
 /** An A4 page at 240 dpi, which is enough for small print. */
-const PIXELS_TO_READ = 5_600_000;
+export const PIXELS_TO_READ = 5_600_000;
 
 /**
  * Has the platform read a page of a PDF, or a picture. The boxes are in the units of `pages.size`, from the

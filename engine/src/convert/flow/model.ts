@@ -49,7 +49,7 @@ export interface Paragraph {
   fill?: string;
   /** The colour of a line under it. */
   rule?: string;
-  starts?: 'page' | 'column';
+  startsPage?: boolean;
 }
 
 export interface Cell {
@@ -79,15 +79,21 @@ export interface Table {
   rows: Row[];
 }
 
-export type Block = Paragraph | Table;
+/** Blocks that stand beside one another and don't flow, like an address and the details next to it. */
+export interface SideBySide {
+  kind: 'sideBySide';
+  /** A part's width includes the gap after it. */
+  parts: { width: number; gap: number; blocks: Block[] }[];
+}
+
+export type Block = Paragraph | Table | SideBySide;
 
 export interface Section {
   size: Size;
   margins: Record<Side | 'header' | 'footer', number>;
   header: Paragraph[];
   footer: Paragraph[];
-  /** For two or more: each one's width and the gap after it. */
-  columns?: { width: number; gap: number }[];
+  columns?: { count: number; gap: number };
   /** It goes on where the one before it ends. */
   isContinuous?: boolean;
   firstPageNumber?: number;
@@ -106,8 +112,14 @@ export function plainSection(blocks: Block[], size = A4): Section {
   return { size, margins, header: [], footer: [], blocks };
 }
 
-export function paragraphsIn(blocks: Block[]): Paragraph[] {
+export function inReadingOrder(blocks: Block[]): (Paragraph | Table)[] {
   return blocks.flatMap((block) =>
+    block.kind === 'sideBySide' ? block.parts.flatMap((part) => inReadingOrder(part.blocks)) : block,
+  );
+}
+
+export function paragraphsIn(blocks: Block[]): Paragraph[] {
+  return inReadingOrder(blocks).flatMap((block) =>
     block.kind === 'table'
       ? block.rows.flatMap(({ cells }) => cells.flatMap(({ paragraphs }) => paragraphs))
       : block,

@@ -1,4 +1,12 @@
-import { textOfCell, type Block, type Flow, type Row, type Section, type Table } from '../flow/model';
+import {
+  inReadingOrder,
+  textOfCell,
+  type Block,
+  type Flow,
+  type Row,
+  type Section,
+  type Table,
+} from '../flow/model';
 
 /** A table that reaches this share of the page's width may have had no room for its next column. */
 const FULL_WIDTH_SHARE = 0.65;
@@ -8,9 +16,10 @@ const MIN_ROWS_TO_JOIN = 4;
 export function tablesOf(flow: Flow): Table[] {
   const tables: Table[] = [];
   for (const section of flow) {
-    for (const [index, block] of section.blocks.entries()) {
+    const blocks = inReadingOrder(section.blocks);
+    for (const [index, block] of blocks.entries()) {
       if (block.kind !== 'table') continue;
-      const whole = isRightPart(block, section.blocks.slice(Math.max(0, index - 2), index), section)
+      const whole = isRightPart(block, blocks.slice(Math.max(0, index - 2), index), section)
         ? tables.pop()
         : undefined;
       tables.push(whole ? sideBySide(whole, block) : block);
@@ -21,7 +30,7 @@ export function tablesOf(flow: Flow): Table[] {
 
 /** It starts the next page with the same rows, under other headings and with other labels. */
 function isRightPart(table: Table, [left, between]: Block[], { size, margins }: Section): boolean {
-  if (left?.kind !== 'table' || between?.kind !== 'paragraph' || between.starts !== 'page') return false;
+  if (left?.kind !== 'table' || between?.kind !== 'paragraph' || !between.startsPage) return false;
   const reach = margins.left + (left.columnEdges.at(-1) ?? 0);
   if (
     reach < FULL_WIDTH_SHARE * size.width ||

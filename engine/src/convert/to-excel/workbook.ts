@@ -5,7 +5,7 @@ import type { CallContext } from '../../page/context';
 import { areaAt } from '../../sheet/model/address';
 import { MAX_TEXT_LENGTH } from '../../sheet/model/cell';
 import { newWorkbook, type NewCell, type NewSheet } from '../../sheet/write/new-workbook';
-import { textOfCell, textOfParagraph, type Cell, type Flow, type Table } from '../flow/model';
+import { inReadingOrder, textOfCell, textOfParagraph, type Cell, type Flow, type Table } from '../flow/model';
 import type { Task } from '../task';
 import { tablesOf } from './tables';
 import { columnReader, conventionOf, type Convention } from './values';
@@ -31,7 +31,7 @@ export async function writeTables(
 }
 
 function sheetsOf(flow: Flow, title: string): NewSheet[] {
-  const blocks = flow.flatMap((section) => section.blocks);
+  const blocks = flow.flatMap((section) => inReadingOrder(section.blocks));
   const tables = tablesOf(flow);
   if (tables.length === 0) throw new FolioError('noTables', 'The document has no table.');
   const prose = blocks.filter((block) => block.kind === 'paragraph').map(textOfParagraph);

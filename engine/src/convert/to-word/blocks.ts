@@ -1,11 +1,11 @@
 import { colord } from 'colord';
 import { escapeXml } from '../../ooxml/xml';
 import { isRightToLeft } from '../../pdf/layout/letters';
-import { pairsOf } from '../../pdf/layout/statistics';
+import { pairsOf, sum } from '../../pdf/layout/statistics';
 import { gridXml, relationshipAttribute } from '../../word/build/elements';
 import { listItemXml } from '../../word/build/lists';
 import { CELL_MARGIN } from '../flow/layout/blocks';
-import type { Block, Cell, Paragraph, Picture, Run, Table } from '../flow/model';
+import type { Block, Cell, Paragraph, Picture, Run, SideBySide, Table } from '../flow/model';
 import { border, shading, twips, w } from './markup';
 import { lookXml, type Styles } from './styles';
 import { partsThatWordTakes } from './wide-tables';
@@ -27,24 +27,51 @@ const SAFE_LINK = /^(https?|mailto|tel):/i;
 export const EMPTY_LINE: Paragraph = { kind: 'paragraph', runs: [], lineHeight: 1 };
 
 export function blocksXml(blocks: Block[], around: Surroundings): string {
-  const xmlOf = (block: Block): string =>
-    block.kind === 'table'
-      ? partsThatWordTakes(block)
-          .map((part) => tableXml(part, around))
-          .join(w('p'))
-      : paragraphXml(block, around);
-  return blocks.map(xmlOf).join('');
+  return blocks.map((block) => blockXml(block, around)).join('');
+}
+
+function blockXml(block: Block, around: Surroundings): string {
+  if (block.kind === 'paragraph') return paragraphXml(block, around);
+  if (block.kind === 'sideBySide') return sideBySideXml(block, around);
+  return partsThatWordTakes(block)
+    .map((part) => tableXml(part, around))
+    .join(w('p'));
+}
+
+const length = (name: string, points: number): string => w(name, { w: twips(points), type: 'dxa' });
+
+/** A table of one row without lines, as people would make it in Word. */
+function sideBySideXml({ parts }: SideBySide, around: Surroundings): string {
+  const margins = w('tblCellMar', {}, length('left', 0), length('right', 0));
+  const cells = parts.map(({ width, gap, blocks }) =>
+    w(
+      'tc',
+      {},
+      w('tcPr', {}, length('tcW', width), w('tcMar', {}, length('right', gap))),
+      blocksXml([...blocks, EMPTY_LINE], around),
+    ),
+  );
+  const properties = w(
+    'tblPr',
+    {},
+    length(
+      'tblW',
+      sum(parts, ({ width }) => width),
+    ),
+    w('tblLayout', { type: 'fixed' }),
+    margins,
+  );
+  return w('tbl', {}, properties, gridXml(parts.map(({ width }) => width)), w('tr', {}, ...cells));
 }
 
 export function paragraphXml(paragraph: Paragraph, around: Surroundings, sectionXml?: string): string {
-  const { marker, runs, pictures = [], starts } = paragraph;
+  const { marker, runs, pictures = [] } = paragraph;
   const typedMarker =
     marker && !around.listIds.has(paragraph) ? [{ ...runs[0], link: undefined, text: `${marker}\t` }] : [];
   return w(
     'p',
     {},
     propertiesXml(paragraph, around, sectionXml),
-    starts === 'column' && w('r', {}, w('br', { type: 'column' })),
     pictures.map((picture) => w('r', {}, around.drawing(picture))).join(''),
     [...typedMarker, ...runs].map((run) => runXml(run, paragraph, around)).join(''),
   );
@@ -53,7 +80,7 @@ export function paragraphXml(paragraph: Paragraph, around: Surroundings, section
 function propertiesXml(paragraph: Paragraph, { listIds }: Surroundings, sectionXml?: string): string {
   const {
     headingLevel,
-    starts,
+    startsPage,
     rule,
     fill,
     tabs = [],
@@ -75,7 +102,7 @@ function propertiesXml(paragraph: Paragraph, { listIds }: Surroundings, sectionX
     'pPr',
     {},
     headingLevel !== undefined && w('pStyle', { val: `Heading${headingLevel}` }),
-    starts === 'page' && w('pageBreakBefore'),
+    startsPage && w('pageBreakBefore'),
     listId !== undefined && listItemXml(listId, 0),
     rule && w('pBdr', {}, border('bottom', rule)),
     shading(fill),
@@ -92,11 +119,12 @@ function propertiesXml(paragraph: Paragraph, { listIds }: Surroundings, sectionX
 }
 
 function indentXml({ left, right, firstLine }: NonNullable<Paragraph['indent']>): string {
-  const length = (points: number): number | undefined => (Math.abs(points) < 1 ? undefined : twips(points));
+  const unlessNone = (points: number): number | undefined =>
+    Math.abs(points) < 1 ? undefined : twips(points);
   const lengths = {
-    left: length(left),
-    right: length(right),
-    [firstLine < 0 ? 'hanging' : 'firstLine']: length(Math.abs(firstLine)),
+    left: unlessNone(left),
+    right: unlessNone(right),
+    [firstLine < 0 ? 'hanging' : 'firstLine']: unlessNone(Math.abs(firstLine)),
   };
   return Object.values(lengths).some(Boolean) ? w('ind', lengths) : '';
 }
@@ -129,7 +157,6 @@ function textXml(text: string): string {
 
 function tableXml({ columnEdges, rows }: Table, around: Surroundings): string {
   const [left = 0, right = 0] = [columnEdges[0], columnEdges.at(-1)];
-  const length = (name: string, points: number): string => w(name, { w: twips(points), type: 'dxa' });
   const reachingDown = new Map<number, { cell: Cell; lastRow: number }>();
 
   const rowsXml = rows.map(({ cells, height, isHeading }, row) => {

@@ -93,7 +93,6 @@ function pageSetupXml({ size, margins, columns, isContinuous, firstPageNumber }:
   const marginsInTwips = Object.fromEntries(
     Object.entries(margins).map(([side, points]) => [side, twips(points)]),
   );
-  const columnsXml = columns?.map(({ width, gap }) => w('col', { w: twips(width), space: twips(gap) }));
   return [
     w('type', { val: isContinuous ? 'continuous' : 'nextPage' }),
     w('pgSz', {
@@ -103,6 +102,6 @@ function pageSetupXml({ size, margins, columns, isContinuous, firstPageNumber }:
     }),
     w('pgMar', { ...marginsInTwips, gutter: 0 }),
     firstPageNumber === undefined ? '' : w('pgNumType', { start: firstPageNumber }),
-    columnsXml ? w('cols', { num: columnsXml.length, equalWidth: 0 }, ...columnsXml) : '',
+    columns ? w('cols', { num: columns.count, space: twips(columns.gap) }) : '',
   ].join('');
 }

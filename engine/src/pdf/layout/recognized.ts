@@ -8,8 +8,6 @@ import { median, sum } from './statistics';
 type Recognized = RecognizedLine['words'][number];
 
 const MIN_SKEW_RADIANS = 0.002;
-/** Arial's, on average. Text that is set in it must not need more room than the print did. */
-const LETTER_WIDTH_EMS = 0.48;
 /** What recognition makes of the lines between a table's cells. */
 const TABLE_LINE = /^[|_[\]]+$/;
 
@@ -52,9 +50,11 @@ function wordsOf({ words }: RecognizedLine, angle: number, scale: number): Word[
       };
     });
   const byHeight = median(upright.map(({ text, height }) => height / inkHeightOf(text))) ?? 0;
-  const byWidth =
-    sum(upright, ({ width }) => width) / sum(upright, ({ text }) => text.length * LETTER_WIDTH_EMS);
-  const size = Math.max(1, Math.round(upright.length > 2 ? Math.min(byHeight, byWidth) : byHeight));
+  const byWidth = sum(upright, ({ width }) => width) / sum(upright, ({ text }) => widthInEms(text));
+  const size = Math.max(
+    1,
+    Math.round(sum(upright, ({ text }) => text.length) > 4 ? Math.min(byHeight, byWidth) : byHeight),
+  );
   const baseline = median(upright.map(({ text, y, height }) => y + height / 2 - descentOf(text) * size)) ?? 0;
   const look = { font: 'Arial', size, bold: false, italic: false, color: '#000000', isRecognized: true };
   return upright.map(({ text, x, width }) => ({
@@ -70,6 +70,10 @@ function wordsOf({ words }: RecognizedLine, angle: number, scale: number): Word[
     continuesRun: false,
   }));
 }
+
+/** Roughly, in Arial. Text that is set in it must not need more room than the print did. */
+const widthInEms = (text: string): number =>
+  0.47 * text.length + 0.1 * text.replace(/[^\d\p{Lu}]/gu, '').length;
 
 const descentOf = (text: string): number => (/[gjpqy(),;]/.test(text) ? DESCENT : 0);
 

@@ -71,8 +71,13 @@ function sheetXml({ rows, columnWidths = [], merges = [] }: NewSheet, styles: St
   const merged = merges.map((merge) => element('mergeCell', { ref: areaName(merge) }));
   const list = (name: string, items: string[]): string =>
     items.length > 0 ? element(name, {}, items.join('')) : '';
+  // Without this, LibreOffice doesn't let a row grow for text that wraps.
+  const rowDefaults = element('sheetFormatPr', { defaultRowHeight: 15 });
   const content =
-    list('cols', columns) + element('sheetData', {}, rowsXml.join('')) + list('mergeCells', merged);
+    rowDefaults +
+    list('cols', columns) +
+    element('sheetData', {}, rowsXml.join('')) +
+    list('mergeCells', merged);
   return element('worksheet', { xmlns: SPREADSHEET_NAMESPACE }, content);
 }
 

@@ -14,6 +14,8 @@ export interface ColumnPlace {
   top: number;
   angle: number;
   images: FigureImages;
+  /** Word and LibreOffice disagree on where a picture floats in a cell, so none does. */
+  isInCell?: boolean;
 }
 
 /** Between a cell's edge and its text. It is small, so that text which fitted in the PDF fits in another font too. */
@@ -27,7 +29,7 @@ export function flowBlocks(column: LayoutBlock[], place: ColumnPlace): Block[] {
   );
   const floats = shown
     .filter((block) => block.kind === 'figure')
-    .filter((figure) => hasTextBeside(figure, shown));
+    .filter((figure) => !place.isInCell && hasTextBeside(figure, shown));
   const inLine = shown.filter((block) => !floats.some((float) => float === block));
   const rows = runsOf(
     inLine,

@@ -7,8 +7,8 @@ import { textOfCell, type Block, type Paragraph, type Row, type Table } from '..
 
 const MAX_HEADING_ROWS = 4;
 
-/** Adds the blocks of the next page or column to `blocks`, and tells whether they went on with its last one. */
-export function continueWith(blocks: Block[], next: Block[]): boolean {
+/** Adds the blocks of the next page or column to `blocks`. */
+export function continueWith(blocks: Block[], next: Block[]): void {
   const last = blocks.at(-1);
   const [first, second] = next;
   const startsWithTable =
@@ -17,16 +17,14 @@ export function continueWith(blocks: Block[], next: Block[]): boolean {
     !first.pictures?.length &&
     second?.kind === 'table';
   let taken = 0;
-  if (last?.kind === 'table' && startsWithTable && continueTable(last, second, first.starts === 'page'))
-    taken = 2;
+  if (last?.kind === 'table' && startsWithTable && continueTable(last, second, first.startsPage)) taken = 2;
   if (last?.kind === 'paragraph' && first?.kind === 'paragraph' && continueParagraph(last, first)) taken = 1;
   blocks.push(...next.slice(taken));
-  return taken > 0;
 }
 
 function continueParagraph(paragraph: Paragraph, rest: Paragraph): boolean {
   const [end, start] = [paragraph.runs.at(-1), rest.runs[0]];
-  if (!end || !start || paragraph.headingLevel || rest.starts || rest.marker || rest.pictures?.length)
+  if (!end || !start || paragraph.headingLevel || rest.startsPage || rest.marker || rest.pictures?.length)
     return false;
   if (endsSentence(end.text) || !startsInLowerCase(start.text) || end.size !== start.size) return false;
   paragraph.runs = [
@@ -37,7 +35,7 @@ function continueParagraph(paragraph: Paragraph, rest: Paragraph): boolean {
 }
 
 /** A column without lines is not found on a page where it is empty, so either part may have fewer columns. */
-function continueTable(table: Table, rest: Table, isAfterPageBreak: boolean): boolean {
+function continueTable(table: Table, rest: Table, isAfterPageBreak = false): boolean {
   if (isAfterPageBreak && repeatedRows(table, rest) === 0) return false;
   const [coarse, fine] = rest.columnEdges.length > table.columnEdges.length ? [table, rest] : [rest, table];
   const isSameShape = coarse.columnEdges.length === fine.columnEdges.length;

@@ -7,7 +7,7 @@ const SINGLE_SPACING = 1.15;
 const LEADER_DOTS = /\s*(\. ?){4,}\s*/;
 
 /** From one baseline to the next. */
-export function lineHeightOf(block: TextBlock): number {
+function lineHeightOf(block: TextBlock): number {
   const [first, last] = [block.lines[0], block.lines.at(-1)];
   return first && last && first !== last
     ? (last.baseline - first.baseline) / (block.lines.length - 1)

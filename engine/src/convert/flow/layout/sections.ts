@@ -1,4 +1,4 @@
-import { around, heightOf, widthOf, type Box, type Extent } from '../../../pdf/layout/boxes';
+import { around, heightOf, sharedWidth, widthOf, type Box, type Extent } from '../../../pdf/layout/boxes';
 import { blocksOf, type Band, type PageLayout, type TextBlock } from '../../../pdf/layout/model';
 import { runsOf } from '../../../pdf/layout/statistics';
 import { PLAIN_MARGIN, type Block, type Flow, type Paragraph, type Section } from '../model';
@@ -9,6 +9,7 @@ import { lineTopOf, paragraphOf, withPageNumber } from './paragraphs';
 /** Word sets a line a little differently, so it gets this much more room than it had. */
 const SLACK = { right: 2, bottom: 24 };
 const MIN_MARGIN = 12;
+const MAX_GUTTER = 12;
 /** A page that leaves this share of its height empty was ended on purpose. */
 const EARLY_END_SHARE = 0.12;
 /** Text flows from one column into the next if they take this share of the page's height. */
@@ -82,16 +83,19 @@ function sectionsOf(pages: [PageLayout, ...PageLayout[]], images: FigureImages):
   for (const page of pages) {
     const place = { frame: body, pageLeft: page.left, top: body.top, angle: page.angle, images };
     for (const band of page.bands) {
-      const flows = band.columns.length === 1 || isFlowing(band, body);
-      const columns = columnsOf(band, body, flows);
+      const columns = flowingColumnsOf(band, body);
       let section = sections.at(-1);
-      if (!section || !flows || !haveSameColumns(section.columns, columns)) {
+      if (!section || section.columns?.count !== columns?.count) {
         const firstPageNumber = section ? undefined : blank.firstPageNumber;
         section = { ...blank, columns, firstPageNumber, isContinuous: !startsPage, blocks: [] };
         sections.push(section);
         startsPage = false;
       }
-      addBand(section.blocks, band, place, { flows, startsPage });
+      const parts =
+        columns || band.columns.length === 1 ? blocksOfColumns(band, place) : [sideBySide(band, place)];
+      const first = parts[0]?.[0];
+      if (first?.kind === 'paragraph') first.startsPage = startsPage;
+      for (const part of parts) continueWith(section.blocks, part);
       place.top = around(blocksOf({ bands: [band] })).bottom;
       startsPage = false;
     }
@@ -104,50 +108,41 @@ function sectionsOf(pages: [PageLayout, ...PageLayout[]], images: FigureImages):
   return sections.length > 0 ? sections : [blank];
 }
 
-function addBand(
-  blocks: Block[],
-  { columns }: Band,
-  place: ColumnPlace,
-  { flows, startsPage }: { flows: boolean; startsPage: boolean },
-): void {
-  for (const [index, column] of columns.entries()) {
-    const frame =
-      columns.length === 1
-        ? place.frame
-        : { left: index === 0 ? place.frame.left : column.left, right: column.right + SLACK.right };
-    const next = flowBlocks(column.blocks, { ...place, frame });
-    const [first] = next;
-    if (first?.kind === 'paragraph' && index === 0 && startsPage) first.starts = 'page';
-    if (first?.kind === 'paragraph' && index > 0 && !flows) first.starts = 'column';
-    if (flows) continueWith(blocks, next);
-    else blocks.push(...next);
-  }
+function blocksOfColumns({ columns }: Band, place: ColumnPlace): Block[][] {
+  return columns.map((column) =>
+    flowBlocks(column.blocks, { ...place, frame: columns.length === 1 ? place.frame : column }),
+  );
 }
 
-/** Columns of an article, unlike the address and the details beside it in a letter's head. */
-function isFlowing({ columns }: Band, body: Box): boolean {
+/** Each part reaches to where the next one starts. */
+function sideBySide(band: Band, place: ColumnPlace): Block[] {
+  const columns = band.columns.toSorted((a, b) => a.left - b.left);
+  const parts = columns.map((column, index) => {
+    const left = index === 0 ? Math.min(place.frame.left, column.left) : column.left;
+    const frame = { left, right: columns[index + 1]?.left ?? Math.max(place.frame.right, column.right) };
+    const gap = Math.max(0, Math.min(MAX_GUTTER, frame.right - column.right - SLACK.right));
+    return {
+      width: widthOf(frame),
+      gap,
+      blocks: flowBlocks(column.blocks, { ...place, frame, isInCell: true }),
+    };
+  });
+  return [
+    { kind: 'paragraph', runs: [], lineHeight: 1 },
+    { kind: 'sideBySide', parts },
+  ];
+}
+
+/** The columns of an article, unlike the address and the details beside it in a letter's head. */
+function flowingColumnsOf({ columns }: Band, body: Box): Section['columns'] {
+  const [first, second] = columns;
   const widths = columns.map(widthOf);
   const isTall =
     heightOf(around(columns.flatMap(({ blocks }) => blocks))) > FLOWING_COLUMN_SHARE * heightOf(body);
-  return isTall && Math.min(...widths) > 0.85 * Math.max(...widths);
-}
-
-function columnsOf(band: Band, body: Extent, flows: boolean): Section['columns'] {
-  if (band.columns.length === 1) return undefined;
-  const columns = band.columns.toSorted((a, b) => a.left - b.left);
-  const measured = columns.map((column, index) => {
-    const next = columns[index + 1];
-    const gap = next
-      ? Math.max(2, Math.min(next.left - column.right - SLACK.right, flows ? Infinity : 8))
-      : 0;
-    return { width: (next?.left ?? body.right) - (index === 0 ? body.left : column.left) - gap, gap };
-  });
-  if (!flows) return measured;
-  const gap = measured[0]?.gap ?? 0;
-  return columns.map(() => ({ width: (widthOf(body) + gap) / columns.length - gap, gap }));
-}
-
-/** Flowing columns are all alike, and the last of the others has no gap. */
-function haveSameColumns(a: Section['columns'], b: Section['columns']): boolean {
-  return a?.length === b?.length && a?.at(-1)?.gap !== 0;
+  const isProse = columns.every(({ blocks }) =>
+    blocks.some((block) => block.kind === 'text' && block.lines.length > 2),
+  );
+  if (!first || !second || !(isTall || isProse) || Math.min(...widths) < 0.8 * Math.max(...widths))
+    return undefined;
+  return { count: columns.length, gap: Math.max(0, -sharedWidth(first, second) - SLACK.right) };
 }

@@ -86,7 +86,7 @@ function gridOf(lines: Line[], horizontal: Rule[]): Grid | undefined {
   );
   const across = rules.filter((rule) => widthOf(rule) > widthOf(box) / 2);
   const outline = around([
-    { ...box, left: box.left - CELL_PADDING, right: box.right + CELL_PADDING },
+    { ...box, left: box.left - CELL_PADDING, right: box.right + 2 * CELL_PADDING },
     ...across,
   ]);
   const rows = rowsOf(lines, across);
