@@ -75,6 +75,8 @@ function Screens(): ReactNode {
           headerBackButtonDisplayMode: 'minimal',
           // That menu leaves a screen without asking about unsaved changes.
           headerBackButtonMenuEnabled: false,
+          // From iOS 26 on, a swipe anywhere would go back, also one that is meant to scroll a workbook's grid.
+          fullScreenGestureEnabled: false,
         }}
       >
         {screens.map(([name, screen]) => (

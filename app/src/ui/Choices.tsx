@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { radius, space, useTheme } from './theme';
@@ -38,8 +38,15 @@ export function Segments<Value>({ label, options, value, onChange }: ChoicesProp
 /** Any number of options in a line that scrolls sideways. */
 export function Chips<Value>({ label, options, value, onChange }: ChoicesProps<Value>): ReactNode {
   const { colors } = useTheme();
+  const line = useRef<ScrollView>(null);
+  const { width } = useWindowDimensions();
+  function reveal({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.x + layout.width > width * 0.7)
+      line.current?.scrollTo({ x: layout.x - space.xxl, animated: false });
+  }
   return (
     <ScrollView
+      ref={line}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="always"
@@ -54,6 +61,7 @@ export function Chips<Value>({ label, options, value, onChange }: ChoicesProps<V
               role="radio"
               aria-checked={isChosen}
               onPress={() => onChange(option.value)}
+              onLayout={isChosen ? reveal : undefined}
               style={styles.chipTarget}
             >
               <View style={[styles.chip, { backgroundColor: isChosen ? colors.accent : colors.fill }]}>

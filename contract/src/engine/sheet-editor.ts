@@ -16,7 +16,7 @@ export const BORDER_STYLES = ['all', 'outside', 'top', 'bottom', 'doubleBottom',
 export type BorderStyle = (typeof BORDER_STYLES)[number];
 
 /** Colours are like "#1F4E79". `null` is the automatic text colour, or no fill. */
-export interface CellFormat {
+interface CellFormat {
   fontName: string;
   fontSize: number;
   bold: boolean;
@@ -68,9 +68,7 @@ export interface ActiveCell {
 }
 
 export interface SheetEditorState {
-  sheetNames: string[];
-  /** The visible ones. */
-  sheets: { index: number; name: string; isWorksheet: boolean }[];
+  sheets: { index: number; name: string; isHidden: boolean; isWorksheet: boolean }[];
   range: CellRange;
   selection: GridSelection;
   cell: ActiveCell;
@@ -110,7 +108,7 @@ export interface TouchedCells {
 
 export const cellsTouched: EngineEvent<TouchedCells> = { name: 'cellsTouched' };
 
-export const MAX_SHEET_NAME_LENGTH = 31;
+const MAX_SHEET_NAME_LENGTH = 31;
 
 export function sheetNameFault(
   name: string,

@@ -1,13 +1,13 @@
 import type { Call, Engine } from './define';
 import type { DocumentFile, OutputFolder, WrittenDocument } from './files';
 
+/** Dates are serial numbers, errors are like "#N/A", and `null` is a result that Folio can't compute. */
+export type FormulaResult = [cell: string, value: number | string | boolean | null];
+
 export interface SheetCalls {
   newWorkbook: Call<{ sheetName: string; out: OutputFolder }, WrittenDocument>;
-  /**
-   * Every formula's result, calculated afresh, by names like "Offer!D12". Dates are serial numbers, errors are
-   * like "#N/A", and `null` is a result that Folio can't compute.
-   */
-  recalculate: Call<{ file: DocumentFile; locale: string }, Record<string, number | string | boolean | null>>;
+  /** Every formula's result, calculated afresh. */
+  recalculate: Call<{ file: DocumentFile; locale: string }, FormulaResult[]>;
 }
 
 /** What can be done with a workbook without showing it. */

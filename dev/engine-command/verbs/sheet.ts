@@ -36,5 +36,5 @@ export const setCells = verb(
 );
 
 export const recalculate = verb({ locale }, async (request, { file, call }) => ({
-  values: await call(sheetEngine, 'recalculate', { file, locale: request.locale }),
+  values: Object.fromEntries(await call(sheetEngine, 'recalculate', { file, locale: request.locale })),
 }));

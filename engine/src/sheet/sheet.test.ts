@@ -64,7 +64,7 @@ describe('painting', () => {
 
 describe('conditional formats', () => {
   async function fills(rule) {
-    const after = `<conditionalFormatting sqref="A1:A3"><cfRule dxfId="0" priority="1" ${rule}</cfRule></conditionalFormatting>`;
+    const after = `<conditionalFormatting sqref="A3 A1:A2"><cfRule dxfId="0" priority="1" ${rule}</cfRule></conditionalFormatting>`;
     const { lookAt } = await scene({ cells: { A1: 1, A2: 1, A3: 9 }, after });
     return ['A1', 'A2', 'A3'].map((name) => lookAt(cornerOf(parseArea(name))).fill);
   }

@@ -18,6 +18,7 @@ import type { Workbench } from './use-sheet-editor';
 import { useTyping } from './use-typing';
 
 const MAX_FIELD_HEIGHT = 96;
+const ONE_LINE_CHARACTERS = 30;
 
 function holdsNumber({ input, format }: ActiveCell): boolean {
   return input === ''
@@ -37,6 +38,9 @@ export function FormulaBar({ page, workbench }: { page: EnginePage; workbench: W
   const suitsDigits = holdsNumber(cell) && !entry?.text.startsWith('=');
   const hasDigits = keypad?.cellName === cellName ? keypad.hasDigits : suitsDigits;
 
+  const content = entry?.original ?? cell.input;
+  const isLong = content.length > ONE_LINE_CHARACTERS || content.includes('\n');
+
   if (cell.lock && !entry) return <LockReason lock={cell.lock} />;
   return (
     <>
@@ -45,6 +49,7 @@ export function FormulaBar({ page, workbench }: { page: EnginePage; workbench: W
           {cellName}
         </Text>
         <TextInput
+          key={String(isLong)}
           ref={typing.field}
           aria-label={t('sheetEditor.content', { cell: cellName })}
           placeholder={t('sheetEditor.placeholder')}
@@ -58,7 +63,8 @@ export function FormulaBar({ page, workbench }: { page: EnginePage; workbench: W
             setEntry((current) => current && withCaret(current, nativeEvent.selection))
           }
           onSubmitEditing={typing.confirmAndGoDown}
-          multiline
+          multiline={isLong}
+          autoFocus={entry !== undefined}
           submitBehavior="submit"
           returnKeyType="next"
           keyboardType={hasDigits ? 'decimal-pad' : 'default'}
@@ -124,6 +130,7 @@ const styles = StyleSheet.create({
   field: {
     ...typography.body,
     flex: 1,
+    minWidth: 0,
     minHeight: TOUCH_TARGET,
     maxHeight: MAX_FIELD_HEIGHT,
     paddingHorizontal: space.m,

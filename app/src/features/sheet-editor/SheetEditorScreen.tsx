@@ -24,6 +24,8 @@ import { SelectionSummary } from './SelectionSummary';
 import { SheetToolbar } from './SheetToolbar';
 import { useSheetEditor, type Workbench } from './use-sheet-editor';
 
+const isVisible = ({ isHidden }: { isHidden: boolean }): boolean => !isHidden;
+
 export function SheetEditorScreen({ route }: ScreenProps<'SheetEditor'>): ReactNode {
   const { editor, workbench } = useSheetEditor(useDocument(route.params.documentId));
   const { attempt } = useFolio();
@@ -31,7 +33,7 @@ export function SheetEditorScreen({ route }: ScreenProps<'SheetEditor'>): ReactN
   useRetiringBlank(route.params.documentId, sheetEditorEngine, route.params.isNew);
 
   const showViewedSheet = useEffectEvent(() => {
-    const viewed = workbench?.state.sheets[(route.params.page ?? 0) - 1];
+    const viewed = workbench?.state.sheets.filter(isVisible)[(route.params.page ?? 0) - 1];
     if (viewed) attempt(() => workbench.call('select', { sheet: viewed.index }));
   });
   useEffect(() => showViewedSheet(), [isReady]);
@@ -74,7 +76,7 @@ function Bars({ page, workbench }: { page: EnginePage; workbench: Workbench }): 
   const { entry, state } = workbench;
   if (isFinding) return <Find page={page} onClose={() => setIsFinding(false)} />;
   // A formula can take cells from another sheet.
-  const showsTabs = !entry || (isFormula(entry) && state.sheets.length > 1);
+  const showsTabs = !entry || (isFormula(entry) && state.sheets.filter(isVisible).length > 1);
   return (
     <>
       {showsTabs && <Tabs workbench={workbench} onFind={() => setIsFinding(true)} />}
@@ -96,8 +98,9 @@ function Tabs({
 
   function addSheet(): void {
     const nameFor = (number: number): string => t('sheetEditor.sheetName', { number });
-    let number = state.sheetNames.length + 1;
-    while (sheetNameFault(nameFor(number), state.sheetNames)) number++;
+    const names = state.sheets.map(({ name }) => name);
+    let number = names.length + 1;
+    while (sheetNameFault(nameFor(number), names)) number++;
     edit({ kind: 'addSheet', name: nameFor(number) });
   }
 
@@ -106,7 +109,7 @@ function Tabs({
       <View style={styles.chips}>
         <Chips
           label={t('viewer.sheets')}
-          options={state.sheets.map(({ name, index }) => ({ label: name, value: index }))}
+          options={state.sheets.filter(isVisible).map(({ name, index }) => ({ label: name, value: index }))}
           value={state.range.sheet}
           onChange={(sheet) => attempt(() => call('select', { sheet }))}
         />

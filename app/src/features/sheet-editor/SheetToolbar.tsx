@@ -104,7 +104,8 @@ function RenamePrompt({
   onClose: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { sheetNames, range } = state;
+  const { range } = state;
+  const sheetNames = state.sheets.map(({ name }) => name);
 
   function rename(typed: string): string | undefined {
     const name = typed.trim();

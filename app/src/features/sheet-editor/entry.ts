@@ -5,7 +5,7 @@ import { FUNCTION_NAMES } from '@folio/contract/engine/sheet-functions';
 const MAX_SUGGESTIONS = 8;
 const STARTED_NAME = /[A-Za-zÄÖÜäöü][\w.ÄÖÜäöü]*$/;
 
-export interface TextRange {
+interface TextRange {
   start: number;
   end: number;
 }

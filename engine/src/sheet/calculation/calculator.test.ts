@@ -45,14 +45,16 @@ describe('results', () => {
     ['SUM(INDIRECT("\'My orders\'!B2:B3"))', 30],
     ['_xlfn.LET(_xlpm.x,2,_xlfn.LAMBDA(_xlpm.y,_xlpm.x*_xlpm.y)(4))', 8],
     ['TEXT(DATE(2027,1,7),"d mmm yyyy")', '7 Jan 2027'],
+    ['TEXT(1234,"0.0e+00")', '1.2e+03'],
     ['MEDIAN(Prices)', 20],
+    ["IFERROR('My orders'!#REF!,1)", 1],
     ['Missing+1', '#NAME?'],
     ['MYMACRO(1)', null],
     ['[1]Other!A1', null],
   ])('%s gives %p', async (text, result) => {
     const { open } = await editing(xlsx([{ cells: { A1: formula(text, 0) } }, orders], { names }));
 
-    expect(freshResults(open)).toEqual({ 'Sheet1!A1': result });
+    expect(freshResults(open)).toEqual([['Sheet1!A1', result]]);
   });
 
   test('a workbook with 1904 dates counts from 1904', async () => {
@@ -60,7 +62,7 @@ describe('results', () => {
       xlsx({ cells: { A1: formula('DATE(1904,1,3)', 0) } }, { before: '<workbookPr date1904="1"/>' }),
     );
 
-    expect(freshResults(open)).toEqual({ 'Sheet1!A1': 2 });
+    expect(freshResults(open)).toEqual([['Sheet1!A1', 2]]);
   });
 
   test('a chain of 100,000 cells does not overflow the stack', async () => {
@@ -82,9 +84,9 @@ describe('results', () => {
       });
     }
 
-    expect(new Set(Object.values(freshResults((await editing(xlsx({ cells }))).open)))).toEqual(
-      new Set(['310']),
-    );
+    const results = freshResults((await editing(xlsx({ cells }))).open);
+
+    expect(new Set(results.map(([, value]) => value))).toEqual(new Set(['310']));
   });
 
   test('every function that is suggested can be calculated', () => {

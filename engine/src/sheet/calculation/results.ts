@@ -26,7 +26,7 @@ const TOLERANCE = 1e-9;
 const NOISE = 1e-12;
 
 /** A result with the cells that it goes into. */
-export interface Placed {
+interface Placed {
   result: Result;
   area: Area;
 }

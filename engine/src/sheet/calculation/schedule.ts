@@ -51,6 +51,9 @@ export class Schedule {
     this.calculate(formula);
     this.pending.delete(formula);
     // Where the stack overflowed, formulas that never finished are left behind this one. They stay pending.
-    for (const left of this.chain.splice(this.chain.lastIndexOf(formula))) this.waiting.delete(left);
+    for (let last = this.chain.pop(); last; last = this.chain.pop()) {
+      this.waiting.delete(last);
+      if (last === formula) break;
+    }
   }
 }

@@ -70,6 +70,14 @@ describe('typing', () => {
     expect([book.value('A1'), book.input('A1')]).toEqual(['01067', "'01067"]);
   });
 
+  test('a number with more digits than Excel keeps stays text', async () => {
+    const book = await empty();
+
+    await book.type('A1', '1234567890123456');
+
+    expect(book.value('A1')).toBe('1234567890123456');
+  });
+
   test('a sum of amounts shows as an amount', async () => {
     const book = await empty('de-DE');
     await book.type('A1', '2,50 €');

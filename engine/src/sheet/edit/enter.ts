@@ -15,6 +15,9 @@ import { storedFormula } from './stored-formula';
 import { growTableInto, syncTables } from './tables';
 import type { Target } from './target';
 
+/** As a number, a card's or a parcel's number would end in zeros. */
+const TOO_MANY_DIGITS = /^\d{15}0*[1-9]\d*$/;
+
 /** Puts typed text into the target's first cell. */
 export async function enter(given: Target, text: string): Promise<void> {
   const at = cornerOf(given.area);
@@ -70,6 +73,7 @@ export function constantCell(target: Target, at: Address, text: string): Cell {
   const isPlainText =
     takesOnlyText(target, at) ||
     TEXT_MARK.test(text) ||
+    TOO_MANY_DIGITS.test(text) ||
     (!current.isDate && looksLikeForeignDecimal(text, conventions));
   const typed: TypedValue = isPlainText
     ? { value: text.replace(TEXT_MARK, '') }

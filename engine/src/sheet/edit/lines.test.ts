@@ -147,7 +147,7 @@ test('after any edits, the results on the screen are those of calculating the sa
 
     const fresh = freshResults((await editing(await book.save())).open);
 
-    expect(Object.fromEntries(Object.keys(fresh).map((name) => [name, book.value(name)]))).toEqual(fresh);
+    expect(fresh.map(([name]) => [name, book.value(name)])).toEqual(fresh);
   });
   await fc.assert(property, { seed: 1, numRuns: 25 });
 }, 30_000);

@@ -1,5 +1,5 @@
 // Finding every formula of a workbook: in cells, names, rules, tables, charts, controls and pivot sources.
-import { attribute, childElements, escapeXml, localName, parsePart, type XmlElement } from '../../ooxml/xml';
+import { attribute, childElements, escapeXml, localName, parsePart, XmlElement } from '../../ooxml/xml';
 import { resultsOf } from '../calculation/results';
 import { ownText, prefixFor, sheetNamesIn, splitPrefix } from '../formulas/references';
 import type { Formula } from '../model/cell';
@@ -92,6 +92,13 @@ function formulasIn(rewrite: (text: string) => string): Rewrite {
     const name = localName(element);
     if (isFormulaElement(element)) return { text: rewrite(element.text) };
     if (name === 'worksheetSource') return pivotSource(element, rewrite);
+    if (
+      name === 'name' &&
+      element.parent instanceof XmlElement &&
+      localName(element.parent) === 'pivotSource'
+    ) {
+      return { text: pivotChartSource(element.text, rewrite) };
+    }
     const names = FORMULA_ATTRIBUTES.get(name)?.filter((one) => element.attributes[one]);
     return (
       names && {
@@ -111,6 +118,13 @@ function pivotSource(element: XmlElement, rewrite: (text: string) => string): Re
   if (!sheet || !cells || attribute(element, 'id')) return undefined;
   const [prefix, ref] = splitPrefix(rewrite(prefixFor(sheet) + cells));
   return ref === '#REF!' ? undefined : { attributes: { sheet: sheetNamesIn(prefix)[0], ref } };
+}
+
+/** A pivot chart names its table like "[Book.xlsx]My sheet!PivotTable1", never with quotes. */
+function pivotChartSource(source: string, rewrite: (text: string) => string): string {
+  const renamed = (sheet: string): string =>
+    sheetNamesIn(splitPrefix(rewrite(`${prefixFor(sheet)}Pivot`))[0]).join();
+  return source.replace(/[^[\]]+(?=![^!]*$)/, renamed);
 }
 
 /** Excel's VML is often not well-formed, so it can't go through the parser as a whole. */

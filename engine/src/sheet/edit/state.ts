@@ -15,10 +15,12 @@ export function editorState(editor: WorkbookEditor, range: CellRange): SheetEdit
   const { open, canUndo, canRedo } = editor;
   const { sheet, area } = editor.cellsOf(range);
   return {
-    sheetNames: open.workbook.sheets.map(({ name }) => name),
-    sheets: open.workbook.sheets.flatMap(({ name, isHidden, isWorksheet }, index) =>
-      isHidden ? [] : { index, name, isWorksheet },
-    ),
+    sheets: open.workbook.sheets.map(({ name, isHidden, isWorksheet }, index) => ({
+      index,
+      name,
+      isHidden,
+      isWorksheet,
+    })),
     range,
     selection: summarize(open, sheet, area),
     cell: activeCell(editor, { sheet, area }),

@@ -13,7 +13,7 @@ import {
   type Operand,
 } from './operands';
 
-export type Operator = (a: Operand, b: Operand, context: Context) => CellValue;
+type Operator = (a: Operand, b: Operand, context: Context) => CellValue;
 
 function arithmetic(calculate: (a: number, b: number) => CellValue): Operator {
   return (a, b, context) => calculate(toNumber(a, context), toNumber(b, context));

@@ -56,10 +56,22 @@ const SHAPE_PART =
  * references that this does not make relative, the key names the formula's own column or cell.
  */
 export function shapeOf(text: string, { row, column }: Address): string {
-  return text.replace(SHAPE_PART, (part, letters?: string, digits?: string, other?: string) => {
-    if (other) return `${part}\0${column}\0${/\d/.test(other) ? row : ''}\0`;
-    if (!letters || !digits) return part;
-    const across = letters.startsWith('$') ? letters : columnOf(letters) - column;
-    return `\0${across}\0${digits.startsWith('$') ? digits : Number(digits) - row}\0`;
-  });
+  let shape = '';
+  let copiedUpTo = 0;
+  for (let part = SHAPE_PART.exec(text); part; part = SHAPE_PART.exec(text)) {
+    shape += text.slice(copiedUpTo, part.index) + shapeOfPart(part, row, column);
+    copiedUpTo = SHAPE_PART.lastIndex;
+  }
+  return shape + text.slice(copiedUpTo);
+}
+
+function shapeOfPart(
+  { 0: part, 1: letters, 2: digits, 3: other }: RegExpExecArray,
+  row: number,
+  column: number,
+): string {
+  if (other) return `${part}\0${column}\0${/\d/.test(other) ? row : ''}\0`;
+  if (!letters || !digits) return part;
+  const across = letters.startsWith('$') ? letters : columnOf(letters) - column;
+  return `\0${across}\0${digits.startsWith('$') ? digits : Number(digits) - row}\0`;
 }

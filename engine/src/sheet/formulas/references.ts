@@ -46,7 +46,7 @@ function spell(area: Area, like: RangeA1, hasTwoCorners: boolean): string {
 }
 
 /** Where a reference should point instead. `undefined` leaves it, and `null` makes it #REF!. */
-export type Redirect = (
+type Redirect = (
   range: RangeA1,
   sheetNames: string[],
 ) => { area: Area; sheetName?: string } | null | undefined;

@@ -1,5 +1,5 @@
 // What conditional formats and validations share.
-import { cornerOf, WHOLE_SHEET, type Address, type Area } from '../model/address';
+import { bounds, cornerOf, WHOLE_SHEET, type Address, type Area } from '../model/address';
 import type { Sheet } from '../model/sheet';
 import { CellError, type CellValue } from '../model/values';
 import { compare } from './compare';
@@ -30,8 +30,8 @@ export function ruleFormula(
 }
 
 /** The cell that a rule's formulas are written for. */
-export function homeOfRule([first = WHOLE_SHEET]: Area[]): Address {
-  return cornerOf(first);
+export function homeOfRule([first = WHOLE_SHEET, ...others]: Area[]): Address {
+  return cornerOf(others.reduce(bounds, first));
 }
 
 export function firstValue(result: Result): CellValue {

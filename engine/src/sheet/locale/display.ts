@@ -32,19 +32,27 @@ export function localFormat(numberFormat: NumberFormat, { locale }: Conventions)
     typeof numberFormat === 'number'
       ? getFormatFromId(numberFormat, locale)
       : localCode(numberFormat, locale);
-  const local = { code, info: getFormatInfo(code, locale) };
+  const info = getFormatInfo(code, locale);
+  const isAmount = !info.isDate && /[€£¥]|(?<!\[)\$|\[\$[^-\]]/.test(code);
+  const local: LocalFormat = { code, info: isAmount ? { ...info, type: 'currency' } : info };
   localFormats.set(locale, known.set(numberFormat, local));
   return local;
 }
 
 /** In a date format a slash stands for the locale's separator: German Excel stores TT.MM.JJ as dd/mm/yy. */
-function localCode(code: string, locale: string): string {
+function localCode(stored: string, locale: string): string {
+  const code = withCapitalExponent(stored);
   if (!code || !isValidFormat(code)) return 'General';
   if (!getFormatInfo(code).isDate) return code;
   const separator = `\\${localeData(locale).format?.dateSep ?? '/'}`;
   return tokenize(code)
     .map((token) => (token.raw === '/' ? separator : token.raw))
     .join('');
+}
+
+/** Excel takes "0.0e+00" as well, and numfmt does not. */
+export function withCapitalExponent(code: string): string {
+  return code.replace(/"[^"]*"|\\.|\[[^\]]*\]|e(?=[+-][^dmy]*[0#?])/g, (part) => (part === 'e' ? 'E' : part));
 }
 
 function formatted(

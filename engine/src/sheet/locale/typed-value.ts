@@ -13,6 +13,8 @@ const CURRENCY_SIGN = /[€$£¥]/;
 const WHOLE_CURRENCY_FORMAT = 5;
 const CURRENCY_FORMAT = 7;
 
+const knownWords = new Map<string, string>();
+
 /** Reads a number, percentage, amount, date, time or truth value as Excel does in the locale. All else is text. */
 export function parseTypedValue(text: string, conventions: Conventions): TypedValue {
   return parseTypedNumber(text, conventions) ?? { value: parseBool(text, conventions)?.value ?? text };
@@ -22,8 +24,8 @@ export function parseTypedNumber(
   text: string,
   conventions: Conventions,
 ): (TypedValue & { value: number }) | undefined {
-  if (!/\d/.test(text)) return undefined;
   const { locale } = conventions;
+  if (!couldBeNumber(text, locale)) return undefined;
   const plain = plainSpelling(text, locale);
   const number = parseAmount(plain, locale);
   if (number) return number;
@@ -35,6 +37,18 @@ export function parseTypedNumber(
   if (!date) return undefined;
   const value = date.value - (conventions.uses1904Dates ? DAYS_FROM_1900_TO_1904 : 0);
   return value >= 0 ? { value, numberFormat: date.formatId } : undefined;
+}
+
+/** Parsing is slow, and SUMIF asks this of every text that it sees. A word can only be a month or a currency. */
+function couldBeNumber(text: string, locale: string): boolean {
+  if (!/\d/.test(text)) return false;
+  const word = /\p{L}{4}/u.exec(text)?.[0].toLowerCase();
+  if (!word) return true;
+  if (!knownWords.has(locale)) {
+    const { mmmm, mmm, currency } = localeData(locale);
+    knownWords.set(locale, [...mmmm, ...mmm, currency].join(' ').toLowerCase());
+  }
+  return knownWords.get(locale)?.includes(word) === true;
 }
 
 /** Phones and documents use typographic spaces, dashes and apostrophes. */

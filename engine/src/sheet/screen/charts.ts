@@ -20,7 +20,7 @@ const SHEET_NAMESPACES = `xmlns="${namespaceOf('spreadsheetml', 'main', false)}"
 const NEWER_CHARTS = 'http://schemas.microsoft.com/office/drawing/2014/chartex';
 
 /** A chart's part, what that should say, and the chart's size in points. */
-export interface ChartRequest extends Size {
+interface ChartRequest extends Size {
   part: string;
   source: string;
 }

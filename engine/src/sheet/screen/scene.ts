@@ -9,7 +9,7 @@ import { measureWith } from '../paint/pen';
 import type { Scene } from '../paint/scene';
 
 /** The bundled faces that painting a sheet may use. */
-export function facesOf(sheet: Sheet, styles: Styles): Face[] {
+function facesOf(sheet: Sheet, styles: Styles): Face[] {
   const styleIndexes = new Set([0]);
   const changes = new Set<Partial<Font>>([{}]);
   forEachCell(sheet, ({ value, style, runs }) => {

@@ -4,7 +4,7 @@ import { CellError, type CellValue } from '../model/values';
 import { escapeText } from './markup';
 
 /** A cell's `t` attribute with a space before it, and the elements that hold its value. */
-export interface CellContent {
+interface CellContent {
   type: string;
   xml: string;
 }

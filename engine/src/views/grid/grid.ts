@@ -108,7 +108,9 @@ export class Grid implements Touchable {
   }
 
   private get place(): Place {
-    const place = this.places.get(this.sheet) ?? { viewport: new Viewport(this.scene) };
+    const place = this.places.get(this.sheet) ?? {
+      viewport: new Viewport(this.scene, this.root.clientWidth),
+    };
     this.places.set(this.sheet, place);
     return place;
   }

@@ -22,7 +22,7 @@ export interface CellSelection {
 }
 
 /** A grip on the selection. Dragging it stretches the selection from `anchor`. */
-export interface Handle extends Point {
+interface Handle extends Point {
   anchor: Area;
   /** Toward the middle of the selection: 1 at its start, -1 at its end. */
   inward: 1 | -1;

@@ -6,6 +6,8 @@ import { Track } from './track';
 const PIXELS_PER_POINT = 4 / 3;
 const MIN_ZOOM = 0.4;
 const MAX_ZOOM = 4;
+const MIN_FITTING_ZOOM = 0.7;
+const FIT_MARGIN_PX = 8;
 const HEADING_HEIGHT_PX = 26;
 const HEADING_DIGIT_PX = 7.5;
 const HEADING_MARGIN_PX = 14;
@@ -19,11 +21,15 @@ export class Viewport {
   readonly down: Track;
   private zoom = 1;
 
-  constructor(scene: Scene) {
+  /** A sheet that is only a little wider than the screen starts small enough to fit, so that its totals show. */
+  constructor(scene: Scene, screenWidth: number) {
     this.across = new Track(scene.layout.columns, 0, 0);
     this.down = new Track(scene.layout.rows, 0, 0);
-    this.zoomBy(1, { x: 0, y: 0 });
     this.follow(scene);
+    const contentWidth = this.across.axis.startOf(this.across.reach - SPARE_COLUMNS + 1) * PIXELS_PER_POINT;
+    const fitting = (screenWidth - this.across.heading - FIT_MARGIN_PX) / contentWidth;
+    const fits = fitting < 1 && (fitting >= MIN_FITTING_ZOOM || !scene.sheet.isWorksheet);
+    this.zoomBy(fits ? fitting : 1, { x: 0, y: 0 });
   }
 
   /** Keeps its place in a sheet that has changed. */

@@ -1,6 +1,6 @@
 // Text functions that spell or read numbers, which Excel does by the locale.
 import { delocalize, format, isValidFormat } from 'numfmt';
-import { localFormat } from '../../locale/display';
+import { localFormat, withCapitalExponent } from '../../locale/display';
 import { currencyFormat, parseTypedNumber } from '../../locale/typed-value';
 import type { CellValue } from '../../model/values';
 import { toBoolean, toInteger, toNumber, toPlainValue, toText } from '../convert';
@@ -13,8 +13,9 @@ import { roundTo } from './numbers';
 const OUT_OF_RANGE = '\0';
 const MAX_DECIMALS = 127;
 
-function formatted(code: string, value: number | string | boolean, { book }: Context): CellValue {
+function formatted(pattern: string, value: number | string | boolean, { book }: Context): CellValue {
   const { locale, uses1904Dates } = book.conventions;
+  const code = withCapitalExponent(pattern);
   if (!isValidFormat(code)) return WRONG_VALUE;
   const options = {
     locale,
@@ -24,7 +25,8 @@ function formatted(code: string, value: number | string | boolean, { book }: Con
     dateSpanLarge: false,
   };
   const text = format(code, value, options);
-  return text.includes(OUT_OF_RANGE) ? WRONG_VALUE : text;
+  if (text.includes(OUT_OF_RANGE)) return WRONG_VALUE;
+  return code === pattern || typeof value !== 'number' ? text : text.replace(/E(?=[^E]*\d)/, 'e');
 }
 
 /** The pattern is in the user's language, like "TT.MM.JJJJ". */
