@@ -1,6 +1,7 @@
 import type { DocumentFile } from '@folio/contract/engine/files';
-import { openOffice } from '../ooxml/office-file';
-import type { CallContext } from '../page/context';
+import { openOfficeZip } from '../ooxml/office-file';
+import { OfficePackage } from '../ooxml/package';
+import { sourceOf, type CallContext } from '../page/context';
 import { shownText } from './locale/display';
 import { conventionsFor } from './locale/locale';
 import { plainLooks } from './looks/looks';
@@ -16,6 +17,8 @@ import { readWorkbook } from './read/workbook';
 
 export type { OpenWorkbook };
 
+const MAX_BYTES_READ_AT_ONCE = 30_000_000;
+
 /**
  * Formulas keep the results that the file holds. Only those that it holds none for are calculated.
  * Without a locale, that of the phone is taken.
@@ -25,7 +28,7 @@ export async function openWorkbook(
   file: DocumentFile,
   locale = new Intl.NumberFormat().resolvedOptions().locale,
 ): Promise<OpenWorkbook> {
-  const workbook = await readWorkbook(await openOffice(context, file));
+  const workbook = await readWorkbook(await openPackage(context, file));
   const open = { workbook, conventions: conventionsFor(locale, workbook.settings.uses1904Dates) };
   const formulas = allFormulas(workbook);
   dropPlaceholders(workbook, formulas);
@@ -34,6 +37,14 @@ export async function openWorkbook(
   );
   if (uncalculated.length > 0) (await import('./calculation/calculator')).calculateAfresh(open, uncalculated);
   return open;
+}
+
+/** Nearly every part is needed, and one read is far quicker than several trips to the app for each part. */
+async function openPackage(context: CallContext, file: DocumentFile): Promise<OfficePackage> {
+  const zip = await openOfficeZip(context, file);
+  return OfficePackage.open(
+    zip.sizeBytes > MAX_BYTES_READ_AT_ONCE ? zip : sourceOf(await zip.read(0, zip.sizeBytes)),
+  );
 }
 
 /** Some programs that can't calculate store 0 for every formula, and ask Excel to calculate on opening. */

@@ -38,7 +38,8 @@ export class SheetWriter {
 
   private rowsXml(): string {
     const { source, rows } = this.sheet;
-    const pieces: string[] = [];
+    // Unlike `join`, adding strings does not copy the long untouched stretches.
+    let xml = '';
     let untouched = { start: 0, end: 0 };
     rows.forEach((row, index) => {
       if (!row) return;
@@ -48,10 +49,10 @@ export class SheetWriter {
         untouched.end = row.end;
         return;
       }
-      pieces.push(source.slice(untouched.start, untouched.end), isUntouched ? '' : this.rowXml(row, index));
+      xml += source.slice(untouched.start, untouched.end) + (isUntouched ? '' : this.rowXml(row, index));
       untouched = isUntouched ? { start: row.start, end: row.end } : { start: 0, end: 0 };
     });
-    return pieces.join('') + source.slice(untouched.start, untouched.end);
+    return xml + source.slice(untouched.start, untouched.end);
   }
 
   /** A shared formula is written only in its first cell, so the others depend on that one staying. */
