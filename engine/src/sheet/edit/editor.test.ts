@@ -170,6 +170,12 @@ describe('locks', () => {
     await expect((await editing(file)).type('A1', '5')).rejects.toMatchObject({ code });
   });
 
+  test('a pivot table that has no size yet locks all that it could grow into', async () => {
+    const book = await editing(xlsx({ pivot: 'A1' }));
+
+    expect(book.state('E4').cell.lock).toBe('pivotLocked');
+  });
+
   test('an unlocked cell of a protected sheet takes input', async () => {
     const book = await editing(protectedFile);
 

@@ -1,5 +1,5 @@
 import { attribute, child, childElements, parsePart, type XmlElement } from '../../ooxml/xml';
-import { parseArea, type Area } from '../model/address';
+import { isOneCell, parseArea, WHOLE_SHEET, type Area } from '../model/address';
 import type { Parts } from '../model/parts';
 import type { SheetAttachments, Table } from '../model/sheet';
 import type { Palette } from '../model/style';
@@ -57,6 +57,8 @@ function readPivotAreas(root: XmlElement): Area[] {
   const location = child(root, 'location');
   const body = parseArea(attribute(location, 'ref'));
   if (!body) return [];
+  // Excel has never laid this one out. It will on opening, over whatever stands there.
+  if (isOneCell(body)) return [{ ...WHOLE_SHEET, top: body.top, left: body.left }];
   const filterRows = numberOf(location, 'rowPageCount') ?? 0;
   const filters = {
     top: body.top - filterRows - 1,
