@@ -1,3 +1,5 @@
+import { readFields } from '../../engine/src/pdf/forms/fields';
+import { readPdf } from '../engine/pdf';
 import { corpus, engine } from './corpus';
 import {
   changedPart,
@@ -85,7 +87,9 @@ test.each(files)('the smallest version of $name shows the same pages and text', 
 
 const unprotected = files.filter(({ password }) => !password);
 // Beside other forms we draw the fields of these ourselves, which never gives quite Poppler's pixels.
-const leftToReader = unprotected.filter((file) => qpdfJson(file, 'acroform').needappearances);
+const leftToReader = unprotected.filter(({ path }) =>
+  run('qpdf', '--json', '--json-key=qpdf', path).stdout.includes('"/NeedAppearances": true'),
+);
 const others = unprotected.filter((file) => !leftToReader.includes(file));
 const batches = [
   ...Array.from({ length: Math.ceil(others.length / 40) }, (_, batch) =>
@@ -100,17 +104,17 @@ test.each(batches)(
   'merge $batch keeps every page, bookmark, field value and attachment',
   async ({ inputs }) => {
     const merged = await results(inputs, { do: 'merge' });
-    const contents = (pdfs: PdfFile[]) => ({
+    const contents = async (pdfs: PdfFile[]) => ({
       bookmarks: pdfs
         .flatMap((pdf) => qpdfJson(pdf, 'outlines'))
         .map(({ title, kids }) => [title, kids.length]),
-      values: pdfs
-        .flatMap((pdf) => qpdfJson(pdf, 'acroform').fields)
-        .map(({ value }) => String(value).replace(/^\d+ 0 R$/, '')),
+      values: (await Promise.all(pdfs.map((pdf) => readPdf(pdf))))
+        .flatMap((pdf) => readFields(pdf))
+        .map(({ facts }) => facts.value),
       attachments: pdfs.flatMap((pdf) => Object.keys(qpdfJson(pdf, 'attachments'))).length,
     });
 
     expectSamePages(inputs, merged);
-    expect(contents(merged)).toEqual(contents(inputs));
+    expect(await contents(merged)).toEqual(await contents(inputs));
   },
 );
