@@ -13,6 +13,7 @@ const TICK = /^[xX×✓✔✕✖✗✘●■]$/;
 export function withDrawnSigns(marks: PageMarks): PageMarks {
   const shapes = new Set<Box>(marks.shapes);
   const strokes = marks.rules.filter((rule) => widthOf(rule) + heightOf(rule) <= CHECK_BOX_SIDE.max);
+  const replaced = new Set<Box>();
   let { words } = marks;
   for (const parts of clustersOf([...strokes, ...shapes], 0.5)) {
     const box = around(parts);
@@ -32,6 +33,7 @@ export function withDrawnSigns(marks: PageMarks): PageMarks {
     const label = beside.find(({ left }) => left > box.left) ?? beside[0];
     const text = side <= BULLET_SIDE.max ? bulletBefore(beside, box) : checkBoxOf(parts, shapes, inside);
     if (!label || !text) continue;
+    for (const part of parts) replaced.add(part);
     const sign: Word = {
       ...label,
       left: box.left,
@@ -44,7 +46,7 @@ export function withDrawnSigns(marks: PageMarks): PageMarks {
       .flatMap((word) => (word === label ? [sign, word] : word))
       .filter((word) => !inside.includes(word));
   }
-  return { ...marks, words };
+  return { ...marks, words, rules: marks.rules.filter((rule) => !replaced.has(rule)) };
 }
 
 /** A dot in a drawing has at most a letter beside it. */
