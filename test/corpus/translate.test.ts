@@ -112,7 +112,7 @@ test.each([
 test.each([
   ['docx/poi_form_footnotes.docx', false],
   ['docx/poi_table_footnotes.docx', true],
-  ['pptx/poi_SmartArt.pptx', true],
+  ['pptx/poi_45545_Comment.pptx', true],
   ['xlsx/poi_simple-monthly-budget.xlsx', true],
 ])('%s gives Office nothing to repair (side by side: %s)', async (name, sideBySide) => {
   const source = `${CORPUS_DIR}/${name}`;

@@ -9,6 +9,13 @@ const SIGNS_FOR_WORDS: [sign: string, source: RegExp][] = [
   ['$', /dollar/i],
 ];
 
+/** A German "Billion" is a thousand English ones. */
+const SCALES: Partial<Record<string, RegExp>>[] = [
+  { en: /million/i, de: /million|\bmio\b/i },
+  { en: /billion/i, de: /milliard|\bmrd\b/i },
+  { en: /trillion/i, de: /billion/i },
+];
+
 /** A pack that has lost its way repeats itself until it is stopped. */
 const MAX_GROWTH = 3;
 const SHORT_TEXT_BYTES = 20;
@@ -24,9 +31,16 @@ export function isFaithful(source: string, translation: string, languages: Langu
     /\p{L}/u.test(translation) &&
     byteLength(translation) <= MAX_GROWTH * byteLength(source) + SHORT_TEXT_BYTES &&
     haveSameFigures(source, withoutNewSigns) &&
+    keepsScales(source, translation, languages) &&
     keepsMonths(
       { text: source, language: languages.source },
       { text: translation, language: languages.target },
     )
+  );
+}
+
+function keepsScales(source: string, translation: string, languages: LanguagePair): boolean {
+  return SCALES.filter((scale) => scale[languages.source]?.test(source)).every(
+    (scale) => scale[languages.target]?.test(translation) ?? true,
   );
 }

@@ -15,8 +15,8 @@ const STYLE_TAG = /^<(\/?)s(\d+)>$/;
 /** Packs garble words in capitals. One or two among small letters are mostly names. */
 const WORDS_IN_CAPITALS = /(?<!\p{L})\p{Lu}{2,}(?:[ ,"“”]+\p{Lu}+(?![\p{L}\d])){2,}/gu;
 
-export function markUp(sentence: StyledText, protection: Protection): MarkedUp {
-  const hidden = hiddenIn(sentence, protection);
+export function markUp(sentence: StyledText, protection: Protection, language = 'en'): MarkedUp {
+  const hidden = hiddenIn(sentence, protection, language);
   const spans = spansOf(withStandIns(withWholeWords(sentence), hidden));
   const looks = looksOf(spans);
   const isForAPack = protection !== 'tags';

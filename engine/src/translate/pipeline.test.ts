@@ -52,6 +52,18 @@ test('a sentence that always comes back changed stays as it is, and is listed', 
   expect(result).toMatchObject({ text: 'Hallo. Pay 30 now.', untranslated: ['Pay 30 now.'] });
 });
 
+test('a billion does not go out as a German "Billion"', async () => {
+  expect((await translated('It costs 2 billion', () => 'Es kostet 2 Billionen')).text).toBe(
+    'It costs 2 billion',
+  );
+});
+
+test('a name keeps the letters that a pack would drop', async () => {
+  const { text } = await translated('Offices in Łódź and 東京', (markup) => markup.replace(/[^ -~]/g, ''));
+
+  expect(text).toBe('Offices in Łódź and 東京');
+});
+
 test('a style moves with its words', async () => {
   const source = [
     { text: 'You must ', style: 0 },

@@ -43,7 +43,10 @@ export async function translateParagraphs(
   let waiting = cut.flatMap(({ sentences }) => sentences);
   for (const [attempt, protection] of ATTEMPTS[translator.kind].entries()) {
     if (waiting.length === 0) break;
-    const marked = waiting.map((sentence) => ({ sentence, ...markUp(sentence.source, protection) }));
+    const marked = waiting.map((sentence) => ({
+      sentence,
+      ...markUp(sentence.source, protection, languages.source),
+    }));
     const texts = [...new Set(marked.map(({ markup }) => markup))];
     const results = await translator.translate(texts, (share) => report(attempt === 0 ? share : 1));
     const translations = new Map(texts.map((text, index) => [text, results[index]]));

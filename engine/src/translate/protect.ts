@@ -24,11 +24,14 @@ const STURDY = /^(?:[1-9]\d{0,3}|0|\d\d?:\d\d|[€$£%]|[A-Z]{3})$/;
 const DATE = /^(?:\d\d?[./-]\d\d?[./-]\d{4}|\d{4}-\d\d-\d\d)$/;
 const SCALE = /^(?:k|m|bn)\b/;
 /** A pack drops letters that its language does not use. */
-const NOT_LATIN = /[^\P{L}\p{Script=Latin}]+(?: [^\P{L}\p{Script=Latin}]+)*/gu;
+const NOT_LATIN = /\P{Script=Latin}/u;
+const NOT_ENGLISH = /[^a-z]/i;
 
 /** What to take out of a sentence, in order. */
-export function hiddenIn(sentence: StyledText, protection: Protection): Hidden[] {
-  const candidates = candidatesIn(sentence, protection);
+export function hiddenIn(sentence: StyledText, protection: Protection, language: string): Hidden[] {
+  const figures = findFigures(sentence.text).map((figure) => ({ ...figure, kind: kindOf(figure, sentence) }));
+  const foreign = protection === 'tags' ? [] : foreignWordsIn(sentence.text, language);
+  const candidates = [...figures, ...foreign].sort((a, b) => a.start - b.start);
   const hidesAll = protection === 'numbers' || protection === 'codes';
   let count = 0;
   return withNeighboursJoined(sentence.text, candidates)
@@ -41,17 +44,12 @@ export function hiddenIn(sentence: StyledText, protection: Protection): Hidden[]
     });
 }
 
-function candidatesIn(sentence: StyledText, protection: Protection): Candidate[] {
-  const figures = findFigures(sentence.text).map((figure) => ({ ...figure, kind: kindOf(figure, sentence) }));
-  const foreign = protection === 'tags' ? [] : foreignWordsIn(sentence.text);
-  return [...figures, ...foreign].sort((a, b) => a.start - b.start);
-}
-
-function foreignWordsIn(text: string): Candidate[] {
-  const words = Array.from(text.matchAll(NOT_LATIN));
-  const latinLetters = words.length > 0 ? text.replace(/\P{Script=Latin}/gu, '').length : 0;
-  if (latinLetters < 3 * words.join('').length) return [];
-  return words.map((word) => ({ kind: 'code', start: word.index, end: word.index + word[0].length }));
+function foreignWordsIn(text: string, language: string): Candidate[] {
+  if (new Intl.Locale(language).maximize().script !== 'Latn') return [];
+  const foreignLetter = language === 'en' ? NOT_ENGLISH : NOT_LATIN;
+  return Array.from(text.matchAll(/\p{L}+/gu))
+    .filter(([word]) => foreignLetter.test(word))
+    .map((word) => ({ kind: 'code', start: word.index, end: word.index + word[0].length }));
 }
 
 function kindOf({ kind, text, start, end }: Figure, sentence: StyledText): Candidate['kind'] {

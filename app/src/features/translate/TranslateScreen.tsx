@@ -48,7 +48,7 @@ export function TranslateScreen({ route }: ScreenProps<'Translate'>): ReactNode 
       <DocumentCard document={document} />
       <UnsavedAiTranslation document={document} />
       {detection.error && <Notice kind="warning" {...describeError(t, detection.error)} />}
-      <Section footer={source === target ? t('translate.sameLanguage') : undefined}>
+      <Section footer={t(source === target ? 'translate.sameLanguage' : 'translate.figuresStay')}>
         <LanguageRow
           label={t('translate.from')}
           languages={SOURCE_LANGUAGES}

@@ -11,6 +11,7 @@ export const translate = strings({
     detected: '{{language}} (detected)',
     choose: 'Please choose',
     sameLanguage: 'Choose two different languages.',
+    figuresStay: 'Numbers are copied exactly as the original writes them, with its points and commas.',
     sideBySide: 'Side by side',
     sideBySideOf: {
       pdf: 'Each page beside its translation',
@@ -78,6 +79,8 @@ export const translate = strings({
     detected: '{{language}} (erkannt)',
     choose: 'Bitte wählen',
     sameLanguage: 'Wählen Sie zwei verschiedene Sprachen.',
+    figuresStay:
+      'Zahlen werden genau so übernommen, wie sie im Original stehen, mit dessen Punkten und Kommas.',
     sideBySide: 'Nebeneinander',
     sideBySideOf: {
       pdf: 'Jede Seite neben ihrer Übersetzung',

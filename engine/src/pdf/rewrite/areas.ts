@@ -80,7 +80,7 @@ function areasOfBlock(block: TextBlock, spans: LookSpan[], words: Word[]): TextA
   });
 }
 
-export const wordingOf = (spans: LookSpan[]): string => spans.map(({ text }) => text).join('');
+const wordingOf = (spans: LookSpan[]): string => spans.map(({ text }) => text).join('');
 
 /** Cuts text after the block's marker and at each tab. */
 function partsOf(spans: LookSpan[], { marker }: TextBlock): LookSpan[][] {
