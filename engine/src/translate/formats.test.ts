@@ -56,6 +56,20 @@ describe('a PDF', () => {
     expect((await translate('pdf', source)).texts.join('\t')).toBe('Preis\t224.72');
   });
 
+  test('has a number once that was printed twice to look bold', async () => {
+    const strike = (x: number) => `BT /F1 14 Tf ${x} 700 Td (Price ) Tj (3) Tj ET`;
+
+    expect((await translate('pdf', pdf([{ content: `${strike(72)} ${strike(72.3)}` }]))).texts).toEqual([
+      'Preis 3',
+    ]);
+  });
+
+  test('keeps a line whose font does not say which letters it draws', async () => {
+    const { file } = await translate('pdf', pdf(['Price \x01\x02\x03\x04\x05\x06']));
+
+    expect(everythingIn(await readPdf(file))).toContain('(Price ');
+  });
+
   test('has room for a translation that is far longer', async () => {
     const lineOf = (word: string) => Array(12).fill(word).join(' ');
 

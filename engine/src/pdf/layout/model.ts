@@ -15,6 +15,8 @@ export interface Look {
   color: string;
   /** Read from a picture, now or by whoever gave the file its invisible text. */
   isRecognized: boolean;
+  /** Its font does not say which letters its glyphs are, so the text is not what the page shows. */
+  isGarbled?: boolean;
   underline?: boolean;
   script?: 'superscript' | 'subscript';
   link?: string;

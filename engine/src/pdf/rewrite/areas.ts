@@ -107,9 +107,14 @@ function redrawThoseDrawnTogether(areas: TextArea[]): void {
     areas.flatMap((area) => startsOf(area).map((start) => ({ start, area }))),
     ({ start }) => start,
   );
-  const redrawn = new Set(areas.filter(({ isRedrawn }) => isRedrawn));
-  for (const area of redrawn) {
-    area.isRedrawn = true;
-    for (const other of startsOf(area).flatMap((start) => sharing.get(start) ?? [])) redrawn.add(other.area);
-  }
+  const withTheirFellows = (some: TextArea[]): Set<TextArea> => {
+    const all = new Set(some);
+    for (const area of all)
+      for (const other of startsOf(area).flatMap((start) => sharing.get(start) ?? [])) all.add(other.area);
+    return all;
+  };
+  // What can't be read can't be set again, and its numbers would come out wrong.
+  const garbled = withTheirFellows(areas.filter(({ words }) => words.some(({ look }) => look.isGarbled)));
+  for (const area of withTheirFellows(areas.filter(({ isRedrawn }) => isRedrawn)))
+    area.isRedrawn = !garbled.has(area);
 }

@@ -2,6 +2,7 @@ import { multiply, rotation, transformPoint, type Point } from '../../drawing/ma
 import { touches, turned, type Box } from '../boxes';
 import { ASCENT, DESCENT, isRightToLeft, WORD_GAP_EMS } from '../letters';
 import type { Look, Word } from '../model';
+import { DrawnGlyphs } from './overprint';
 import type { GraphicsState } from './state';
 
 /** A glyph as pdf.js lists it, or a step back in thousandths of the font size. */
@@ -22,6 +23,9 @@ const MAX_SLANT = 4 * DEGREE;
 /** An accent is drawn back over its letter, so within a run the pen may step back this far. */
 const MAX_STEP_BACK_EMS = 0.9;
 
+/** A font that can be read may still have a space, a bullet or a ligature at an unknown code. */
+const MAX_UNKNOWN_CODES = 5;
+
 /** Where one run of glyphs stands, on axes that are turned with it. */
 interface Run {
   look: Look;
@@ -39,6 +43,8 @@ export class WordCollector {
   readonly words: Word[] = [];
   private readonly looks = new Map<string, Look>();
   private readonly counts = { all: 0, unknown: 0 };
+  private readonly unknownCodes = new Map<Look, Set<string>>();
+  private readonly drawn = new DrawnGlyphs();
   private spaces = 0;
   /** Where the last glyph ended, whether or not it was clipped. */
   private end = 0;
@@ -69,12 +75,19 @@ export class WordCollector {
 
   private add(text: string, from: number, to: number, run: Run, continuesRun: boolean): void {
     this.counts.all++;
-    if (UNKNOWN.test(text)) this.counts.unknown++;
+    if (UNKNOWN.test(text)) this.noteUnknown(text, run.look);
     if (BLANK.test(text)) {
       this.spaces += text.length;
       return;
     }
     const { look, angle, baseline, clip, penStart } = run;
+    const glyph = { text, left: from, baseline };
+    const overprinted = to > from && this.drawn.wordUnder(glyph, look.size);
+    if (overprinted && overprinted.angle === angle) {
+      overprinted.penStarts?.push(penStart);
+      this.spaces = 0;
+      return;
+    }
     // Text that its cell cuts off is kept, but must not reach into the next cell.
     const [left, right] = [
       Math.min(Math.max(from, clip.left), clip.right),
@@ -97,13 +110,14 @@ export class WordCollector {
       isRightToLeft(word.text) === isRightToLeft(text)
     ) {
       word.text += text;
+      this.drawn.add(glyph, word);
       if (word.penStarts?.at(-1) !== penStart) word.penStarts?.push(penStart);
       word.right = Math.max(word.right, right);
       this.end = Math.max(this.end, to);
       return;
     }
     const [top, bottom] = [baseline - ASCENT * look.size, baseline + DESCENT * look.size];
-    this.words.push({
+    const started = {
       text,
       look,
       left,
@@ -115,9 +129,18 @@ export class WordCollector {
       spacesBefore: this.spaces,
       continuesRun,
       penStarts: [penStart],
-    });
+    };
+    this.words.push(started);
+    this.drawn.add(glyph, started);
     this.spaces = 0;
     this.end = to;
+  }
+
+  private noteUnknown(code: string, look: Look): void {
+    const codes = (this.unknownCodes.get(look) ?? new Set<string>()).add(code);
+    this.unknownCodes.set(look, codes);
+    this.counts.unknown++;
+    if (codes.size > MAX_UNKNOWN_CODES) look.isGarbled = true;
   }
 
   private runAt(state: GraphicsState): Run {
