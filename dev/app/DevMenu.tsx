@@ -4,24 +4,30 @@ import { Sheet } from '@folio/app/src/ui/Sheet';
 import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { addSamples } from '../samples/add-samples';
+import { SelfTest } from '../self-test/SelfTest';
 import { DenyCameraRow } from './dev-camera';
 import { RelayRows } from './RelayRows';
 
 /** A tab on the left edge, which opens what only developers need. */
 export function DevMenu(): ReactNode {
   const folio = useFolio();
-  const [isOpen, setIsOpen] = useState(false);
-  const close = (): void => setIsOpen(false);
+  const [open, setOpen] = useState<'menu' | 'selfTest'>();
+  const close = (): void => setOpen(undefined);
   return (
     <>
       <Pressable
         role="button"
         aria-label="Dev menu"
         hitSlop={12}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setOpen('menu')}
         style={styles.tab}
       />
-      {isOpen && (
+      {open === 'selfTest' && (
+        <Sheet title="Self-test" onClose={close}>
+          <SelfTest />
+        </Sheet>
+      )}
+      {open === 'menu' && (
         <Sheet title="Dev menu" onClose={close}>
           <View style={styles.rows}>
             <Row
@@ -29,6 +35,7 @@ export function DevMenu(): ReactNode {
               onPress={() => folio.attempt(() => addSamples(folio).then(close))}
             />
             <DenyCameraRow />
+            <Row label="Run the self-test" onPress={() => setOpen('selfTest')} />
             <RelayRows onDone={close} />
           </View>
         </Sheet>

@@ -1,25 +1,11 @@
 import { EnginePage } from '@folio/app/src/engine/engine-page';
 import type { FileStore } from '@folio/app/src/services/files';
-import type { Appearance } from '@folio/contract/engine/surface';
 import { randomUUID } from 'node:crypto';
 import type { Browser, Page } from 'playwright-core';
 import { chromiumWebView, type ChromiumWebView } from './chromium';
 import { builtEngineAssets } from './files';
 
-export const PLAIN_APPEARANCE: Appearance = {
-  isDark: false,
-  colors: {
-    background: '#F2F3F6',
-    surface: 'white',
-    text: 'black',
-    mutedText: '#5A616D',
-    line: '#D5D8DF',
-    accent: '#0B6670',
-  },
-  fontScale: 1,
-  language: 'en',
-  locale: 'en-US',
-};
+export { PLAIN_APPEARANCE } from '../stand-ins/appearance';
 
 /** The app's own end of the channel, on the built engine page in headless Chromium. */
 export class HeadlessPage extends EnginePage {

@@ -1,4 +1,5 @@
 import { importFile } from '@folio/app/src/documents/import';
+import type { IncomingFile } from '@folio/app/src/services/exchange';
 import type { Folio } from '@folio/app/src/shell/folio';
 import { Asset } from 'expo-asset';
 import { incomingBlob } from '../stand-ins/blobs';
@@ -18,9 +19,15 @@ const SAMPLES = {
   'Service contract.docx': contract,
 };
 
+export function fetchSamples({ services }: Folio): Promise<IncomingFile[]> {
+  return Promise.all(
+    Object.entries(SAMPLES).map(async ([name, module]) => {
+      const response = await fetch(Asset.fromModule(module).uri);
+      return incomingBlob(services.files, name, await response.blob());
+    }),
+  );
+}
+
 export async function addSamples(folio: Folio): Promise<void> {
-  for (const [name, module] of Object.entries(SAMPLES)) {
-    const response = await fetch(Asset.fromModule(module).uri);
-    await importFile(folio, incomingBlob(folio.services.files, name, await response.blob()));
-  }
+  for (const sample of await fetchSamples(folio)) await importFile(folio, sample);
 }

@@ -67,7 +67,8 @@ export function useViewer(document: Document, passage?: Passage): Viewer {
   return {
     surface,
     view,
-    selection: selection ?? undefined,
+    // The passage that the Viewer was opened at counts as selected, so that Edit opens there too.
+    selection: selection ?? (passage && { ...passage.location, text: passage.text }),
     goTo: (position) => attempt(() => page.call(viewerEngine, 'goTo', position)),
     switchTo,
   };
