@@ -11,7 +11,7 @@ import { memoryKeyValues } from './key-values';
 
 const WRITES = ['writeBase64', 'writeText', 'makeFolder', 'move', 'copy', 'remove', 'setItem', 'removeItem'];
 
-export class AppDied extends Error {}
+class AppDied extends Error {}
 
 /** Every file under a folder, by its relative path. */
 export function filesIn(root: string) {

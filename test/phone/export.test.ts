@@ -9,6 +9,8 @@ const HERMES_MAGIC = 'c61fbc03c103191f';
 const out = tempFolder();
 const readJson = (...file: string[]) => JSON.parse(readFileSync(path.join(...file), 'utf8'));
 
+jest.setTimeout(15 * 60_000);
+
 beforeAll(
   () => void inApp('expo', 'export', '-p', 'ios', '-p', 'android', '--source-maps', '--output-dir', out),
 );

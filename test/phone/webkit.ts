@@ -1,5 +1,6 @@
 // The engine page in WebKitGTK, the nearest thing to an iPhone's WebView that runs on Linux, over WebDriver.
 import { EnginePage } from '@folio/app/src/engine/engine-page';
+import { createQueue } from '@folio/app/src/storage/queue';
 import { builtEngineAssets, nodeFiles } from '@folio/dev/node/files';
 import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
@@ -42,9 +43,11 @@ async function startDriver() {
   const { sessionId } = await send('POST', '/session', {
     capabilities: { alwaysMatch: { timeouts: { script: 300_000 } } },
   });
+  // The driver loses a command that arrives while it is busy with another.
+  const inTurn = createQueue();
   return {
     command: (path: string, body?: object) =>
-      send(body ? 'POST' : 'GET', `/session/${sessionId}${path}`, body),
+      inTurn(() => send(body ? 'POST' : 'GET', `/session/${sessionId}${path}`, body)),
     stop: () => send('DELETE', `/session/${sessionId}`).finally(() => process.kill(-driver.pid!)),
   };
 }

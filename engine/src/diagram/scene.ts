@@ -4,7 +4,7 @@ import { measureText } from '../pdf/drawing/shaping';
 
 export const FONTS = { plain: '15px Carlito', bold: 'bold 15px Carlito', small: '13px Carlito' };
 export const LINE_HEIGHT = 19;
-export const PADDING = { x: 14, y: 10 };
+const PADDING = { x: 14, y: 10 };
 
 export const INK = '#1C2733';
 export const ACCENT = '#0B6670';
