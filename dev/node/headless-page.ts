@@ -5,8 +5,6 @@ import type { Browser, Page } from 'playwright-core';
 import { chromiumWebView, type ChromiumWebView } from './chromium';
 import { builtEngineAssets } from './files';
 
-export { PLAIN_APPEARANCE } from '../stand-ins/appearance';
-
 /** The app's own end of the channel, on the built engine page in headless Chromium. */
 export class HeadlessPage extends EnginePage {
   private webView?: ChromiumWebView;

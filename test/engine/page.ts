@@ -7,7 +7,7 @@ import { writeFileSync } from 'node:fs';
 import { browser } from '../browser';
 import { tempFolder } from '../temp-folder';
 
-export { PLAIN_APPEARANCE as appearance } from '@folio/dev/node/headless-page';
+export { PLAIN_APPEARANCE as appearance } from '@folio/dev/stand-ins/appearance';
 
 const surfaces: HeadlessPage[] = [];
 let jobs: HeadlessPage | undefined;

@@ -1,7 +1,7 @@
 import { annotateEngine } from '@folio/contract/engine/annotate';
 import { inputFile, outputFolder } from '@folio/contract/engine/files';
 import { pdfToolsEngine } from '@folio/contract/engine/pdf-tools';
-import { PLAIN_APPEARANCE as appearance } from '@folio/dev/node/headless-page';
+import { PLAIN_APPEARANCE as appearance } from '@folio/dev/stand-ins/appearance';
 import { writeFileSync } from 'node:fs';
 import { writeDraftFile } from '../../engine/src/drafts/draft-file';
 import { nodeContext } from '../engine/context';

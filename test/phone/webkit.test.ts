@@ -1,7 +1,7 @@
 import { documentEngine } from '@folio/contract/engine/document';
 import { viewerEngine } from '@folio/contract/engine/viewer';
-import { PLAIN_APPEARANCE as appearance } from '@folio/dev/node/headless-page';
 import { ENGINE_STEPS } from '@folio/dev/self-test/engine-steps';
+import { PLAIN_APPEARANCE as appearance } from '@folio/dev/stand-ins/appearance';
 import { execFileSync } from 'node:child_process';
 import { benchFor, samples } from '../engine/samples';
 import { startWebKit } from './webkit';

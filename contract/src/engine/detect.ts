@@ -1,10 +1,6 @@
 import type { Call, Engine } from './define';
 import type { InputFile } from './files';
-
-export interface Point {
-  x: number;
-  y: number;
-}
+import type { Point } from './point';
 
 /** Four corners, clockwise from the top left. */
 export type Quad = [Point, Point, Point, Point];

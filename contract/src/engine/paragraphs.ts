@@ -40,7 +40,9 @@ export function textOf({ spans }: { spans: Span[] }): string {
   return spans.map((span) => span.text).join('');
 }
 
-/** A picture or a note's mark stands in the text as U+FFFC, which is nothing to read. */
+/** Stands in the text for a picture or a note's mark, and is nothing to read. */
+export const OBJECT = '\ufffc';
+
 export function withoutObjects(text: string): string {
-  return text.replaceAll('\ufffc', '');
+  return text.replaceAll(OBJECT, '');
 }

@@ -2,7 +2,7 @@ import { sheetEngine } from '@folio/contract/engine/sheet';
 import { sheetEditorEngine } from '@folio/contract/engine/sheet-editor';
 import type { CellArea } from '@folio/contract/engine/sheet-grid';
 import * as v from 'valibot';
-import { PLAIN_APPEARANCE } from '../../node/headless-page';
+import { PLAIN_APPEARANCE } from '../../stand-ins/appearance';
 import { verb } from '../verb';
 
 const locale = v.optional(v.string(), PLAIN_APPEARANCE.locale);

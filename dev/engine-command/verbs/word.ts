@@ -1,6 +1,6 @@
 import { wordEditorEngine } from '@folio/contract/engine/word-editor';
 import * as v from 'valibot';
-import { PLAIN_APPEARANCE } from '../../node/headless-page';
+import { PLAIN_APPEARANCE } from '../../stand-ins/appearance';
 import { verb } from '../verb';
 
 export const replaceText = verb(

@@ -1,5 +1,5 @@
 import type { RuleFinding } from '@folio/contract/engine/check';
-import { groupBy } from '../pdf/structure/group-by';
+import { groupBy } from '../group-by';
 import type { Line } from './line';
 import { checkSequence, parseNumbering, type Numbered } from './sequence';
 

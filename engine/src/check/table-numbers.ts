@@ -1,7 +1,7 @@
 import type { RuleFinding } from '@folio/contract/engine/check';
 import { foldForSearch } from '@folio/contract/text/find';
 import type { TextTable } from '@folio/contract/text/tables';
-import { groupBy } from '../pdf/structure/group-by';
+import { groupBy } from '../group-by';
 import { agrees, amountsIn, scaleIn, unitIn, type Amount } from './amounts';
 import type { Line } from './line';
 

@@ -1,4 +1,5 @@
 import { graphlib, layout } from '@dagrejs/dagre';
+import type { Point } from '@folio/contract/engine/point';
 import type { Graph } from '@folio/contract/relay/ai-results';
 import type { Size } from '../pages/source';
 import {
@@ -14,7 +15,6 @@ import {
   wrapLabel,
   type Box,
   type Label,
-  type Point,
   type Scene,
 } from './scene';
 

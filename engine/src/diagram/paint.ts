@@ -1,11 +1,12 @@
 import type { LabelledDiagram } from '@folio/contract/engine/diagram';
+import type { Point } from '@folio/contract/engine/point';
 import { installFont } from '../fonts/load';
 import type { Assets } from '../page/context';
 import { createCanvas, paperOf } from '../pages/canvas';
 import type { PageSource } from '../pages/source';
 import { parseFont } from '../pdf/drawing/typeface';
 import { layOutDiagram } from './lay-out';
-import { FONTS, LINE_HEIGHT, type Box, type Connector, type Point } from './scene';
+import { FONTS, LINE_HEIGHT, type Box, type Connector } from './scene';
 
 const CORNER_RADIUS = { plain: 0, rounded: 8, pill: 20 };
 const BEND_RADIUS = 18;

@@ -1,5 +1,6 @@
+import type { Point } from '@folio/contract/engine/point';
 import type { Rect, Size } from '../pages/source';
-import { wrapLines } from '../pdf/annotate/lines';
+import { wrapLines } from '../pdf/drawing/lines';
 import { measureText } from '../pdf/drawing/shaping';
 
 export const FONTS = { plain: '15px Carlito', bold: 'bold 15px Carlito', small: '13px Carlito' };
@@ -9,11 +10,6 @@ const PADDING = { x: 14, y: 10 };
 export const INK = '#1C2733';
 export const ACCENT = '#0B6670';
 export const PALE_ACCENT = '#E4F2F3';
-
-export interface Point {
-  x: number;
-  y: number;
-}
 
 export interface Label extends Size {
   lines: string[];

@@ -1,8 +1,8 @@
 import type { SlidesCalls } from '@folio/contract/engine/slides';
 import { writeOffice } from '../ooxml/office-file';
+import { preparePicture } from '../ooxml/prepare-picture';
 import type { Handlers } from '../page/context';
 import { buildDeck } from '../slides/build/deck';
-import { preparePicture } from '../word/build/prepare-picture';
 
 export const calls: Handlers<SlidesCalls> = {
   build: async ({ logo, out, ...deck }, context) => {

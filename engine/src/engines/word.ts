@@ -1,10 +1,10 @@
 import type { WordCalls } from '@folio/contract/engine/word';
 import { openOffice, writeOffice } from '../ooxml/office-file';
+import { preparePicture } from '../ooxml/prepare-picture';
 import type { Handlers } from '../page/context';
 import { paragraphXml } from '../word/build/elements';
 import { newDocument, pageSetupFor, sectionXml } from '../word/build/new-document';
 import { withPictureAfter } from '../word/build/pictures';
-import { preparePicture } from '../word/build/prepare-picture';
 import { readWord } from '../word/document';
 
 export const calls: Handlers<WordCalls> = {

@@ -1,4 +1,5 @@
-import { turn, type Point, type Quad } from '@folio/contract/engine/detect';
+import { turn, type Quad } from '@folio/contract/engine/detect';
+import { distance, type Point } from '@folio/contract/engine/point';
 
 /** A straight line through `x`, `y`, along the unit vector `dx`, `dy`. */
 export interface Line extends Point {
@@ -14,10 +15,6 @@ export function aroundRing<T, R>(
   combine: (one: T, next: T, index: number) => R,
 ): Four<R> {
   return [combine(a, b, 0), combine(b, c, 1), combine(c, d, 2), combine(d, a, 3)];
-}
-
-export function distance(a: Point, b: Point): number {
-  return Math.hypot(b.x - a.x, b.y - a.y);
 }
 
 export function lineThrough(from: Point, to: Point): Line {

@@ -1,4 +1,4 @@
-import type { Point } from '@folio/contract/engine/detect';
+import type { Point } from '@folio/contract/engine/point';
 import type { Size } from '../pages/source';
 
 /** Red, green, blue and alpha, row by row, as in `ImageData`. */

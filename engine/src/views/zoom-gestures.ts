@@ -1,7 +1,4 @@
-export interface Point {
-  x: number;
-  y: number;
-}
+import { distance, type Point } from '@folio/contract/engine/point';
 
 /** The content under `from` should come to lie under `to`, `factor` times as large. */
 export interface Pinch {
@@ -20,7 +17,6 @@ const DOUBLE_TAP_MS = 320;
 const TAP_SLOP_PX = 24;
 
 const pointOf = (touch: Touch): Point => ({ x: touch.clientX, y: touch.clientY });
-const distance = (a: Point, b: Point): number => Math.hypot(a.x - b.x, a.y - b.y);
 
 function twoFingers({ touches }: TouchEvent): { centre: Point; spread: number } | undefined {
   const [a, b] = Array.from(touches, pointOf);

@@ -1,4 +1,4 @@
-import type { Span } from '@folio/contract/engine/paragraphs';
+import { OBJECT, type Span } from '@folio/contract/engine/paragraphs';
 import { fillSpans, toSpans, type Piece } from '../paragraphs/pieces';
 import { parseFormat } from './format';
 import { withMarkers, withoutMarkers, type Visible } from './markers';
@@ -28,7 +28,6 @@ export function spansOf(inlines: Inline[]): Span[] {
   return toSpans(piecesOf(inlines));
 }
 
-const OBJECT = '\ufffc';
 const flatText = (content: Visible[]): string =>
   content.map((inline) => (inline.type === 'text' ? inline.text : OBJECT)).join('');
 

@@ -1,4 +1,4 @@
-import type { Point } from '@folio/contract/engine/detect';
+import type { Point } from '@folio/contract/engine/point';
 import type { Box } from '@folio/contract/engine/recognition';
 
 /** A level stroke covers a line of print: this is 5 mm on a card. */

@@ -1,9 +1,6 @@
-import { textOf, type Paragraph as Listed } from '@folio/contract/engine/paragraphs';
+import { textOf, withoutObjects, type Paragraph as Listed } from '@folio/contract/engine/paragraphs';
 import { openParagraphs } from '../../paragraphs/open';
 import { plainSection, type Block, type Cell, type Paragraph, type ReadFlow, type Table } from './model';
-
-/** Stands for a picture or the like in a paragraph's text. */
-const OBJECT_MARK = /\ufffc/g;
 
 /** The words and tables of a Word or text file, without their looks. */
 export const flowOfParagraphs: ReadFlow = async (context, { file }) => {
@@ -15,7 +12,7 @@ export const flowOfParagraphs: ReadFlow = async (context, { file }) => {
 };
 
 function paragraphOf(listed: Listed): Paragraph {
-  const runs = [{ text: textOf(listed).replace(OBJECT_MARK, '') }];
+  const runs = [{ text: withoutObjects(textOf(listed)) }];
   return { kind: 'paragraph', runs, marker: listed.label, headingLevel: listed.level };
 }
 

@@ -1,7 +1,7 @@
 import { boxAround, type Stroke } from '@folio/contract/ink';
 import type { Rect } from '../../pages/source';
+import { BASELINE, LINE_HEIGHT } from '../drawing/lines';
 import { between, boundsOf, cornersOf, transformPoint, transformRect } from '../drawing/matrix';
-import { BASELINE, LINE_HEIGHT } from './lines';
 import type { Shape } from './shapes';
 
 export type MarkContent =

@@ -1,9 +1,9 @@
 import type { FormField } from '@folio/contract/engine/annotate';
 import type { Assets } from '../../page/context';
 import type { Rect, Size } from '../../pages/source';
-import { BASELINE, LINE_HEIGHT, wrapLines } from '../annotate/lines';
 import { stampInk } from '../annotate/marks';
 import type { Shape } from '../annotate/shapes';
+import { BASELINE, LINE_HEIGHT, wrapLines } from '../drawing/lines';
 import { grown } from '../drawing/matrix';
 import { measureText } from '../drawing/shaping';
 import { loadFont } from '../drawing/typeface';

@@ -1,10 +1,10 @@
+import { groupBy } from '../../group-by';
 import { decodedText } from '../file/decode';
 import { Dict, indirect, isDict, latin1Bytes, latin1Text, textString, type PdfValue } from '../file/objects';
 import type { Pdf } from '../file/pdf';
 import { outlineOf, readBookmarks } from './bookmarks';
 import { resolveDestinations } from './destinations';
 import { containersOf, unite } from './graph';
-import { groupBy } from './group-by';
 import { pageLabelTree, readPageLabels } from './page-labels';
 import { nameTree, numberTree, readNameTree, readNumberTree } from './trees';
 

@@ -1,10 +1,10 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
+import { groupBy } from '../../group-by';
 import { isDict, isStream, type PdfValue, type Stream } from '../file/objects';
 import type { Pdf } from '../file/pdf';
 import { objectSyntax } from '../file/syntax';
 import { containersOf } from './graph';
-import { groupBy } from './group-by';
 
 /** Keeps one of each set of equal streams, such as the fonts and logos of merged letters. */
 export function shareRepeatedStreams(pdf: Pdf): void {

@@ -1,4 +1,4 @@
-import type { Point } from '@folio/contract/engine/detect';
+import type { Point } from '@folio/contract/engine/point';
 import { areaOf, aroundRing, centreOf, lineThrough, mean, offsetFrom, pointAt } from '../geometry';
 import { quantileOf } from '../plane';
 import { addTones, meanTone, strengthOf } from '../tone';

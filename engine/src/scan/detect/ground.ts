@@ -1,4 +1,4 @@
-import type { Point } from '@folio/contract/engine/detect';
+import type { Point } from '@folio/contract/engine/point';
 import {
   blurred,
   emptyPlane,

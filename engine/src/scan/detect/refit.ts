@@ -1,5 +1,5 @@
-import type { Point } from '@folio/contract/engine/detect';
-import { distance, fitLine, lineThrough, offsetFrom, pointAt, type Line } from '../geometry';
+import { distance, type Point } from '@folio/contract/engine/point';
+import { fitLine, lineThrough, offsetFrom, pointAt, type Line } from '../geometry';
 import { isWithin, type Pixels } from '../plane';
 import { dot, toneOf, type Tone } from '../tone';
 

@@ -1,4 +1,4 @@
-import { writeZip } from '../../ooxml/zip';
+import { PackageEdits } from '../../ooxml/package-edits';
 import type { Bytes } from '../../page/context';
 import type { TypedValue } from '../locale/typed-value';
 import { areaName, cellName, type Area } from '../model/address';
@@ -9,7 +9,8 @@ import { BLANK_STYLES, StyleSheet, type StyleChange } from './style-sheet';
 const SPREADSHEET_NAMESPACE = 'http://schemas.openxmlformats.org/spreadsheetml/2006/main';
 export const SPREADSHEET_TYPES = 'application/vnd.openxmlformats-officedocument.spreadsheetml';
 const RELATIONSHIPS = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
-const PACKAGE = 'http://schemas.openxmlformats.org/package/2006';
+const WORKBOOK_PART = 'xl/workbook.xml';
+const STYLES_PART = 'xl/styles.xml';
 const DECLARATION = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
 
 /** Text is always text, even where it starts with "=". */
@@ -25,32 +26,26 @@ export interface NewSheet {
 }
 
 /** The zip of a new workbook. */
-export function newWorkbook(sheets: NewSheet[]): Promise<Bytes> {
+export async function newWorkbook(sheets: NewSheet[]): Promise<Bytes> {
+  const edits = await PackageEdits.ofNewPackage();
+  const addPart = (part: string, kind: string, xml: string): void =>
+    edits.addPart(part, DECLARATION + xml, `${SPREADSHEET_TYPES}.${kind}+xml`);
+
   const styles = new StyleSheet(BLANK_STYLES);
-  const related = [
-    ...sheets.map((sheet, index) => ({
-      kind: 'worksheet',
-      path: `worksheets/sheet${index + 1}.xml`,
-      xml: sheetXml(sheet, styles),
-    })),
-    { kind: 'styles', path: 'styles.xml', xml: styles.toXml() },
-  ];
-  const entries = sheets.map(({ name }, index) =>
-    element('sheet', { name: escapeText(name), sheetId: index + 1, 'r:id': `rId${index + 1}` }),
-  );
+  const entries = sheets.map((sheet, index) => {
+    const part = `xl/worksheets/sheet${index + 1}.xml`;
+    addPart(part, 'worksheet', sheetXml(sheet, styles));
+    const id = edits.relate(WORKBOOK_PART, 'worksheet', part);
+    return element('sheet', { name: escapeText(sheet.name), sheetId: index + 1, 'r:id': id });
+  });
+  addPart(STYLES_PART, 'styles', styles.toXml());
+  edits.relate(WORKBOOK_PART, 'styles', STYLES_PART);
+
   const namespaces = { xmlns: SPREADSHEET_NAMESPACE, 'xmlns:r': RELATIONSHIPS };
-  const main = {
-    kind: 'sheet.main',
-    path: 'workbook.xml',
-    xml: element('workbook', namespaces, element('sheets', {}, entries.join(''))),
-  };
-  const parts: [string, string][] = [
-    ['[Content_Types].xml', contentTypesXml([main, ...related])],
-    ['_rels/.rels', relationshipsXml([{ kind: 'officeDocument', path: 'xl/workbook.xml' }])],
-    ['xl/_rels/workbook.xml.rels', relationshipsXml(related)],
-    ...[main, ...related].map(({ path, xml }): [string, string] => [`xl/${path}`, xml]),
-  ];
-  return writeZip(parts.map(([name, xml]) => [name, DECLARATION + xml]));
+  const list = element('sheets', {}, entries.join(''));
+  addPart(WORKBOOK_PART, 'sheet.main', element('workbook', namespaces, list));
+  edits.relate('', 'officeDocument', WORKBOOK_PART);
+  return edits.zip();
 }
 
 function sheetXml({ rows, columnWidths = [], merges = [] }: NewSheet, styles: StyleSheet): string {
@@ -79,25 +74,4 @@ function sheetXml({ rows, columnWidths = [], merges = [] }: NewSheet, styles: St
     element('sheetData', {}, rowsXml.join('')) +
     list('mergeCells', merged);
   return element('worksheet', { xmlns: SPREADSHEET_NAMESPACE }, content);
-}
-
-function relationshipsXml(targets: { kind: string; path: string }[]): string {
-  const entries = targets.map(({ kind, path }, index) =>
-    element('Relationship', { Id: `rId${index + 1}`, Type: `${RELATIONSHIPS}/${kind}`, Target: path }),
-  );
-  return element('Relationships', { xmlns: `${PACKAGE}/relationships` }, entries.join(''));
-}
-
-function contentTypesXml(parts: { kind: string; path: string }[]): string {
-  const entries = [
-    element('Default', {
-      Extension: 'rels',
-      ContentType: 'application/vnd.openxmlformats-package.relationships+xml',
-    }),
-    element('Default', { Extension: 'xml', ContentType: 'application/xml' }),
-    ...parts.map(({ kind, path }) =>
-      element('Override', { PartName: `/xl/${path}`, ContentType: `${SPREADSHEET_TYPES}.${kind}+xml` }),
-    ),
-  ];
-  return element('Types', { xmlns: `${PACKAGE}/content-types` }, entries.join(''));
 }

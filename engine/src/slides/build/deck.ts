@@ -1,8 +1,8 @@
 import type { OutlineSlide } from '@folio/contract/relay/ai-results';
 import { SLIDE, SLIDE_THEMES, type ThemeName } from '@folio/contract/slides/themes';
 import { PackageEdits } from '../../ooxml/package-edits';
+import type { NewPicture } from '../../ooxml/prepare-picture';
 import type { Assets, Bytes } from '../../page/context';
-import type { NewPicture } from '../../word/build/pictures';
 import { fittingSize } from './fit';
 import { layoutsOf, type Layout, type LayoutName } from './layouts';
 import { footerShapes, layoutXml, logoFrame, MASTER_ID, masterXml, type Design } from './master';

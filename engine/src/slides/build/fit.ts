@@ -1,7 +1,7 @@
 import { FolioError } from '@folio/contract/errors';
 import type { SlideTheme } from '@folio/contract/slides/themes';
 import type { Assets } from '../../page/context';
-import { wrapLines } from '../../pdf/annotate/lines';
+import { wrapLines } from '../../pdf/drawing/lines';
 import { measureText } from '../../pdf/drawing/shaping';
 import { loadFont } from '../../pdf/drawing/typeface';
 import { isTitle, type Placeholder } from './layouts';

@@ -1,7 +1,6 @@
 import type { AnnotateState, AnnotateTool, Focus } from '@folio/contract/engine/annotate';
 import type { Assets } from '../../page/context';
 import type { Rect, Size } from '../../pages/source';
-import { LINE_HEIGHT } from '../../pdf/annotate/lines';
 import {
   boxOf,
   stampInk,
@@ -12,6 +11,7 @@ import {
   type Mark,
   type MarkContent,
 } from '../../pdf/annotate/marks';
+import { LINE_HEIGHT } from '../../pdf/drawing/lines';
 import { boundsOf, grown } from '../../pdf/drawing/matrix';
 import { loadFont } from '../../pdf/drawing/typeface';
 import { isToggle, toggledValue, type Field } from '../../pdf/forms/fields';

@@ -1,7 +1,6 @@
 // Where new marks go and how large they are. No mark may leave its page.
 import { boxAround, strokesOf } from '@folio/contract/ink';
 import type { Rect, Size } from '../../pages/source';
-import { LINE_HEIGHT, wrapLines } from '../../pdf/annotate/lines';
 import {
   boxOf,
   fitted,
@@ -10,6 +9,7 @@ import {
   type MarkContent,
   type TextMark,
 } from '../../pdf/annotate/marks';
+import { LINE_HEIGHT, wrapLines } from '../../pdf/drawing/lines';
 import { measureText } from '../../pdf/drawing/shaping';
 
 export const SIGNATURE_SIZE: Size = { width: 150, height: 50 };

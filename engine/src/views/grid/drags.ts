@@ -1,6 +1,6 @@
 // What one finger can do on the grid once it moves.
+import type { Point } from '@folio/contract/engine/point';
 import { areaAt, bounds, type Area } from '../../sheet/model/address';
-import type { Point } from '../zoom-gestures';
 import type { Momentum } from './momentum';
 import { dragScrollThumb } from './scroll-thumb';
 import type { CellSelection } from './selection';

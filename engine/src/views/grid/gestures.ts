@@ -1,4 +1,5 @@
-import { listenForZoom, type Pinch, type Point } from '../zoom-gestures';
+import type { Point } from '@folio/contract/engine/point';
+import { listenForZoom, type Pinch } from '../zoom-gestures';
 import { panning, selecting, thumbDragging, type Drag, type Touchable } from './drags';
 import { Momentum } from './momentum';
 import { scrollThumb } from './scroll-thumb';

@@ -1,4 +1,4 @@
-import type { Point } from '../zoom-gestures';
+import type { Point } from '@folio/contract/engine/point';
 
 /** The share of its speed that a flick keeps each millisecond, as in iOS's scroll views. */
 const SPEED_KEPT_PER_MS = 0.998;

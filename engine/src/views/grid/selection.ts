@@ -1,3 +1,4 @@
+import type { Point } from '@folio/contract/engine/point';
 import {
   areaAt,
   bounds,
@@ -11,7 +12,6 @@ import {
   type Area,
 } from '../../sheet/model/address';
 import { mergeAt, type Sheet } from '../../sheet/model/sheet';
-import type { Point } from '../zoom-gestures';
 import type { Track } from './track';
 import type { Viewport } from './viewport';
 

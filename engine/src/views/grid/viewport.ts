@@ -1,6 +1,6 @@
+import type { Point } from '@folio/contract/engine/point';
 import type { Address, Area } from '../../sheet/model/address';
 import type { Scene } from '../../sheet/paint/scene';
-import type { Point } from '../zoom-gestures';
 import { Track } from './track';
 
 const PIXELS_PER_POINT = 4 / 3;

@@ -1,16 +1,9 @@
 import { freshId, PackageEdits } from '../../ooxml/package-edits';
+import type { NewPicture } from '../../ooxml/prepare-picture';
 import type { Bytes } from '../../page/context';
 import { splicePart, textWidthOf, type WordDocument } from '../document';
 import { allParagraphs } from '../walk';
 import { drawingXml, paragraphXml } from './elements';
-
-export interface NewPicture {
-  bytes: Bytes;
-  type: 'png' | 'jpeg';
-  widthPx: number;
-  heightPx: number;
-  description?: string;
-}
 
 const POINTS_PER_PIXEL = 0.75;
 /** Leaves room for a line or two on an A4 or Letter page. */

@@ -1,7 +1,7 @@
 import { withCode } from '@folio/contract/errors';
+import type { NewPicture } from '../../ooxml/prepare-picture';
 import { decodeBase64, encodeBase64 } from '../../page/base64';
 import type { NewList } from '../build/lists';
-import type { NewPicture } from '../build/pictures';
 import type { Looks } from '../look/looks';
 import { WordEditor } from './editor';
 import { schema } from './schema';

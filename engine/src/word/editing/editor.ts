@@ -2,8 +2,8 @@ import { closeHistory, history, isHistoryTransaction, undoDepth } from 'prosemir
 import type { Node, ResolvedPos } from 'prosemirror-model';
 import { EditorState, Selection, TextSelection, type Transaction } from 'prosemirror-state';
 import { ReplaceStep } from 'prosemirror-transform';
+import type { NewPicture } from '../../ooxml/prepare-picture';
 import { listXml, type NewList } from '../build/lists';
-import type { NewPicture } from '../build/pictures';
 import type { Story, WordDocument } from '../document';
 import { parseFragment } from '../excerpt';
 import type { Looks } from '../look/looks';

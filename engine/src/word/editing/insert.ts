@@ -1,8 +1,9 @@
 import type { Node } from 'prosemirror-model';
 import { NodeSelection, type Selection, type Transaction } from 'prosemirror-state';
 import { freshId } from '../../ooxml/package-edits';
+import type { NewPicture } from '../../ooxml/prepare-picture';
 import { paragraphXml, tableXml } from '../build/elements';
-import { CENTRED, fittedDrawing, type NewPicture } from '../build/pictures';
+import { CENTRED, fittedDrawing } from '../build/pictures';
 import { textWidthOf } from '../document';
 import { PLAIN_RUN, type Item, type Wrapper } from '../model';
 import { readPicture, scalePicture } from '../picture';

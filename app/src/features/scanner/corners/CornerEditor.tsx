@@ -1,4 +1,5 @@
-import { mapCorners, type Crop, type Point } from '@folio/contract/engine/detect';
+import { mapCorners, type Crop } from '@folio/contract/engine/detect';
+import type { Point } from '@folio/contract/engine/point';
 import type { Box } from '@folio/contract/engine/recognition';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import type { Point } from '@folio/contract/engine/detect';
+import type { Point } from '@folio/contract/engine/point';
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';

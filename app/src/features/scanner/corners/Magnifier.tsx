@@ -1,4 +1,5 @@
-import { mapCorners, type Crop, type Point } from '@folio/contract/engine/detect';
+import { mapCorners, type Crop } from '@folio/contract/engine/detect';
+import type { Point } from '@folio/contract/engine/point';
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import type { BoxSize } from '../../../ui/FittedBox';

@@ -1,4 +1,5 @@
-import { isConvex, mapCorners, WHOLE_PHOTO, type Crop, type Point } from '@folio/contract/engine/detect';
+import { isConvex, mapCorners, WHOLE_PHOTO, type Crop } from '@folio/contract/engine/detect';
+import type { Point } from '@folio/contract/engine/point';
 import type { Box } from '@folio/contract/engine/recognition';
 
 /** Keeps the corners apart, and off the line between their neighbours. */

@@ -1,13 +1,20 @@
-import { signatureOf } from '../../identify/signature';
-import type { Bytes } from '../../page/context';
-import { createCanvas, encodeCanvas } from '../../pages/canvas';
-import { decodeImage } from '../../pages/image';
-import type { NewPicture } from './pictures';
+import { signatureOf } from '../identify/signature';
+import type { Bytes } from '../page/context';
+import { createCanvas, encodeCanvas } from '../pages/canvas';
+import { decodeImage } from '../pages/image';
+
+export interface NewPicture {
+  bytes: Bytes;
+  type: 'png' | 'jpeg';
+  widthPx: number;
+  heightPx: number;
+  description?: string;
+}
 
 /** More than 300 dots an inch across a page's text. */
 const MAX_SIDE_PX = 2200;
 
-/** Encodes a picture anew: upright, in a format that Word reads, and without the place where it was taken. */
+/** Encodes a picture anew: upright, in a format that Office reads, and without the place where it was taken. */
 export async function preparePicture(bytes: Bytes, description?: string): Promise<NewPicture> {
   const type = signatureOf(bytes.subarray(0, 16)) === 'jpg' ? 'jpeg' : 'png';
   const image = await decodeImage(bytes);

@@ -1,4 +1,4 @@
-import { measureText } from '../drawing/shaping';
+import { measureText } from './shaping';
 
 /** In ems. */
 export const LINE_HEIGHT = 1.2;
