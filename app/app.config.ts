@@ -115,6 +115,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    '../app/plugins/with-fresh-intent',
     '../app/plugins/without-push',
     ['expo-notifications', { icon: MARK, color: ACCENT }],
     ['expo-splash-screen', { image: MARK, imageWidth: 220, backgroundColor: ACCENT }],

@@ -57,6 +57,12 @@ describe('on Android', () => {
     ]);
   });
 
+  test('an activity that comes back drops its old intent before any library reads it', () => {
+    expect(read('android/app/src/main/java/app/folio/documents/MainActivity.kt')).toMatch(
+      /fun onCreate[^]*makeMainActivity[^]*super\.onCreate/,
+    );
+  });
+
   test.each(['VIEW', 'SEND', 'SEND_MULTIPLE'])('files arrive through %s', (action) => {
     const filters = manifest().split('<intent-filter');
 

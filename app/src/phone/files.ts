@@ -1,4 +1,4 @@
-import { Directory, Paths } from 'expo-file-system';
+import { Directory } from 'expo-file-system';
 // The legacy calls convert base64 natively and off the JavaScript thread. The newer `File.write` blocks it.
 import * as FileSystem from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
@@ -36,7 +36,8 @@ export function phoneFiles(): FileStore {
     move: (from, to) => FileSystem.moveAsync({ from: fileUri(from), to: fileUri(to) }),
     copy: (from, to) => FileSystem.copyAsync({ from: fileUri(from), to: fileUri(to) }),
     remove: (path) => FileSystem.deleteAsync(fileUri(path), { idempotent: true }),
-    freeBytes: () => Promise.resolve(Paths.availableDiskSpace),
+    // Unlike `Paths.availableDiskSpace`, this counts the room that iOS frees on demand.
+    freeBytes: () => FileSystem.getFreeDiskStorageAsync(),
     uriOf: (path) => Promise.resolve(fileUri(path)),
   };
 }

@@ -1,9 +1,7 @@
-import { randomUUID } from 'expo-crypto';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, type File } from 'expo-file-system';
 import { Platform } from 'react-native';
 import type { Folders } from '../services/folders';
-import { fileUri } from './files';
-import { SHARED_COPIES } from './leftovers';
+import { namedCopy } from './named-copy';
 import { hasNativeCode } from './native-error';
 
 const androidFolders: Folders = {
@@ -20,16 +18,13 @@ const androidFolders: Folders = {
 
   // A copy into a picked folder always takes its source's name, so a file of that name is made first.
   async copyInto(folder, { path, fileName }) {
-    const staging = new Directory(Paths.cache, SHARED_COPIES, randomUUID());
-    staging.create({ intermediates: true });
+    const copy = await namedCopy(path, fileName);
     try {
-      const copy = new File(staging, fileName);
-      await new File(fileUri(path)).copy(copy);
       for (let count = 2; !(await copyUnlessTaken(copy, new Directory(folder.uri))); count++) {
         copy.rename(fileName.replace(/\.\w+$/, ` (${count})$&`));
       }
     } finally {
-      staging.delete();
+      copy.delete();
     }
   },
 };

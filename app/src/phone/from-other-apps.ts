@@ -4,6 +4,9 @@ import type { Inbox } from '../services/exchange';
 import { createQueue } from '../storage/queue';
 import { fileFromOtherApp, isFileFromOtherApp } from './incoming-file';
 
+/** The library's "resolved" payloads would fetch shared web addresses and copy files of any size. */
+const sharedUris = (): string[] => getSharedPayloads().map((payload) => payload.value);
+
 export const listenToOtherApps: Inbox['listen'] = (receive) => {
   const inTurn = createQueue();
 
@@ -12,12 +15,15 @@ export const listenToOtherApps: Inbox['listen'] = (receive) => {
     if (files.length > 0) await receive(files);
   }
 
-  // The library's "resolved" payloads would fetch shared web addresses and copy files of any size, so we take the plain ones.
   async function takeShared(): Promise<void> {
-    const payloads = getSharedPayloads();
-    if (payloads.length === 0) return;
-    await hand(payloads.map((payload) => payload.value));
-    clearSharedPayloads();
+    const uris = sharedUris();
+    if (uris.length === 0) return;
+    try {
+      await hand(uris);
+    } finally {
+      // A share that came during the import has taken this one's place, and is still waiting for its turn.
+      if (sharedUris().join() === uris.join()) clearSharedPayloads();
+    }
   }
 
   /** "Open with" arrives as an address. The share sheet wakes the app with one, or merely brings it to the front. */

@@ -1,18 +1,24 @@
 import { withCode } from '@folio/contract/errors';
-import { copyAsync, moveAsync } from 'expo-file-system/legacy';
+import { File } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 import type { IncomingFile } from '../services/exchange';
 import { fileUri, sizeAt } from './files';
 import { folioSystem } from './folio-system';
 
 /** A `file://` address is a copy that the system or a picker made for us, so it is moved and leaves nothing behind. */
+async function bring(from: string, to: string): Promise<void> {
+  // The legacy `moveAsync` refuses the folders in which iOS hands files over.
+  if (from.startsWith('file:')) await new File(from).move(new File(to));
+  else await copyAsync({ from, to });
+}
+
 export function incomingFile(uri: string, name: string, sizeBytes: number | undefined): IncomingFile {
-  const bring = uri.startsWith('file:') ? moveAsync : copyAsync;
   return {
     name,
     sizeBytes,
     copyTo: (path) =>
-      bring({ from: uri, to: fileUri(path) }).catch((error: unknown) => {
+      bring(uri, fileUri(path)).catch((error: unknown) => {
         throw withCode(error, 'fileUnreadable');
       }),
   };
