@@ -21,7 +21,7 @@ export async function runSelfTest(
 ): Promise<void> {
   const { storage, services } = folio;
   const call: CallEngine = (engine, method, params, options) =>
-    page.call(engine, method, params, { answers: [answerRecognition(services.textRecognizer)], ...options });
+    page.call(engine, method, params, { answers: [answerRecognition(services)], ...options });
 
   async function time(name: string, step: (folder: string) => Promise<boolean>): Promise<void> {
     const start = Date.now();

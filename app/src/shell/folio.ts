@@ -71,7 +71,7 @@ export function createFolio(services: Services, features: Feature[]): Folio {
   const library = new Library(storage, keyValues);
   const jobPage = new EnginePage(services, 'jobs');
   const background = new BackgroundWork();
-  const answers = [answerRecognition(services.textRecognizer)];
+  const answers = [answerRecognition(services)];
   const relay = new RelayClient(services);
   const subscription = new Subscription(services.billing(relay), relay, keyValues);
 

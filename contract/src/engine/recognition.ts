@@ -17,5 +17,5 @@ export interface RecognizedLine {
   words: RecognizedWord[];
 }
 
-/** Asks the platform to read an upright JPEG or PNG that the call has written to its output folder. */
+/** Asks the platform to read an upright JPEG or PNG that the call has written to its output folder, and removes it. */
 export const recognizeText: Question<{ path: string }, RecognizedLine[]> = { name: 'recognizeText' };

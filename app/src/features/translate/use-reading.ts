@@ -19,7 +19,7 @@ export function useReading<Method extends 'detectLanguage' | 'listMarkup'>(
     queryFn: ({ signal }) =>
       storage.inScratch(async (folder) => {
         const params = { file: await passwords.unlock(document), sideBySide, out: outputFolder(folder) };
-        const answers = [answerRecognition(services.textRecognizer)];
+        const answers = [answerRecognition(services)];
         return jobPage.call(translateEngine, method, params as ParamsOf<TranslateCalls[Method]>, {
           signal,
           answers,
