@@ -16,10 +16,10 @@ export function AiGate(): ReactNode {
 
   useEffect(() => {
     if (!obstacle || obstacle.kind === 'needsConsent') return;
-    const { ai, services, t } = folio;
+    const { ai, inform, t } = folio;
     ai.gate.setState({ obstacle: undefined });
     if (obstacle.kind === 'offline') {
-      void services.dialogs.ask({ title: t('aiGate.offline'), choices: [{ value: 'ok', label: t('ok') }] });
+      void inform({ title: t('aiGate.offline') });
     } else {
       navigation.navigate('Subscription', { meter: obstacle.meter, cost: obstacle.cost });
     }

@@ -8,15 +8,12 @@ const MAX_CELLS_NAMED = 8;
 
 /** Explains a consequence, and fails with `cancelled` unless the user goes on. */
 export async function askToGoOn(
-  { services, t }: Folio,
+  { confirm, t }: Folio,
   question: { title: string; message: string },
 ): Promise<void> {
-  const goesOn = await services.dialogs.ask({
+  const goesOn = await confirm({
     ...question,
-    choices: [
-      { value: false, label: t('cancel'), style: 'cancel' },
-      { value: true, label: t('pdfTools.cautions.goOn') },
-    ],
+    action: t('pdfTools.cautions.goOn'),
   });
   if (!goesOn) throw new FolioError('cancelled');
 }

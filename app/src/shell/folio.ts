@@ -18,6 +18,7 @@ import type { Services } from '../services/services';
 import { Storage } from '../storage/storage';
 import { storedState, type StoredState } from '../storage/stored-state';
 import type { Feature } from './feature';
+import { plainDialogs, type PlainDialogs } from './plain-dialogs';
 
 interface Preferences {
   language: LanguageChoice;
@@ -28,7 +29,7 @@ interface Preferences {
 }
 
 /** The parts that exist once in the app and that every feature may use. */
-export interface Folio {
+export interface Folio extends PlainDialogs {
   services: Services;
   features: Feature[];
   preferences: StoredState<Preferences>;
@@ -74,10 +75,11 @@ export function createFolio(services: Services, features: Feature[]): Folio {
   const answers = [answerRecognition(services)];
   const relay = new RelayClient(services);
   const subscription = new Subscription(services.billing(relay), relay, keyValues);
+  const dialogs = plainDialogs(services.dialogs, t);
 
   function showError(error: unknown): void {
     if (hasCode(error, 'cancelled')) return;
-    void services.dialogs.ask({ ...describeError(t, error), choices: [{ value: 'ok', label: t('ok') }] });
+    void dialogs.inform(describeError(t, error));
   }
 
   return {
@@ -96,6 +98,7 @@ export function createFolio(services: Services, features: Feature[]): Folio {
     relay,
     subscription,
     ai: new Ai(services, relay, subscription),
+    ...dialogs,
     showError,
     attempt: (action) => void new Promise((resolve) => resolve(action())).catch(showError),
   };

@@ -22,7 +22,7 @@ interface SignatureSheetProps {
 /** The stored signatures, or the pad for a new one. */
 export function SignatureSheet({ onPick, onClose }: SignatureSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { storage, services, attempt } = useFolio();
+  const { storage, confirm, attempt } = useFolio();
   const [wantsNew, setWantsNew] = useState(false);
   const {
     data: signatures = [],
@@ -36,13 +36,11 @@ export function SignatureSheet({ onPick, onClose }: SignatureSheetProps): ReactN
   }
 
   async function remove(signature: Signature): Promise<void> {
-    const isSure = await services.dialogs.ask({
+    const isSure = await confirm({
       title: t('annotate.signatures.deleteQuestion'),
       message: t('annotate.signatures.deleteConsequence'),
-      choices: [
-        { value: false, label: t('cancel'), style: 'cancel' },
-        { value: true, label: t('delete'), style: 'destructive' },
-      ],
+      action: t('delete'),
+      isDestructive: true,
     });
     if (!isSure) return;
     await deleteSignature(storage, signature);

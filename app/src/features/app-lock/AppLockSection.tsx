@@ -6,18 +6,17 @@ import { Section, SwitchRow } from '../../ui/Row';
 
 export function AppLockSection(): ReactNode {
   const { t } = useTranslation();
-  const { preferences, services, attempt } = useFolio();
-  const { deviceLock, dialogs } = services;
+  const { preferences, services, attempt, inform } = useFolio();
+  const { deviceLock } = services;
   const isOn = useStore(preferences, (state) => state.hasAppLock);
 
   async function turn(hasAppLock: boolean): Promise<void> {
     if (await deviceLock.isSetUp()) {
       if (await deviceLock.authenticate(t('appLock.reason'))) preferences.setState({ hasAppLock });
     } else if (hasAppLock) {
-      await dialogs.ask({
+      await inform({
         title: t('appLock.setting'),
         message: t('appLock.needsScreenLock'),
-        choices: [{ value: 'ok', label: t('ok') }],
       });
     } else {
       preferences.setState({ hasAppLock });

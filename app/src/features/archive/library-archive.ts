@@ -54,10 +54,9 @@ export async function importLibrary(folio: Folio): Promise<void> {
     },
   });
   if (!hasFinished) return;
-  await services.dialogs.ask({
+  await folio.inform({
     title: t('archive.imported', { count }),
     message: t('archive.nothingTwice'),
-    choices: [{ value: 'ok', label: t('ok') }],
   });
 }
 

@@ -24,7 +24,7 @@ export function useDiagramUses({
   isForEditor,
 }: Routes['DiagramPreview']): DiagramUses {
   const folio = useFolio();
-  const { t, library, passwords, jobPage, services } = folio;
+  const { t, library, passwords, jobPage, confirm } = folio;
   const navigation = useAppNavigation();
   const runAndShow = useJob();
   const labelled = { diagram, label: t('aiLabel') };
@@ -64,14 +64,11 @@ export function useDiagramUses({
     });
   }
 
-  const confirmLosingProtection = (): Promise<boolean | undefined> =>
-    services.dialogs.ask({
+  const confirmLosingProtection = (): Promise<boolean> =>
+    confirm({
       title: t('diagram.unprotectedTitle'),
       message: t('diagram.unprotectedMessage'),
-      choices: [
-        { value: false, label: t('cancel'), style: 'cancel' },
-        { value: true, label: t('save') },
-      ],
+      action: t('save'),
     });
 
   async function saveAsImage(): Promise<void> {

@@ -97,16 +97,14 @@ export function IdCopyScreen(): ReactNode {
 }
 
 function useDiscardQuestion(hasPhotos: boolean): void {
-  const { services, attempt, t } = useFolio();
+  const { confirm, attempt, t } = useFolio();
   const navigation = useAppNavigation();
-  const askToDiscard = (): Promise<boolean | undefined> =>
-    services.dialogs.ask({
+  const askToDiscard = (): Promise<boolean> =>
+    confirm({
       title: t('idCopy.leaveTitle'),
       message: t('idCopy.leaveMessage'),
-      choices: [
-        { value: false, label: t('cancel'), style: 'cancel' },
-        { value: true, label: t('editing.discard'), style: 'destructive' },
-      ],
+      action: t('editing.discard'),
+      isDestructive: true,
     });
 
   usePreventRemove(hasPhotos, ({ data: { action } }) =>

@@ -16,19 +16,17 @@ import { Text } from '../../ui/Text';
 
 export function RecentlyDeletedScreen(): ReactNode {
   const { t } = useTranslation();
-  const { library, services, attempt } = useFolio();
+  const { library, confirm, attempt } = useFolio();
   const deleted = useStore(library.state).documents.filter((document) => document.deletedAt);
   const [menuFor, setMenuFor] = useState<Document>();
 
   const deleteForGood = (documents: Document[]): void =>
     attempt(async () => {
-      const isConfirmed = await services.dialogs.ask({
+      const isConfirmed = await confirm({
         title: t('library.trash.confirm', { count: documents.length }),
         message: t('library.trash.confirmMessage'),
-        choices: [
-          { value: false, label: t('cancel'), style: 'cancel' },
-          { value: true, label: t('delete'), style: 'destructive' },
-        ],
+        action: t('delete'),
+        isDestructive: true,
       });
       if (isConfirmed) await Promise.all(documents.map((document) => library.deleteForGood(document)));
     });

@@ -13,7 +13,7 @@ interface Refusal {
 
 /** Imports each file that can be opened, and says why the others can't. Cancel keeps those that are already in. */
 export async function importAll(folio: Folio, files: IncomingFile[]): Promise<Document[]> {
-  const { t, services } = folio;
+  const { t, inform } = folio;
   const imported: Document[] = [];
   const refusals: Refusal[] = [];
 
@@ -34,11 +34,7 @@ export async function importAll(folio: Folio, files: IncomingFile[]): Promise<Do
     },
   });
 
-  if (refusals.length > 0)
-    await services.dialogs.ask({
-      ...describeRefusals(t, refusals),
-      choices: [{ value: 'ok', label: t('ok') }],
-    });
+  if (refusals.length > 0) await inform(describeRefusals(t, refusals));
   return imported;
 }
 

@@ -12,15 +12,12 @@ export const polish: Feature = {
       label: (t) => t('polish.title'),
       detail: (t) => t('polish.detail'),
       appliesTo: ({ format }) => format !== 'xlsx' && format !== 'image',
-      run: async ({ folio: { services, t }, navigation, document }) => {
+      run: async ({ folio: { confirm, t }, navigation, document }) => {
         if (document.format !== 'pdf') return navigation.navigate('Polish', { documentId: document.id });
-        const wantsWord = await services.dialogs.ask({
+        const wantsWord = await confirm({
           title: t('polish.pdfTitle'),
           message: t('polish.pdfMessage'),
-          choices: [
-            { value: false, label: t('cancel'), style: 'cancel' },
-            { value: true, label: t('polish.convert') },
-          ],
+          action: t('polish.convert'),
         });
         if (wantsWord) navigation.navigate('Convert', { documentIds: [document.id] });
       },

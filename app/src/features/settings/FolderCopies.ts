@@ -24,7 +24,7 @@ export function FolderCopies(): null {
   return null;
 }
 
-async function copyToFolder({ services, preferences, t }: Folio, document: Document): Promise<void> {
+async function copyToFolder({ services, preferences, inform, t }: Folio, document: Document): Promise<void> {
   const folder = preferences.getState().saveFolder;
   if (!folder) return;
   try {
@@ -33,10 +33,9 @@ async function copyToFolder({ services, preferences, t }: Folio, document: Docum
     console.warn('A copy to the save folder failed.', error);
     // Otherwise a split into fifty files would give fifty of these dialogs.
     preferences.setState({ saveFolder: null });
-    await services.dialogs.ask({
+    await inform({
       title: t('settings.saving.failed', { name: document.name, folder: folder.name }),
       message: t('settings.saving.failedMessage'),
-      choices: [{ value: 'ok', label: t('ok') }],
     });
   }
 }

@@ -67,16 +67,14 @@ export function useSheetEditor(document: Document): { editor: Editor; workbench:
 }
 
 /** A value that the workbook has a rule against stays only if the user says so. */
-async function enter({ services, t }: Folio, call: CallEditor, { range, text }: Entry): Promise<void> {
+async function enter({ confirm, t }: Folio, call: CallEditor, { range, text }: Entry): Promise<void> {
   const { brokenRule } = await call('edit', { range, edit: { kind: 'enter', text } });
   if (!brokenRule) return;
-  const keeps = await services.dialogs.ask({
+  const keeps = await confirm({
     title: t('sheetEditor.brokenRule.title'),
     message: brokenRule.message || t('sheetEditor.brokenRule.message'),
-    choices: [
-      { value: false, label: t('sheetEditor.brokenRule.change'), style: 'cancel' },
-      { value: true, label: t('sheetEditor.brokenRule.keep') },
-    ],
+    action: t('sheetEditor.brokenRule.keep'),
+    refusal: t('sheetEditor.brokenRule.change'),
   });
   if (keeps) return;
   await call('undo', {});

@@ -10,19 +10,18 @@ import { CopyRow } from './CopyRow';
 /** The recovery code, Restore and Cancel. */
 export function ManageSections({ entitlement }: { entitlement: Entitlement }): ReactNode {
   const { t } = useTranslation();
-  const { subscription, services, attempt } = useFolio();
+  const { subscription, confirm, attempt } = useFolio();
   const [isRestoring, setIsRestoring] = useState(false);
   const { recoveryCode, cancelled, tier, invoice } = entitlement;
   const canCancel = !cancelled && (tier !== 'free' || invoice !== null);
 
   async function cancel(): Promise<void> {
-    const isSure = await services.dialogs.ask({
+    const isSure = await confirm({
       title: t('subscription.cancel.title'),
       message: t('subscription.cancel.message'),
-      choices: [
-        { value: false, label: t('subscription.cancel.keep'), style: 'cancel' },
-        { value: true, label: t('subscription.cancel.action'), style: 'destructive' },
-      ],
+      action: t('subscription.cancel.action'),
+      isDestructive: true,
+      refusal: t('subscription.cancel.keep'),
     });
     if (isSure) await subscription.cancel();
   }

@@ -24,7 +24,7 @@ const LIMITS_OFFERED = 4;
 export function ShrinkScreen({ route }: ScreenProps<'Shrink'>): ReactNode {
   const { t } = useTranslation();
   const { locale } = useLocale();
-  const { library, services } = useFolio();
+  const { library, confirm } = useFolio();
   const document = useDocument(route.params.documentId);
   const run = useTool(document);
   const { control, handleSubmit, setValue } = useForm({
@@ -34,14 +34,11 @@ export function ShrinkScreen({ route }: ScreenProps<'Shrink'>): ReactNode {
   const maxBytes = bytesIn(useWatch({ control, name: 'size' }));
   const limits = COMMON_LIMITS.filter((limit) => limit < document.sizeBytes).slice(-LIMITS_OFFERED);
 
-  const wantsClosest = (sizeBytes: number): Promise<boolean | undefined> =>
-    services.dialogs.ask({
+  const wantsClosest = (sizeBytes: number): Promise<boolean> =>
+    confirm({
       title: t('pdfTools.shrink.doesNotFit', { size: formatSize(maxBytes, locale) }),
       message: t('errors.doesNotFit'),
-      choices: [
-        { value: false, label: t('cancel'), style: 'cancel' },
-        { value: true, label: t('pdfTools.shrink.keepClosest', { size: formatSize(sizeBytes, locale) }) },
-      ],
+      action: t('pdfTools.shrink.keepClosest', { size: formatSize(sizeBytes, locale) }),
     });
 
   const start = handleSubmit(() =>

@@ -3,14 +3,11 @@ import type { DocumentAction } from '../../shell/feature';
 import { runToolAndShow } from './run-tool';
 
 export const removePassword: DocumentAction['run'] = async ({ folio, navigation, document }) => {
-  const { services, library, t } = folio;
-  const isSure = await services.dialogs.ask({
+  const { confirm, library, t } = folio;
+  const isSure = await confirm({
     title: t('pdfTools.unprotect.question'),
     message: t('pdfTools.unprotect.consequence'),
-    choices: [
-      { value: false, label: t('cancel'), style: 'cancel' },
-      { value: true, label: t('editing.saveCopy') },
-    ],
+    action: t('editing.saveCopy'),
   });
   if (!isSure) return;
   await runToolAndShow(folio, navigation, document, {

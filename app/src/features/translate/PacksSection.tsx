@@ -20,13 +20,11 @@ export function PacksSection(): ReactNode {
     `${languageName(t, source)} → ${languageName(t, target)}`;
 
   async function askToDelete(pack: LocalPack): Promise<void> {
-    const agrees = await folio.services.dialogs.ask({
+    const agrees = await folio.confirm({
       title: nameOf(pack),
       message: t('translate.packs.deleteQuestion'),
-      choices: [
-        { value: false, label: t('cancel'), style: 'cancel' },
-        { value: true, label: t('delete'), style: 'destructive' },
-      ],
+      action: t('delete'),
+      isDestructive: true,
     });
     if (!agrees) return;
     await store.delete(pack);

@@ -23,7 +23,7 @@ import { SaveSheet } from './SaveSheet';
 
 export function ReviewScreen({ navigation }: ScreenProps<'ScanReview'>): ReactNode {
   const { t } = useTranslation();
-  const { attempt, services } = useFolio();
+  const { attempt, confirm } = useFolio();
   const { scan, pages } = useScan();
   const [wantedIndex, setIndex] = useState(0);
   const [step, setStep] = useState<'corners' | 'order' | 'save'>();
@@ -37,12 +37,10 @@ export function ReviewScreen({ navigation }: ScreenProps<'ScanReview'>): ReactNo
   const change = (changes: Partial<ScanPage>): void => attempt(() => scan.changePage(page, changes));
 
   async function deletePage(): Promise<void> {
-    const isSure = await services.dialogs.ask({
+    const isSure = await confirm({
       title: t('scanner.deleteQuestion', { page: index + 1 }),
-      choices: [
-        { value: false, label: t('cancel'), style: 'cancel' },
-        { value: true, label: t('scanner.deletePage'), style: 'destructive' },
-      ],
+      action: t('scanner.deletePage'),
+      isDestructive: true,
     });
     if (!isSure) return;
     if (pages.length === 1) navigation.goBack();

@@ -52,9 +52,8 @@ export async function saveScan(
   showResults(navigation, saved);
   await scan.end();
   if (unreadPages === 0) return;
-  await folio.services.dialogs.ask({
+  await folio.inform({
     title: t('scanner.unreadTitle'),
     message: t('scanner.unreadMessage', { count: unreadPages }),
-    choices: [{ value: 'ok', label: t('ok') }],
   });
 }
