@@ -1,3 +1,4 @@
+import { clamp } from '@folio/contract/clamp';
 import type { Point } from '@folio/contract/engine/point';
 import type { Rect, Size } from '../pages/source';
 import { wrapLines } from '../pdf/drawing/lines';
@@ -39,7 +40,7 @@ export function wrapLabel(text: string, font: string, wantedWidth: number): Labe
   const widthOf = (line: string): number => measureText(line, font).width;
   // A long word may widen its label by half before it is broken.
   const longestWord = Math.max(...text.split(' ').map(widthOf));
-  const lines = wrapLines(text, font, Math.min(Math.max(wantedWidth, longestWord), 1.5 * wantedWidth));
+  const lines = wrapLines(text, font, clamp(longestWord, wantedWidth, 1.5 * wantedWidth));
   return { lines, font, width: Math.max(...lines.map(widthOf)), height: lines.length * LINE_HEIGHT };
 }
 

@@ -1,3 +1,4 @@
+import { clamp } from '@folio/contract/clamp';
 import type { Bookmark, ViewPosition } from '@folio/contract/engine/viewer';
 import type { PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import type { PageLink } from '../pages/source';
@@ -35,7 +36,7 @@ async function positionOf(pdf: PDFDocumentProxy, destination: Destination): Prom
   const viewport = (await pdf.getPage(page)).getViewport({ scale: 1 });
   if (typeof top !== 'number' || viewport.rotation !== 0) return { page, offset: 0 };
   const [, y = 0] = viewport.convertToViewportPoint(0, top) as number[];
-  return { page, offset: Math.min(1, Math.max(0, y / viewport.height)) };
+  return { page, offset: clamp(y / viewport.height, 0, 1) };
 }
 
 /** Files often hold links and bookmarks to pages that were removed. Like other readers, we leave those out. */

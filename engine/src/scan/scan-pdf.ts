@@ -1,3 +1,4 @@
+import { clamp } from '@folio/contract/clamp';
 import type { OutputFolder } from '@folio/contract/engine/files';
 import type { RecognizedLine } from '@folio/contract/engine/recognition';
 import type { ScanCalls } from '@folio/contract/engine/scan';
@@ -16,8 +17,7 @@ const LEAST_PIXELS = 2_200_000;
 const MOST_PIXELS = 5_600_000;
 
 /** A page that is small in its photo is enlarged, which smooths its letters and helps recognition. */
-const pixelsFor = (photoPixels: number): number =>
-  Math.max(LEAST_PIXELS, Math.min(MOST_PIXELS, 3 * photoPixels));
+const pixelsFor = (photoPixels: number): number => clamp(3 * photoPixels, LEAST_PIXELS, MOST_PIXELS);
 
 /** Holds one page at a time, however many there are. */
 export const writeScanPdf: Handlers<ScanCalls>['writePdf'] = async ({ pages, ocr, out }, context) => {

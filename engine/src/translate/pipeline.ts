@@ -1,11 +1,11 @@
-import { textOf, type Paragraph, type Replacement } from '@folio/contract/engine/paragraphs';
+import { OBJECT, textOf, type Paragraph, type Replacement } from '@folio/contract/engine/paragraphs';
 import type { MarkedUpText, ParagraphPair } from '@folio/contract/engine/translate';
 import type { LanguagePair } from '@folio/contract/text/languages';
 import { isFaithful } from './faithful';
 import { markUp } from './markup';
 import type { Protection } from './protect';
 import { passagesIn, sentencesIn, type Range } from './sentences';
-import { joined, OBJECT, sliced, spansOf, styled, styledTextOf, type StyledText } from './styled-text';
+import { joined, sliced, spansOf, styled, styledTextOf, type StyledText } from './styled-text';
 
 export interface Translator {
   /** A pack takes single sentences and may be asked again. A language model takes whole passages, once. */

@@ -1,7 +1,8 @@
 // A translator never gets to see what it might change: that is taken out, and something sturdier stands in for it.
+import { OBJECT } from '@folio/contract/engine/paragraphs';
 import { findFigures, type Figure } from '@folio/contract/text/numbers';
 import type { Range } from './sentences';
-import { OBJECT, type StyledText } from './styled-text';
+import type { StyledText } from './styled-text';
 
 /**
  * - `lookalikes`: a plain number stands for an amount, a plain date for a date, and a code like "X1" for the rest.

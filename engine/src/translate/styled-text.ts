@@ -1,13 +1,10 @@
-import type { Span } from '@folio/contract/engine/paragraphs';
+import { OBJECT, type Span } from '@folio/contract/engine/paragraphs';
 
 /** Text that can be cut anywhere, because each character knows the span whose look it has. */
 export interface StyledText {
   text: string;
   origins: Span[];
 }
-
-/** The one character that a locked span counts as. */
-export const OBJECT = '\ufffc';
 
 export function styled(text: string, origin: Span): StyledText {
   return { text, origins: Array<Span>(text.length).fill(origin) };

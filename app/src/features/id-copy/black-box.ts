@@ -1,10 +1,11 @@
+import { clamp } from '@folio/contract/clamp';
 import type { Point } from '@folio/contract/engine/point';
 import type { Box } from '@folio/contract/engine/recognition';
 
 /** A level stroke covers a line of print: this is 5 mm on a card. */
 const LEAST_HEIGHT = 0.095;
 
-const onPicture = (share: number): number => Math.max(0, Math.min(1, share));
+const onPicture = (share: number): number => clamp(share, 0, 1);
 
 /** The box that a drag makes. All is in shares of the picture's width and height. */
 export function boxBetween(from: Point, to: Point): Box {

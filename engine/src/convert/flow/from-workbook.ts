@@ -1,3 +1,4 @@
+import { clamp } from '@folio/contract/clamp';
 import { A4, sideways } from '../../pages/paper';
 import { sum } from '../../pdf/layout/statistics';
 import { shownText } from '../../sheet/locale/display';
@@ -55,7 +56,7 @@ function sectionOf(scene: Scene, isNamed: boolean): Section {
   const { width } = layout.rectOf(whole);
   const size = 0.85 * width > A4.width - 2 * PLAIN_MARGIN ? sideways(A4) : A4;
   const room = size.width - 2 * PLAIN_MARGIN;
-  const scale = Math.max(MIN_SCALE, Math.min(1, room / width));
+  const scale = clamp(room / width, MIN_SCALE, 1);
   const parts = cut(
     { axis: layout.columns, span: [0, whole.right], titles: undefined, breaks: [] },
     room / scale,

@@ -1,3 +1,4 @@
+import { clamp } from '@folio/contract/clamp';
 import { element } from '../../sheet/write/markup';
 
 type Attributes = Record<string, string | number | undefined>;
@@ -14,8 +15,7 @@ export function w(name: string, attributes: Attributes = {}, ...children: Child[
 /** Word takes no length above 22 inches. */
 const MAX_TWIPS = 31_680;
 
-export const twips = (points: number): number =>
-  Math.max(-MAX_TWIPS, Math.min(MAX_TWIPS, Math.round(20 * points)));
+export const twips = (points: number): number => clamp(Math.round(20 * points), -MAX_TWIPS, MAX_TWIPS);
 export const hex = (color: string): string => color.slice(1, 7).toUpperCase();
 export const shading = (fill: string | undefined): Child =>
   fill && w('shd', { val: 'clear', color: 'auto', fill: hex(fill) });

@@ -1,3 +1,4 @@
+import { clamp } from '@folio/contract/clamp';
 import type { Point } from '@folio/contract/engine/point';
 import { emptyPlane, quantileOf, type Plane } from '../plane';
 import type { Ground } from './ground';
@@ -31,7 +32,7 @@ export function findEdges(ground: Ground): EdgePoint[] {
     sine,
   } = gradientsOf(ground);
   // Most of a photo has no edge, so the median gradient is its noise or its desk's grain.
-  const threshold = Math.min(CLEAR_EDGE, Math.max(FAINTEST_EDGE, ABOVE_NOISE * quantileOf({ values }, 0.5)));
+  const threshold = clamp(ABOVE_NOISE * quantileOf({ values }, 0.5), FAINTEST_EDGE, CLEAR_EDGE);
   const edges: EdgePoint[] = [];
   for (let y = 1; y < height - 1; y++) {
     for (let x = 1; x < width - 1; x++) {

@@ -1,4 +1,4 @@
-import { PackageEdits } from '../../ooxml/package-edits';
+import { PackageEdits, XML_DECLARATION } from '../../ooxml/package-edits';
 import type { Bytes } from '../../page/context';
 import type { TypedValue } from '../locale/typed-value';
 import { areaName, cellName, type Area } from '../model/address';
@@ -11,7 +11,6 @@ export const SPREADSHEET_TYPES = 'application/vnd.openxmlformats-officedocument.
 const RELATIONSHIPS = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
 const WORKBOOK_PART = 'xl/workbook.xml';
 const STYLES_PART = 'xl/styles.xml';
-const DECLARATION = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
 
 /** Text is always text, even where it starts with "=". */
 export type NewCell = TypedValue & StyleChange;
@@ -29,7 +28,7 @@ export interface NewSheet {
 export async function newWorkbook(sheets: NewSheet[]): Promise<Bytes> {
   const edits = await PackageEdits.ofNewPackage();
   const addPart = (part: string, kind: string, xml: string): void =>
-    edits.addPart(part, DECLARATION + xml, `${SPREADSHEET_TYPES}.${kind}+xml`);
+    edits.addPart(part, XML_DECLARATION + xml, `${SPREADSHEET_TYPES}.${kind}+xml`);
 
   const styles = new StyleSheet(BLANK_STYLES);
   const entries = sheets.map((sheet, index) => {

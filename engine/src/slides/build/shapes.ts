@@ -1,6 +1,6 @@
 // The pieces of XML that masters, layouts and slides share.
 import type { ColorRole, Frame, Ornament } from '@folio/contract/slides/themes';
-import { namespaceOf } from '../../ooxml/package-edits';
+import { namespaceOf, XML_DECLARATION } from '../../ooxml/package-edits';
 import { escapeXml } from '../../ooxml/xml';
 
 /** A shape's XML, once it is given its id on the slide. */
@@ -17,7 +17,7 @@ export function partXml(root: string, content: string, attributes = ''): string 
     p: namespaceOf('presentationml', 'main', false),
     r: namespaceOf('officeDocument', 'relationships', false),
   }).map(([prefix, address]) => `xmlns:${prefix}="${address}"`);
-  return `<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n<${root} ${namespaces.join(' ')}${attributes}>${content}</${root}>`;
+  return `${XML_DECLARATION}<${root} ${namespaces.join(' ')}${attributes}>${content}</${root}>`;
 }
 
 export function shapeTree(shapes: Shape[]): string {

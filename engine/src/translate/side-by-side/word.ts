@@ -1,5 +1,5 @@
 import type { DocumentFile } from '@folio/contract/engine/files';
-import { textOf, type Paragraph } from '@folio/contract/engine/paragraphs';
+import { textOf, withoutObjects, type Paragraph } from '@folio/contract/engine/paragraphs';
 import { writeOffice } from '../../ooxml/office-file';
 import { escapeXml } from '../../ooxml/xml';
 import type { CallContext } from '../../page/context';
@@ -8,7 +8,6 @@ import type { ParagraphDocument } from '../../paragraphs/document';
 import { paragraphXml, tableXml } from '../../word/build/elements';
 import { newDocument, sectionXml } from '../../word/build/new-document';
 import { openWordParagraphs } from '../../word/paragraphs';
-import { OBJECT } from '../styled-text';
 
 const PAGE = { width: A4.height, height: A4.width, margin: 50 };
 const COLUMN_WIDTH = PAGE.width / 2 - PAGE.margin;
@@ -37,7 +36,7 @@ export async function openAsAlignedParagraphs(
   };
 }
 
-const wordsOf = (paragraph: Paragraph): string => textOf(paragraph).replaceAll(OBJECT, '').trim();
+const wordsOf = (paragraph: Paragraph): string => withoutObjects(textOf(paragraph)).trim();
 
 /** An automatic number is written out, so that both columns show the same one. */
 function cellXml(paragraph: Paragraph): string {

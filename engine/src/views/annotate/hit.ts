@@ -1,3 +1,4 @@
+import { clamp } from '@folio/contract/clamp';
 import type { Rect } from '../../pages/source';
 import { boxOf, type Mark } from '../../pdf/annotate/marks';
 import { distance, type Point } from '../../pdf/drawing/matrix';
@@ -16,7 +17,7 @@ export function pointBetween(from: Point, to: Point, share: number): Point {
 
 function distanceToLine(point: Point, from: Point, to: Point): number {
   const along = (point[0] - from[0]) * (to[0] - from[0]) + (point[1] - from[1]) * (to[1] - from[1]);
-  const share = Math.max(0, Math.min(1, along / distance(from, to) ** 2 || 0));
+  const share = clamp(along / distance(from, to) ** 2 || 0, 0, 1);
   return distance(point, pointBetween(from, to, share));
 }
 

@@ -1,3 +1,4 @@
+import { clamp } from '@folio/contract/clamp';
 import type { Rect, Size } from '../../pages/source';
 import { shapesOf, type Mark } from '../../pdf/annotate/marks';
 import type { Point } from '../../pdf/drawing/matrix';
@@ -35,8 +36,7 @@ export class Overlay {
   /** The nearest point on the page. */
   pointOf({ clientX, clientY }: PointerEvent): Point {
     const { left, top } = this.element.getBoundingClientRect();
-    const onPage = (pixels: number, most: number): number =>
-      Math.max(0, Math.min(most, pixels * this.pointsPerPixel));
+    const onPage = (pixels: number, most: number): number => clamp(pixels * this.pointsPerPixel, 0, most);
     return [onPage(clientX - left, this.size.width), onPage(clientY - top, this.size.height)];
   }
 

@@ -1,4 +1,5 @@
 // Where new marks go and how large they are. No mark may leave its page.
+import { clamp } from '@folio/contract/clamp';
 import { boxAround, strokesOf } from '@folio/contract/ink';
 import type { Rect, Size } from '../../pages/source';
 import {
@@ -17,8 +18,6 @@ const SIGNATURE_PEN_POINTS = 1.2;
 const SMALLEST_MARK_POINTS = 5;
 const NARROWEST_TEXT_EMS = 6;
 const TEXT_MARGIN_POINTS = 12;
-
-const clamp = (value: number, least: number, most: number): number => Math.max(least, Math.min(most, value));
 
 const scaleToFit = (size: Size, room: Size): number =>
   Math.min(room.width / size.width, room.height / size.height);

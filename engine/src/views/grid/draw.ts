@@ -1,3 +1,4 @@
+import { clamp } from '@folio/contract/clamp';
 import type { Rect } from '../../pages/source';
 import { columnName, type Area } from '../../sheet/model/address';
 import { paintArea } from '../../sheet/paint/paint-area';
@@ -73,7 +74,7 @@ function drawPane(pen: CanvasRenderingContext2D, frame: Frame, { area, rows, col
   const { across, down } = frame.viewport;
   // Edges far off the screen are pulled in, since a canvas loses precision on them.
   const near = (track: Track, band: Band, index: number): number =>
-    Math.max(band.from - 4, Math.min(band.to + 4, track.pixelIn(band, index)));
+    clamp(track.pixelIn(band, index), band.from - 4, band.to + 4);
   const rectOf = ({ top, left, bottom, right }: Area): Rect => {
     const [x, y] = [near(across, columns, left), near(down, rows, top)];
     return { x, y, width: near(across, columns, right + 1) - x, height: near(down, rows, bottom + 1) - y };

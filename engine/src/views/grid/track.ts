@@ -1,3 +1,4 @@
+import { clamp } from '@folio/contract/clamp';
 import type { Axis } from '../../sheet/paint/axis';
 
 /** Frozen rows or columns that would take more of the screen than this scroll with the rest. */
@@ -49,7 +50,7 @@ export class Track {
   }
 
   set scroll(points: number) {
-    this.scrolled = Math.max(0, Math.min(points, this.maxScroll));
+    this.scrolled = clamp(points, 0, this.maxScroll);
   }
 
   get firstScrolled(): number {

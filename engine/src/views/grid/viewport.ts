@@ -1,3 +1,4 @@
+import { clamp } from '@folio/contract/clamp';
 import type { Point } from '@folio/contract/engine/point';
 import type { Address, Area } from '../../sheet/model/address';
 import type { Scene } from '../../sheet/paint/scene';
@@ -59,7 +60,7 @@ export class Viewport {
 
   /** What lies under `centre` stays there. */
   zoomBy(factor: number, centre: Point): void {
-    this.zoom = Math.max(MIN_ZOOM, Math.min(MAX_ZOOM, this.zoom * factor));
+    this.zoom = clamp(this.zoom * factor, MIN_ZOOM, MAX_ZOOM);
     const scale = this.zoom * PIXELS_PER_POINT;
     const rescale = (track: Track, pixel: number): void => {
       const distance = Math.max(0, pixel - track.heading);

@@ -1,3 +1,4 @@
+import { clamp } from '@folio/contract/clamp';
 import type { ViewPosition } from '@folio/contract/engine/viewer';
 import type { Rect, Size } from '../../pages/source';
 
@@ -65,7 +66,7 @@ export class Column {
   }
 
   yOf({ page, offset }: ViewPosition): number {
-    const frame = this.frameOf(Math.max(1, Math.min(page, this.pageCount)) - 1);
+    const frame = this.frameOf(clamp(page, 1, this.pageCount) - 1);
     return frame.y - frame.x + offset * frame.height;
   }
 

@@ -1,3 +1,4 @@
+import { clamp } from '@folio/contract/clamp';
 import type { ViewPosition } from '@folio/contract/engine/viewer';
 import type { Rect } from '../../pages/source';
 import { addBox } from '../surface';
@@ -74,7 +75,7 @@ export class Viewport {
 
   /** The factor that a pinch may apply, and where the screen's corner then lies in the column. */
   private resultOf({ from, to, factor }: Pinch): { factor: number; x: number; y: number } {
-    const allowed = Math.min(MAX_ZOOM, Math.max(1, this.zoom * factor)) / this.zoom;
+    const allowed = clamp(this.zoom * factor, 1, MAX_ZOOM) / this.zoom;
     const { x, y } = this.visible;
     return { factor: allowed, x: (x + from.x) * allowed - to.x, y: (y + from.y) * allowed - to.y };
   }

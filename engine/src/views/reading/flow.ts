@@ -1,3 +1,4 @@
+import { clamp } from '@folio/contract/clamp';
 import { addBox } from '../surface';
 import type { Paper } from './paper';
 import type { Piece, Place } from './source';
@@ -32,7 +33,7 @@ export class Flow {
   get offset(): number {
     const index = this.topPiece();
     const { top = 0, height = 0 } = this.boxes[index]?.getBoundingClientRect() ?? {};
-    return index + Math.min(0.999, Math.max(0, -top / Math.max(1, height)));
+    return index + clamp(-top / Math.max(1, height), 0, 0.999);
   }
 
   get topPlace(): Place {

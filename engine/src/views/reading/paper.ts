@@ -1,3 +1,4 @@
+import { clamp } from '@folio/contract/clamp';
 import { addBox, addStyles } from '../surface';
 import { listenForZoom, type Pinch } from '../zoom-gestures';
 import styles from './paper.css';
@@ -53,7 +54,7 @@ export class Paper {
   }
 
   private showZoomed({ from, factor }: Pinch): number {
-    const zoom = Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, this.zoom * factor));
+    const zoom = clamp(this.zoom * factor, MIN_ZOOM, MAX_ZOOM);
     const anchor = Array.from(this.sheet.querySelectorAll('p')).find(
       (line) => line.getBoundingClientRect().bottom > from.y,
     );

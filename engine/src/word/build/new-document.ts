@@ -1,12 +1,10 @@
-import { namespaceOf, PackageEdits } from '../../ooxml/package-edits';
+import { namespaceOf, PackageEdits, XML_DECLARATION } from '../../ooxml/package-edits';
 import type { Bytes } from '../../page/context';
 import { twips } from '../format';
 import { propertyXml, unlessEmpty } from '../properties';
 
 export const WORD_CONTENT_TYPE = 'application/vnd.openxmlformats-officedocument.wordprocessingml';
 const MAIN_PART = 'word/document.xml';
-
-const DECLARATION = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
 
 /** Without it, Word opens the file in compatibility mode. */
 const SETTINGS =
@@ -70,7 +68,7 @@ function stylesXml(locale: string): string {
 }
 
 export function partXml(root: string, content: string): string {
-  return `${DECLARATION}<w:${root} xmlns:w="${namespaceOf('wordprocessingml', 'main', false)}">${content}</w:${root}>`;
+  return `${XML_DECLARATION}<w:${root} xmlns:w="${namespaceOf('wordprocessingml', 'main', false)}">${content}</w:${root}>`;
 }
 
 /**

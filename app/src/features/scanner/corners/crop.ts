@@ -1,3 +1,4 @@
+import { clamp } from '@folio/contract/clamp';
 import { isConvex, mapCorners, WHOLE_PHOTO, type Crop } from '@folio/contract/engine/detect';
 import type { Point } from '@folio/contract/engine/point';
 import type { Box } from '@folio/contract/engine/recognition';
@@ -15,8 +16,8 @@ export function reachOf(...crops: Crop[]): Box {
 
 /** The crop with one corner moved as near to `target` as `reach` allows, unless that would fold it. */
 export function withCornerAt(crop: Crop, corner: number, target: Point, reach: Box): Crop {
-  const x = Math.max(reach.x, Math.min(reach.x + reach.width, target.x));
-  const y = Math.max(reach.y, Math.min(reach.y + reach.height, target.y));
+  const x = clamp(target.x, reach.x, reach.x + reach.width);
+  const y = clamp(target.y, reach.y, reach.y + reach.height);
   const moved = mapCorners(crop, (point, index) => (index === corner ? { x, y } : point));
   return isConvex(moved, LEAST_TURN) ? moved : crop;
 }

@@ -1,3 +1,4 @@
+import { clamp } from '@folio/contract/clamp';
 import { around, heightOf, sharedWidth, widthOf, type Box, type Extent } from '../../../pdf/layout/boxes';
 import { blocksOf, type Band, type PageLayout, type TextBlock } from '../../../pdf/layout/model';
 import { runsOf } from '../../../pdf/layout/statistics';
@@ -120,7 +121,7 @@ function sideBySide(band: Band, place: ColumnPlace): Block[] {
   const parts = columns.map((column, index) => {
     const left = index === 0 ? Math.min(place.frame.left, column.left) : column.left;
     const frame = { left, right: columns[index + 1]?.left ?? Math.max(place.frame.right, column.right) };
-    const gap = Math.max(0, Math.min(MAX_GUTTER, frame.right - column.right - SLACK.right));
+    const gap = clamp(frame.right - column.right - SLACK.right, 0, MAX_GUTTER);
     return {
       width: widthOf(frame),
       gap,
