@@ -12,7 +12,7 @@ test('7. the first use of Polish asks for consent, and after Not now no request 
   expect(await screen.findByText('Before you use AI')).toBeOnTheScreen();
   await tap('Not now');
 
-  await waitFor(() => expect(screen.queryByText('Before you use AI')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Before you use AI')).not.toBeOnTheScreen());
   expect(phone.services.network.fetch).not.toHaveBeenCalled();
   expect(folio.jobs.state.getState().jobs.filter(({ kind }) => kind === 'polish')).toEqual([]);
 });

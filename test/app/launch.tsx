@@ -14,13 +14,22 @@ beforeEach(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: fals
 
 /** Taps the topmost control of this name, once there is one that is enabled. */
 export async function tap(name: string | RegExp) {
-  const controls = await screen.findAllByRole(/^(button|radio|checkbox|tab)$/, { name, disabled: false });
-  fireEvent.press(controls.at(-1)!);
+  const control = await waitFor(() => {
+    // Looking by role is slow, so it waits until the name is on the screen at all.
+    const isNamed = screen.queryAllByText(name).length + screen.queryAllByLabelText(name).length > 0;
+    const topmost =
+      isNamed && screen.queryAllByRole(/^(button|radio|checkbox|tab)$/, { name, disabled: false }).at(-1);
+    if (!topmost) throw new Error(`No enabled control is named ${name}.`);
+    return topmost;
+  });
+  fireEvent.press(control);
 }
 
 export async function type(label: string | RegExp, text: string) {
   const field = await waitFor(() => {
-    const input = screen.getAllByLabelText(label).findLast((element) => String(element.type) === 'TextInput');
+    const input = screen
+      .queryAllByLabelText(label)
+      .findLast((element) => String(element.type) === 'TextInput');
     if (!input) throw new Error(`No text field is labelled ${label}.`);
     return input;
   });

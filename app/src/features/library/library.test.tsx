@@ -8,7 +8,7 @@ async function libraryOfTwo() {
   const app = await launch();
   await app.importFiles({ 'Notes.txt': 'Notes', 'Prices.csv': 'Prices' });
   await app.document('Prices');
-  await waitFor(() => expect(screen.queryByText('Importing…')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Importing…')).not.toBeOnTheScreen());
   return app;
 }
 

@@ -29,7 +29,7 @@ describe('leaving with changes', () => {
 
     goBack();
     await tap('Cancel');
-    await waitFor(() => expect(screen.queryByText('Save your changes?')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Save your changes?')).not.toBeOnTheScreen());
     goBack();
     await tap('Save copy');
 
