@@ -2,6 +2,7 @@
 import { createHash } from 'node:crypto';
 import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { MODULE_FILE } from '../src/page/module-file';
 import type { Asset } from './asset';
 import { bundleEngines, bundleScript } from './bundles';
 import { libraryAssets } from './library-assets';
@@ -28,18 +29,17 @@ async function replaceFile(name: string, content: string | Uint8Array): Promise<
 }
 
 async function buildEngine(): Promise<void> {
-  const [page, worker, engines, libraries] = await Promise.all([
-    bundleScript('page/main.ts'),
-    bundleScript('page/worker-main.ts'),
-    bundleEngines(),
-    libraryAssets(),
+  const [modules, libraries] = await Promise.all([bundleEngines(), libraryAssets()]);
+  const constants = { MODULE_PLACES: JSON.stringify(modules.places) };
+  const [page, worker] = await Promise.all([
+    bundleScript('page/main.ts', constants),
+    bundleScript('page/worker-main.ts', constants),
   ]);
-  const files = [{ name: 'worker-main.js', bytes: Buffer.from(worker) }, ...engines, ...libraries].map(
-    (asset) => ({
-      ...asset,
-      file: fileNameOf(asset),
-    }),
-  );
+  const files = [
+    { name: 'worker-main.js', bytes: Buffer.from(worker) },
+    { name: MODULE_FILE, bytes: modules.bytes },
+    ...libraries,
+  ].map((asset) => ({ ...asset, file: fileNameOf(asset) }));
 
   await mkdir(OUTPUT, { recursive: true });
   const leftOver = new Set((await readdir(OUTPUT)).filter((file) => file.endsWith('.bin')));

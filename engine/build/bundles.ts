@@ -2,7 +2,7 @@ import { PAGE_URL } from '@folio/contract/engine/protocol';
 import { build, type BuildOptions } from 'esbuild';
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
-import type { Asset } from './asset';
+import type { ModulePlaces } from '../src/page/module-file';
 
 const SOURCE = path.join(__dirname, '../src');
 
@@ -17,19 +17,20 @@ const COMMON = {
 } satisfies BuildOptions;
 
 /** A script that even an old WebView can parse, so that it can say that it is too old. */
-export async function bundleScript(entry: string): Promise<string> {
+export async function bundleScript(entry: string, define: BuildOptions['define'] = {}): Promise<string> {
   const { outputFiles } = await build({
     ...COMMON,
     entryPoints: [entry],
     format: 'iife',
     target: 'es2017',
     supported: { 'dynamic-import': true },
+    define,
   });
   return outputFiles.map((file) => file.text).join('');
 }
 
 /** One module for each file in `engines/`. Code that they share, or import on demand, goes into chunks. */
-export async function bundleEngines(): Promise<Asset[]> {
+export async function bundleEngines(): Promise<{ bytes: Uint8Array; places: ModulePlaces }> {
   const engines = (await readdir(path.join(SOURCE, 'engines'))).filter((name) => !name.includes('.test.'));
   const { outputFiles } = await build({
     ...COMMON,
@@ -43,8 +44,12 @@ export async function bundleEngines(): Promise<Asset[]> {
     define: { 'import.meta.url': JSON.stringify(PAGE_URL) },
     loader: { '.css': 'text' },
   });
-  return outputFiles.map((file) => ({
-    name: path.relative(SOURCE, file.path).replaceAll(path.sep, '/'),
-    bytes: file.contents,
-  }));
+  const places: ModulePlaces = {};
+  let offset = 0;
+  for (const file of outputFiles) {
+    const { length } = file.contents;
+    places[path.relative(SOURCE, file.path).replaceAll(path.sep, '/')] = [offset, length];
+    offset += length;
+  }
+  return { bytes: Buffer.concat(outputFiles.map((file) => file.contents)), places };
 }

@@ -1,4 +1,8 @@
-import type { Assets } from './context';
+import { MODULE_FILE, type ModulePlaces } from './module-file';
+import { ChunkReader, type Request } from './transfer';
+
+/** The build fills this in. */
+declare const MODULE_PLACES: ModulePlaces;
 
 // The build gives our modules addresses like "folio:/chunks/pdf-X7.js". The page may load only blobs,
 // so each address is replaced with the blob of the asset that it names.
@@ -12,7 +16,9 @@ export function scriptUrl(source: BlobPart): string {
 }
 
 /** Makes the engines' modules loadable on this thread. Each is fetched on first use and runs once. */
-export function installModuleLoader(assets: Assets): ImportModule {
+export function installModuleLoader(request: Request): ImportModule {
+  const sizeBytes = Object.values(MODULE_PLACES).reduce((sum, [, length]) => sum + length, 0);
+  const file = new ChunkReader(request, { asset: MODULE_FILE }, sizeBytes);
   const urls = new Map<string, Promise<string>>();
 
   function urlOf(name: string): Promise<string> {
@@ -22,8 +28,10 @@ export function installModuleLoader(assets: Assets): ImportModule {
   }
 
   async function link(name: string): Promise<string> {
+    const place = MODULE_PLACES[name];
+    if (!place) throw new Error(`There is no module ${name}.`);
     const source = new TextDecoder()
-      .decode(await assets.read(name))
+      .decode(await file.read(...place))
       .replace(DYNAMIC_IMPORT, 'folioImport("$1")');
     const imported = Array.from(source.matchAll(STATIC_IMPORT), ([, other = '']) => other);
     const linked = new Map(

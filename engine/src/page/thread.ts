@@ -19,7 +19,7 @@ interface EngineModule {
 /** The engine's end of the channel on one thread: the page itself, or one of its workers. */
 export class Thread {
   readonly assets: Assets = { read: (asset) => readWhole(this.request, { asset }) };
-  private readonly importModule = installModuleLoader(this.assets);
+  private readonly importModule = installModuleLoader((request) => this.request(request));
   private readonly runningCalls = new Map<number, AbortController>();
   private readonly openRequests = new Map<number, (outcome: Outcome) => void>();
   private nextRequestId = 1;

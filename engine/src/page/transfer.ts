@@ -13,7 +13,7 @@ interface WantedChunk extends ByteRange {
 }
 
 /** Reads one file in chunks. Small reads that pile up while others are in flight share a message. */
-class ChunkReader implements ByteSource {
+export class ChunkReader implements ByteSource {
   private readonly waiting: WantedChunk[] = [];
   private inFlight = 0;
 
