@@ -17,7 +17,7 @@ export async function editing(file: Uint8Array, locale = 'en-US') {
   const context = nodeContext({ open: async () => sourceOf(new Uint8Array(file)) });
   const open = await openWorkbook(context, { access: 'read', path: '', extension: 'xlsx' }, locale);
   const { workbook } = open;
-  const editor = new WorkbookEditor(open);
+  const editor = await WorkbookEditor.of(open);
   const range = (name: string) => {
     const { sheet, area } = cellsNamed(workbook, name, workbook.sheets[0])!;
     return { sheet: workbook.sheets.indexOf(sheet), area };

@@ -41,7 +41,7 @@ export const calls: Handlers<SheetEditorCalls> = {
   open: async ({ file, draft, appearance }, context) => {
     const root = createSurface(appearance);
     const open = await openWorkbook(context, file, appearance.locale);
-    const editor = new WorkbookEditor(open);
+    const editor = await WorkbookEditor.of(open);
     if (draft) await replay(editor, await readDraftFile(context, draft, file.password));
     const grid = await Grid.create(root, context.assets, open, firstShownSheet(open.workbook));
     shown = { view: new EditableGrid(grid, editor, context), file };

@@ -6,7 +6,9 @@ import { allFormulas, type OpenWorkbook } from './model/workbook';
 export async function findFixedText(open: OpenWorkbook): Promise<(sheet: Sheet, at: Address) => boolean> {
   const formulas = allFormulas(open.workbook);
   const isRead =
-    formulas.length > 0 ? (await import('./calculation/read-text')).textReadBy(open, formulas) : undefined;
+    formulas.length > 0
+      ? await (await import('./calculation/read-text')).textReadBy(open, formulas)
+      : undefined;
   return (sheet, at) => belongsToStructure(sheet, at) || isRead?.(sheet, at) === true;
 }
 

@@ -35,7 +35,10 @@ export async function openWorkbook(
   const uncalculated = formulas.filter(
     (formula) => formula.trust === 'unchecked' && cellAt(formula.sheet, formula)?.doubt,
   );
-  if (uncalculated.length > 0) (await import('./calculation/calculator')).calculateAfresh(open, uncalculated);
+  if (uncalculated.length > 0) {
+    const { calculateAfresh } = await import('./calculation/calculator');
+    await calculateAfresh(open, uncalculated);
+  }
   return open;
 }
 
@@ -78,7 +81,7 @@ export async function sceneOf(open: OpenWorkbook, sheet: Sheet, measure: Measure
   const plain = plainLooks(sheet, styles);
   const hasRules = sheet.setup.formatRules.length > 0;
   const lookAt = hasRules
-    ? (await import('./looks/conditional')).conditionalLooks(open, sheet, plain)
+    ? await (await import('./looks/conditional')).conditionalLooks(open, sheet, plain)
     : plain;
   return {
     sheet,

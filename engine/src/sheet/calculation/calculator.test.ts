@@ -3,7 +3,7 @@ import { FUNCTION_NAMES } from '@folio/contract/engine/sheet-functions';
 import fc from 'fast-check';
 import { editing } from '@folio/test/engine/workbook';
 import { formula, xlsx } from '@folio/test/fixtures/xlsx';
-import { functionNamed } from '../formulas/functions/index';
+import { functionNamed, loadLibrary } from '../formulas/functions/index';
 import { shapeOf } from '../formulas/program';
 import { copiedText } from '../formulas/references';
 import { cellName } from '../model/address';
@@ -54,7 +54,7 @@ describe('results', () => {
   ])('%s gives %p', async (text, result) => {
     const { open } = await editing(xlsx([{ cells: { A1: formula(text, 0) } }, orders], { names }));
 
-    expect(freshResults(open)).toEqual([['Sheet1!A1', result]]);
+    expect(await freshResults(open)).toEqual([['Sheet1!A1', result]]);
   });
 
   test('a workbook with 1904 dates counts from 1904', async () => {
@@ -62,7 +62,7 @@ describe('results', () => {
       xlsx({ cells: { A1: formula('DATE(1904,1,3)', 0) } }, { before: '<workbookPr date1904="1"/>' }),
     );
 
-    expect(freshResults(open)).toEqual([['Sheet1!A1', 2]]);
+    expect(await freshResults(open)).toEqual([['Sheet1!A1', 2]]);
   });
 
   test('a chain of 100,000 cells does not overflow the stack', async () => {
@@ -84,12 +84,14 @@ describe('results', () => {
       });
     }
 
-    const results = freshResults((await editing(xlsx({ cells }))).open);
+    const results = await freshResults((await editing(xlsx({ cells }))).open);
 
     expect(new Set(results.map(([, value]) => value))).toEqual(new Set(['310']));
   });
 
-  test('every function that is suggested can be calculated', () => {
+  test('every function that is suggested can be calculated', async () => {
+    await loadLibrary();
+
     const missing = FUNCTION_NAMES.map(({ en }) => en).filter((name) => !functionNamed(name));
 
     expect(missing).toEqual(['LAMBDA', 'LET']);

@@ -1,4 +1,5 @@
 import { Evaluator } from '../formulas/evaluator';
+import { loadFunctionsOf } from '../formulas/load-functions';
 import { CANNOT_COMPUTE, CIRCULAR, Reference } from '../formulas/operands';
 import { covers, overlaps, type Area } from '../model/address';
 import type { Formula } from '../model/cell';
@@ -160,7 +161,8 @@ export class Calculator {
 }
 
 /** Calculates formulas afresh, whatever the file holds for them. */
-export function calculateAfresh(open: OpenWorkbook, formulas: Formula[]): void {
+export async function calculateAfresh(open: OpenWorkbook, formulas: Formula[]): Promise<void> {
+  await loadFunctionsOf(open.workbook);
   const calculator = new Calculator(open);
   for (const formula of formulas) {
     formula.trust = 'trusted';

@@ -5,9 +5,9 @@ import { CellError } from '../model/values';
 import { allFormulas, type OpenWorkbook } from '../model/workbook';
 import { calculateAfresh } from './calculator';
 
-export function freshResults(open: OpenWorkbook): FormulaResult[] {
+export async function freshResults(open: OpenWorkbook): Promise<FormulaResult[]> {
   const formulas = allFormulas(open.workbook);
-  calculateAfresh(open, formulas);
+  await calculateAfresh(open, formulas);
   return formulas.map((formula) => {
     const cell = cellAt(formula.sheet, formula);
     const value = !cell || cell.doubt === 'outOfDate' ? null : cell.value;

@@ -1,4 +1,5 @@
 import { Evaluator } from '../formulas/evaluator';
+import { loadFunctionsOf } from '../formulas/load-functions';
 import { referencesIn } from '../formulas/locate';
 import { Doubt } from '../formulas/operands';
 import { areaAt, type Address } from '../model/address';
@@ -20,7 +21,11 @@ class Tracer extends Evaluator {
 }
 
 /** Tells whether other text in a cell could change the result of one of these formulas. */
-export function textReadBy(open: OpenWorkbook, formulas: Formula[]): (sheet: Sheet, at: Address) => boolean {
+export async function textReadBy(
+  open: OpenWorkbook,
+  formulas: Formula[],
+): Promise<(sheet: Sheet, at: Address) => boolean> {
+  await loadFunctionsOf(open.workbook);
   const tracer = new Tracer(open.workbook, open.conventions);
   for (const formula of formulas) {
     const { inputs, readsAnywhere } = tracer.programOf(formula);

@@ -2,6 +2,7 @@ import type { CellRange, EditOutcome, SheetEdit } from '@folio/contract/engine/s
 import { FolioError } from '@folio/contract/errors';
 import { Calculator } from '../calculation/calculator';
 import { cellsAsText } from '../clipboard-text';
+import { loadFunctionsOf } from '../formulas/load-functions';
 import { conventionsFor } from '../locale/locale';
 import { cornerOf, covers, WHOLE_SHEET } from '../model/address';
 import { reverse, type Change } from '../model/journal';
@@ -41,7 +42,12 @@ export class WorkbookEditor {
   private readonly done: Done[] = [];
   private undone: Done[] = [];
 
-  constructor(readonly open: OpenWorkbook) {
+  static async of(open: OpenWorkbook): Promise<WorkbookEditor> {
+    await loadFunctionsOf(open.workbook);
+    return new WorkbookEditor(open);
+  }
+
+  private constructor(readonly open: OpenWorkbook) {
     this.calculator = new Calculator(open);
   }
 

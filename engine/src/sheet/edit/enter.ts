@@ -1,6 +1,7 @@
 import { FolioError } from '@folio/contract/errors';
 import { asStored } from '../calculation/results';
 import { toDigits } from '../formulas/convert';
+import { loadLibrary } from '../formulas/functions/index';
 import { Matrix } from '../formulas/operands';
 import { localFormat } from '../locale/display';
 import { looksLikeForeignDecimal, parseTypedValue, TEXT_MARK, type TypedValue } from '../locale/typed-value';
@@ -24,6 +25,7 @@ export async function enter(given: Target, text: string): Promise<void> {
   const target = { ...given, area: areaAt(at) };
   const { workbook, sheet, area, calculator } = target;
   requireUnlocked(workbook, target);
+  if (text.startsWith('=')) await loadLibrary();
   calculator.willChange(sheet, area);
   if (text !== '') await growTableInto(target);
 

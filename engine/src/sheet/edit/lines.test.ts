@@ -145,7 +145,7 @@ test('after any edits, the results on the screen are those of calculating the sa
     const book = await editing(file);
     await makeEdits(book.editor, actions);
 
-    const fresh = freshResults((await editing(await book.save())).open);
+    const fresh = await freshResults((await editing(await book.save())).open);
 
     expect(fresh.map(([name]) => [name, book.value(name)])).toEqual(fresh);
   });

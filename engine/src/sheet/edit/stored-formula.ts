@@ -1,7 +1,6 @@
 import { tokenTypes, type AstExpression, type Token } from '@borgar/fx/xlsx';
 import { FolioError } from '@folio/contract/errors';
-import { functionNamed } from '../formulas/functions/index';
-import { takesArgumentCount } from '../formulas/functions/library';
+import { functionNamed, takesArgumentCount } from '../formulas/functions/index';
 import { parseFormula } from '../formulas/program';
 import { prefixFor, sheetNamesIn, splitPrefix } from '../formulas/references';
 import { storedTableReference } from '../formulas/table-references';

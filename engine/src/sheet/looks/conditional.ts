@@ -1,4 +1,5 @@
 import { Evaluator } from '../formulas/evaluator';
+import { loadFunctionsOf } from '../formulas/load-functions';
 import { meetsOperator } from '../formulas/rule-formulas';
 import { COLUMN_COUNT, contains, type Address } from '../model/address';
 import type { FormatRule } from '../model/setup';
@@ -18,11 +19,12 @@ type Test = (value: CellValue, at: Address) => boolean;
 type Effect = (value: CellValue, at: Address) => ((look: Look) => Look) | undefined;
 
 /** Lays a sheet's conditional formats over its cells' looks. A rule is worked out when a cell first needs it. */
-export function conditionalLooks(
+export async function conditionalLooks(
   open: OpenWorkbook,
   sheet: Sheet,
   plainLookAt: (at: Address) => Look,
-): (at: Address) => Look {
+): Promise<(at: Address) => Look> {
+  await loadFunctionsOf(open.workbook);
   const evaluator = new Evaluator(open.workbook, open.conventions);
   const effects: Effect[] = [];
   const remembered = new Map<number, Look>();
