@@ -23,6 +23,14 @@ test('a changed copy has the new part, lacks the removed one and keeps the rest,
   ]);
 });
 
+test('a very long part is written whole, with its characters of two code units', async () => {
+  const text = `${'a'.repeat(256 * 1024 - 1)}😀`.repeat(16);
+
+  const copy = await (await open(zip({ 'a.xml': 'old' }))).zipWith(new Map([['a.xml', text]]));
+
+  expect(partText(copy, 'a.xml') === text).toBe(true);
+});
+
 test('any part survives a copy byte for byte', async () => {
   const survives = fc.asyncProperty(fc.uint8Array({ maxLength: 5000, size: 'max' }), async (bytes) => {
     const copy = await (await open(zip({ 'part.bin': bytes }))).zipWith(new Map());

@@ -13,6 +13,11 @@ import type { Bytes, ByteSource } from '../page/context';
 
 configure({ useWebWorkers: false });
 
+/** From here on, the usual compression would take a phone seconds. The quick one makes a sheet a fifth larger. */
+const LONG_TEXT_LENGTH = 4_000_000;
+const QUICK_COMPRESSION_LEVEL = 2;
+const PIECE_BYTES = 256 * 1024;
+
 export type { FileEntry };
 
 /** What an entry of a new zip holds: text, bytes, or an entry of another zip, which is copied raw. */
@@ -48,12 +53,33 @@ export function inflate(entry: FileEntry): Promise<Bytes> {
 export async function writeZip(entries: Iterable<[name: string, content: EntryContent]>): Promise<Bytes> {
   const zip = new ZipWriter(new Uint8ArrayWriter(), { dataDescriptor: false, extendedTimestamp: false });
   for (const [name, content] of entries) {
-    if (typeof content === 'string')
-      await zip.add(name, new Uint8ArrayReader(new TextEncoder().encode(content)));
+    if (typeof content === 'string') await addText(zip, name, content);
     else if ('filename' in content) await copyRaw(zip, name, content);
     else await zip.add(name, new Uint8ArrayReader(content));
   }
   return zip.close();
+}
+
+function addText(zip: ZipWriter<Bytes>, name: string, text: string): Promise<unknown> {
+  if (text.length < LONG_TEXT_LENGTH)
+    return zip.add(name, new Uint8ArrayReader(new TextEncoder().encode(text)));
+  // Not knowing a stream's size, zip.js would write Zip64, which older readers refuse.
+  return zip.add(name, encodedInPieces(text), { level: QUICK_COMPRESSION_LEVEL, zip64: false });
+}
+
+/** Encoding a long text in one go holds several copies of it. */
+function encodedInPieces(text: string): ReadableStream<Uint8Array> {
+  let offset = 0;
+  return new ReadableStream({
+    pull(controller): void {
+      const piece = new Uint8Array(PIECE_BYTES);
+      // Where the slice cuts a character in two, the piece has no room left for its first half.
+      const { read, written } = new TextEncoder().encodeInto(text.slice(offset, offset + PIECE_BYTES), piece);
+      controller.enqueue(piece.subarray(0, written));
+      offset += read;
+      if (offset === text.length) controller.close();
+    },
+  });
 }
 
 async function copyRaw(zip: ZipWriter<Bytes>, name: string, entry: FileEntry): Promise<void> {
