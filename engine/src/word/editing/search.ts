@@ -36,9 +36,9 @@ export class Search {
     readonly isExact = false,
   ) {}
 
-  /** In the document's order. */
-  *hits(): Generator<Hit> {
-    if (this.query !== '') yield* this.hitsIn(this.editor.state.doc.children, 0);
+  /** In the document's order. Blocks that end before `from` are not read. */
+  *hits(from = 0): Generator<Hit> {
+    if (this.query !== '') yield* this.hitsIn(this.editor.state.doc.children, 0, from);
   }
 
   /** Selects the first match from the selection on (0), or the next or the previous one. */
@@ -91,23 +91,23 @@ export class Search {
   }
 
   private nextHit(): Hit {
-    let first: Hit | undefined;
-    for (const hit of this.hits()) {
-      if (hit.from >= this.editor.state.selection.from) return hit;
-      first ??= hit;
-    }
+    const { from } = this.editor.state.selection;
+    for (const hit of this.hits(from)) if (hit.from >= from) return hit;
+    const [first] = this.hits();
     if (!first) throw new FolioError('textNotFound');
     return first;
   }
 
-  private *hitsIn(nodes: readonly Node[], start: number): Generator<Hit> {
-    let at = start;
+  private *hitsIn(nodes: readonly Node[], start: number, from = 0): Generator<Hit> {
+    let end = start;
     for (const node of nodes) {
+      const at = end;
+      end += node.nodeSize;
+      if (end <= from) continue;
       if (node.isTextblock)
         yield* this.matchesIn(node).map((match) => ({ from: at + 1 + match.start, to: at + 1 + match.end }));
       else if (node.type === types.folded) yield* Array<Hit>(this.countIn(node)).fill({ from: at, to: at });
-      else yield* this.hitsIn(node.children, at + 1);
-      at += node.nodeSize;
+      else yield* this.hitsIn(node.children, at + 1, from);
     }
   }
 
