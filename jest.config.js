@@ -1,12 +1,13 @@
+const { availableParallelism } = require('node:os');
 const { nodeProject, phoneProject } = require('./test/jest-projects');
 
 module.exports = {
   testTimeout: 120_000,
-  maxWorkers: 2,
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   workerIdleMemoryLimit: '1500MB',
   projects: [
-    nodeProject('unit', ['{app,contract,dev,engine,relay}/**/*.test.ts']),
-    phoneProject('ios', ['test/acceptance/*.test.tsx', 'app/src/**/*.test.tsx']),
+    nodeProject('unit', ['{app,contract,dev,engine,relay}/**/*.test.ts', 'test/stored/*.test.ts']),
+    phoneProject('ios', ['test/{acceptance,stored}/*.test.tsx', 'app/src/**/*.test.tsx']),
     phoneProject('android', ['test/acceptance/*.test.tsx']),
     {
       ...nodeProject('journeys', ['test/journeys/*.test.ts']),

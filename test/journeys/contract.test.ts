@@ -34,6 +34,8 @@ test('a contract is translated, polished, checked, corrected and protected', asy
   await tap('Übersetzen');
   await page.getByText('Englisch (erkannt)').waitFor();
   await tap('Übersetzen');
+  // The stand-in translator does not know "März", so the guard lists that date first.
+  await tap('Übersetzung öffnen');
   await showing(/Deutsch\)$/);
 
   await tapEach(

@@ -13,18 +13,20 @@ import { createRelay } from '../../relay/src/relay';
 import { serveRelay, type RunningRelay } from '../../relay/src/server';
 import type { RelayServices, RelaySettings } from '../../relay/src/services';
 import { newInstall, type TestInstall } from './install';
-import { DATABASE_URL, dropSchema, newSchemaName } from './schema';
+import { DATABASE_URL, dropSchema, newSchemaName, runSql } from './schema';
+
+const START_TIME = new Date('2027-01-15T12:00:00Z');
 
 /** The real relay, in the test's own process and on a schema of its own, with a clock and a model to steer. */
 class RelayUnderTest {
   url = '';
-  time = new Date();
+  time = START_TIME;
   model: Model = standInModel;
   questions: Question[] = [];
   mails: Mail[] = [];
   logLines: string[] = [];
   services!: RelayServices;
-  private readonly schema = newSchemaName();
+  readonly schema = newSchemaName();
   private readonly instances: RunningRelay[] = [];
 
   constructor(private readonly environment: NodeJS.ProcessEnv) {}
@@ -55,7 +57,7 @@ class RelayUnderTest {
   }
 
   async reset(): Promise<void> {
-    this.time = new Date('2027-01-15T12:00:00Z');
+    this.time = START_TIME;
     this.model = standInModel;
     this.questions = [];
     this.mails = [];
@@ -133,6 +135,14 @@ export function relayUnderTest(environment: NodeJS.ProcessEnv = {}): RelayUnderT
   const relay = new RelayUnderTest(environment);
   beforeAll(() => relay.start());
   beforeEach(() => (relay.url ? relay.reset() : undefined));
+  afterAll(() => relay.stop());
+  return relay;
+}
+
+/** Gives a test file a relay that starts on a dump of the schema `dumped_schema`. */
+export function relayOnDump(dump: string): RelayUnderTest {
+  const relay = new RelayUnderTest({});
+  beforeAll(() => runSql(dump.replaceAll('dumped_schema', relay.schema)).then(() => relay.start()));
   afterAll(() => relay.stop());
   return relay;
 }

@@ -9,9 +9,12 @@ export function newSchemaName(): string {
   return `folio_test_${randomBytes(6).toString('hex')}`;
 }
 
-export async function dropSchema(schema: string): Promise<void> {
+export const dropSchema = (schema: string): Promise<void> =>
+  runSql(`drop schema if exists ${schema} cascade`);
+
+export async function runSql(script: string): Promise<void> {
   const client = new Client(DATABASE_URL);
   await client.connect();
-  await client.query(`${LOCK_SCHEMAS}; drop schema if exists ${schema} cascade`);
+  await client.query(`${LOCK_SCHEMAS}; ${script}`);
   await client.end();
 }

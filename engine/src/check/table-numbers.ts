@@ -35,7 +35,8 @@ function keyOf(words: string[]): string {
   return words.map((word) => foldForSearch(word).replace(/(?<=\p{L}{3})(?:e?[sn]|e)$/u, '')).join(' ');
 }
 
-const keyOfText = (text: string): string => keyOf(text.replace(/\(.*\)/, '').match(WORD) ?? []);
+/** A sentence leaves out what a name has in brackets, like the unit in "Sales [€]". */
+const keyOfText = (text: string): string => keyOf(text.replace(/\(.*?\)|\[.*?\]/g, '').match(WORD) ?? []);
 const isYear = ({ text }: Amount): boolean => /^(?:19|20)\d\d$/.test(text);
 
 function cellsOf({ rows }: TextTable): Cell[] {
