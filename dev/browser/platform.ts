@@ -11,6 +11,7 @@ import { browserCamera } from './camera';
 import { browserInbox, browserOutbox } from './exchange';
 import { browserFiles } from './files';
 import { IframeWebView } from './IframeWebView';
+import { adoptPhoneHabits } from './phone-habits';
 import { browserRelayServices } from './relay-services';
 import { openBrowserDatabase } from './sql';
 import { browserTextRecognizer } from './text-recognizer';
@@ -44,6 +45,7 @@ function fetchedEngineAssets(): EngineAssets {
 }
 
 export function devPlatform(): Promise<DevPlatform> {
+  adoptPhoneHabits();
   const files = browserFiles();
   const { dialogs, DialogHost } = drawnDialogs();
   return Promise.resolve({

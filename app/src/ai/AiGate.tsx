@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { useFolio } from '../shell/folio-context';
 import { useAppNavigation } from '../shell/routes';
 import { Button } from '../ui/Button';
+import { ButtonPair } from '../ui/ButtonPair';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { WhereTextGoes } from './WhereTextGoes';
@@ -36,8 +37,10 @@ function ConsentSheet({ onAnswer }: { onAnswer: (agrees: boolean) => void }): Re
       <Text variant="detail" color="mutedText">
         {t('aiGate.note')}
       </Text>
-      <Button label={t('aiGate.agree')} onPress={() => onAnswer(true)} />
-      <Button kind="secondary" label={t('aiGate.notNow')} onPress={() => onAnswer(false)} />
+      <ButtonPair>
+        <Button kind="secondary" label={t('aiGate.notNow')} onPress={() => onAnswer(false)} />
+        <Button label={t('aiGate.agree')} onPress={() => onAnswer(true)} />
+      </ButtonPair>
     </Sheet>
   );
 }

@@ -28,6 +28,7 @@ export function WhatIsSent({
   const [isShowingText, setIsShowingText] = useState(false);
   const meter = METER_OF[job.feature];
   const left = usesLeft(useEntitlement(), meter).toLocaleString(locale);
+  const hasText = paragraphs.length > 0;
   const characters = paragraphs.reduce((sum, text) => sum + text.length, 0).toLocaleString(locale);
   return (
     <>
@@ -35,9 +36,8 @@ export function WhatIsSent({
         <Row
           label={t('aiGate.whatLeaves')}
           detail={t('aiGate.characters', { characters })}
-          leadsOn
-          disabled={paragraphs.length === 0}
-          onPress={() => setIsShowingText(true)}
+          leadsOn={hasText}
+          onPress={hasText ? () => setIsShowingText(true) : undefined}
         />
         <Row
           label={t(`subscription.meters.${meter}`)}

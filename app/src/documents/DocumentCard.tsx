@@ -31,9 +31,9 @@ export function DocumentCard({
     formatSize(sizeBytes, locale),
   ];
   return (
-    <View style={[styles.row, styles.card, { backgroundColor: colors.surface }]}>
+    <View style={[styles.card, { backgroundColor: colors.surface }]}>
       {leading}
-      <View accessible {...accessibility} style={[styles.row, styles.fill]}>
+      <View accessible {...accessibility} style={styles.document}>
         <Thumbnail document={document} />
         <View style={styles.fill}>
           <Text numberOfLines={2}>{name}</Text>
@@ -42,13 +42,14 @@ export function DocumentCard({
           </Text>
         </View>
       </View>
-      {trailing}
+      <View style={styles.trailing}>{trailing}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.m },
-  card: { paddingHorizontal: space.m, paddingVertical: space.s, borderRadius: radius.control },
+  card: { flexDirection: 'row', alignItems: 'center', padding: space.s, borderRadius: radius.control },
+  document: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.m, paddingLeft: space.xs },
+  trailing: { marginRight: -space.s },
   fill: { flex: 1 },
 });

@@ -1,8 +1,9 @@
 import { foldForSearch } from '@folio/contract/text/find';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { Button } from '../ui/Button';
+import { ActionBar } from '../ui/Screen';
 import { SearchField } from '../ui/SearchField';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
@@ -62,9 +63,9 @@ function Choices({ accepts, selectedIds, onPick, onClose }: Omit<DocumentPickerP
         }
       />
       {selectedIds && (
-        <View style={styles.done}>
+        <ActionBar>
           <Button label={t('done')} onPress={onClose} />
-        </View>
+        </ActionBar>
       )}
     </>
   );
@@ -72,6 +73,5 @@ function Choices({ accepts, selectedIds, onPick, onClose }: Omit<DocumentPickerP
 
 const styles = StyleSheet.create({
   search: { marginHorizontal: space.l, marginBottom: space.s },
-  done: { paddingHorizontal: space.l, paddingVertical: space.m },
   none: { padding: space.xl, textAlign: 'center' },
 });

@@ -16,7 +16,7 @@ interface ChoicesProps<Value> {
 export function Segments<Value>({ label, options, value, onChange }: ChoicesProps<Value>): ReactNode {
   const { colors } = useTheme();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.segments, { backgroundColor: colors.fill }]}>
+    <View role="radiogroup" aria-label={label} style={styles.segments}>
       {options.map((option) => {
         const isChosen = option.value === value;
         return (
@@ -25,7 +25,7 @@ export function Segments<Value>({ label, options, value, onChange }: ChoicesProp
             role="radio"
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isChosen && { backgroundColor: colors.accent }]}
+            style={[styles.segment, { backgroundColor: isChosen ? colors.accent : colors.fill }]}
           >
             <OptionLabel label={option.label} isChosen={isChosen} />
           </Tappable>
@@ -84,14 +84,8 @@ function OptionLabel({ label, isChosen }: { label: string; isChosen: boolean }):
 }
 
 const styles = StyleSheet.create({
-  segments: { flexDirection: 'row', borderRadius: radius.control },
-  segment: {
-    flexGrow: 1,
-    flexShrink: 1,
-    justifyContent: 'center',
-    paddingHorizontal: space.s,
-    borderRadius: radius.control,
-  },
+  segments: { flexDirection: 'row', gap: 2, borderRadius: radius.control, overflow: 'hidden' },
+  segment: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', padding: space.s },
   line: { flexGrow: 0, flexShrink: 0 },
   chips: { flexDirection: 'row', gap: space.s, paddingHorizontal: space.l },
   chipTarget: { justifyContent: 'center' },

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { Command } from './command';
 import { Row } from './Row';
-import { Sheet } from './Sheet';
-import { space } from './theme';
+import { Sheet, SheetRows } from './Sheet';
 
 interface CommandSheetProps {
   title: string;
@@ -16,7 +14,7 @@ interface CommandSheetProps {
 export function CommandSheet({ title, commands, onClose }: CommandSheetProps): ReactNode {
   return (
     <Sheet title={title} onClose={onClose}>
-      <View style={styles.edgeToEdge}>
+      <SheetRows>
         {commands.map(({ onPress, staysOpen, ...command }, index) => (
           <Row
             key={index}
@@ -27,9 +25,7 @@ export function CommandSheet({ title, commands, onClose }: CommandSheetProps): R
             }}
           />
         ))}
-      </View>
+      </SheetRows>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ edgeToEdge: { marginHorizontal: -space.l } });

@@ -36,6 +36,7 @@ export function FindBar({ query, found, onChangeQuery, onStep, onClose }: FindBa
         onChangeText={onChangeQuery}
         onSubmitEditing={() => onStep(1)}
         submitBehavior="submit"
+        maxFontSizeMultiplier={1.3}
         trailing={<View style={styles.count}>{count ?? <ActivityIndicator />}</View>}
         style={styles.field}
       />

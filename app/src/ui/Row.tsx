@@ -32,19 +32,17 @@ export function Row({
   const content = (
     <>
       {icon && <Icon shape={icon} color={isDestructive ? 'danger' : 'accent'} />}
-      <View style={styles.texts}>
-        <Text color={isDestructive ? 'danger' : 'text'}>{label}</Text>
-        {detail !== undefined && (
-          <Text variant="detail" color="mutedText">
-            {detail}
-          </Text>
-        )}
+      <View style={styles.labelAndValue}>
+        <View style={styles.texts}>
+          <Text color={isDestructive ? 'danger' : 'text'}>{label}</Text>
+          {detail !== undefined && (
+            <Text variant="detail" color="mutedText">
+              {detail}
+            </Text>
+          )}
+        </View>
+        {value !== undefined && <Text color="mutedText">{value}</Text>}
       </View>
-      {value !== undefined && (
-        <Text color="mutedText" style={styles.value}>
-          {value}
-        </Text>
-      )}
       {trailing}
       {isOn && <Icon shape={Check} />}
       {leadsOn && <Icon shape={ChevronRight} color="mutedText" size={18} />}
@@ -93,7 +91,7 @@ export function Section({
   return (
     <View style={styles.section}>
       {title !== undefined && (
-        <Text variant="detail" color="mutedText" role="heading">
+        <Text variant="detail" color="mutedText" role="heading" style={styles.title}>
           {title}
         </Text>
       )}
@@ -122,9 +120,18 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.l,
     paddingVertical: space.s,
   },
-  texts: { flex: 1, gap: 2 },
-  value: { maxWidth: '55%', textAlign: 'right' },
+  // The value moves under the label where both don't fit, so that no word is broken.
+  labelAndValue: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.m,
+    paddingVertical: 2,
+  },
+  texts: { flexGrow: 1, maxWidth: '100%', gap: 2 },
   section: { gap: space.s },
+  title: { fontWeight: '600' },
   card: { borderRadius: radius.control, overflow: 'hidden' },
   divided: { borderTopWidth: StyleSheet.hairlineWidth },
 });

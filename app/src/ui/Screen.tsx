@@ -12,6 +12,8 @@ interface ScreenProps {
   /** A bar that stays above the home bar and the keyboard. */
   bottom?: ReactNode;
   ground?: 'background' | 'surface';
+  /** On a tablet, the content is as narrow as a form. */
+  isNarrow?: boolean;
   children: ReactNode;
 }
 
@@ -21,6 +23,7 @@ export function Screen({
   headerActions,
   bottom,
   ground = 'background',
+  isNarrow,
   children,
 }: ScreenProps): ReactNode {
   const navigation = useNavigation();
@@ -37,7 +40,9 @@ export function Screen({
 
   return (
     <View style={[styles.fill, { backgroundColor: colors[ground] }]}>
-      <View style={[styles.fill, sides]}>{children}</View>
+      <View style={[styles.fill, sides]}>
+        <View style={[styles.fill, isNarrow && styles.column]}>{children}</View>
+      </View>
       <View
         style={
           Boolean(bottom) && [
@@ -47,7 +52,7 @@ export function Screen({
           ]
         }
       >
-        {bottom}
+        <View style={styles.column}>{bottom}</View>
         <BottomSpace />
       </View>
     </View>
@@ -56,7 +61,7 @@ export function Screen({
 
 /** Holds a screen's main buttons, as its `bottom`. */
 export function ActionBar({ children }: { children: ReactNode }): ReactNode {
-  return <View style={[styles.column, styles.action]}>{children}</View>;
+  return <View style={styles.action}>{children}</View>;
 }
 
 interface FormScreenProps extends Pick<ScreenProps, 'title' | 'headerActions' | 'children'> {
@@ -79,7 +84,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   headerActions: { flexDirection: 'row', alignItems: 'center' },
   bar: { borderTopWidth: StyleSheet.hairlineWidth },
-  column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', paddingHorizontal: space.l },
-  form: { gap: space.xl, paddingVertical: space.l },
-  action: { gap: space.s, paddingVertical: space.m },
+  column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  form: { gap: space.xl, padding: space.l },
+  action: { gap: space.s, paddingHorizontal: space.l, paddingVertical: space.m },
 });

@@ -11,12 +11,15 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { IconButton } from './Button';
-import { Icon, type IconShape } from './Icon';
+import { Icon } from './Icon';
 import { radius, space, TOUCH_TARGET, typography, useTheme } from './theme';
 
-interface SearchFieldProps extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing' | 'submitBehavior'> {
+interface SearchFieldProps extends Pick<
+  TextInputProps,
+  'autoFocus' | 'onSubmitEditing' | 'submitBehavior' | 'maxFontSizeMultiplier'
+> {
   label: string;
-  icon?: IconShape;
+  hasIcon?: boolean;
   value: string;
   onChangeText: (text: string) => void;
   /** Stands at the end of the field in place of the Clear button. */
@@ -26,7 +29,7 @@ interface SearchFieldProps extends Pick<TextInputProps, 'autoFocus' | 'onSubmitE
 
 export function SearchField({
   label,
-  icon = Search,
+  hasIcon = true,
   trailing,
   style,
   ...input
@@ -35,7 +38,7 @@ export function SearchField({
   const { colors } = useTheme();
   return (
     <View style={[styles.field, { backgroundColor: colors.fill }, style]}>
-      <Icon shape={icon} color="mutedText" size={18} />
+      {hasIcon && <Icon shape={Search} color="mutedText" size={18} />}
       <TextInput
         {...input}
         aria-label={label}

@@ -52,6 +52,11 @@ export function Sheet(props: SheetProps): ReactNode {
   );
 }
 
+/** Rows in a sheet. They bring their own margins, so they reach from edge to edge. */
+export function SheetRows({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.rows}>{children}</View>;
+}
+
 function Panel({ title, onClose, holdsList, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -116,4 +121,5 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1, paddingVertical: space.s },
   content: { gap: space.l, paddingHorizontal: space.l, paddingBottom: space.l },
+  rows: { marginHorizontal: -space.l },
 });

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Tappable } from './Tappable';
-import { useTheme } from './theme';
+import { Text } from './Text';
+import { space, TOUCH_TARGET, useTheme } from './theme';
 
 const DOT_SIZE = 24;
 const RING_SIZE = 34;
+const DOT_MARGIN = (TOUCH_TARGET - DOT_SIZE) / 2;
 
 interface SwatchesProps<Value> {
   /** What is being chosen, for screen readers. */
@@ -44,8 +46,22 @@ export function Swatches<Value>({ label, options, value, onChange }: SwatchesPro
   );
 }
 
+/** Swatches under their label, as a line of a panel. Seven fit the narrowest phone. */
+export function SwatchRow<Value>(props: SwatchesProps<Value>): ReactNode {
+  return (
+    <View style={styles.labelled}>
+      <Text variant="detail" color="mutedText" aria-hidden style={styles.label}>
+        {props.label}
+      </Text>
+      <Swatches {...props} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap' },
+  labelled: { paddingHorizontal: space.l - DOT_MARGIN, paddingTop: space.s },
+  label: { paddingHorizontal: DOT_MARGIN },
   centred: { alignItems: 'center', justifyContent: 'center' },
   ring: {
     width: RING_SIZE,

@@ -4,7 +4,7 @@ import type { Command } from './command';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-import { MAX_CONTENT_WIDTH, radius, space, useTheme } from './theme';
+import { radius, space, useTheme } from './theme';
 
 /** Up to five commands with icon and label, for a screen's `bottom`. */
 export function Toolbar({ commands }: { commands: Command[] }): ReactNode {
@@ -39,13 +39,7 @@ export function Toolbar({ commands }: { commands: Command[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  toolbar: {
-    flexDirection: 'row',
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
-    padding: space.xs,
-  },
+  toolbar: { flexDirection: 'row', gap: 2, padding: space.xs },
   command: {
     flexGrow: 1,
     flexShrink: 1,

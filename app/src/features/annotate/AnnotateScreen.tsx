@@ -2,15 +2,13 @@ import type { ToolName } from '@folio/contract/engine/annotate';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Highlighter from 'lucide-react-native/icons/highlighter';
 import Pen from 'lucide-react-native/icons/pen';
-import Redo from 'lucide-react-native/icons/redo-2';
 import SignatureIcon from 'lucide-react-native/icons/signature';
 import Type from 'lucide-react-native/icons/type';
-import Undo from 'lucide-react-native/icons/undo-2';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EditorScreen } from '../../editing/EditorScreen';
+import { HistoryButtons } from '../../editing/HistoryButtons';
 import type { ScreenProps } from '../../shell/routes';
-import { IconButton } from '../../ui/Button';
 import type { Command } from '../../ui/command';
 import { Toolbar } from '../../ui/Toolbar';
 import { useBackButton } from '../../ui/use-back-button';
@@ -48,22 +46,7 @@ export function AnnotateScreen({ route, navigation }: ScreenProps<'Annotate'>): 
   return (
     <EditorScreen
       editor={editor}
-      headerActions={
-        <>
-          <IconButton
-            icon={Undo}
-            label={t('undo')}
-            disabled={!annotate.canUndo}
-            onPress={() => send('undo', {})}
-          />
-          <IconButton
-            icon={Redo}
-            label={t('redo')}
-            disabled={!annotate.canRedo}
-            onPress={() => send('redo', {})}
-          />
-        </>
-      }
+      headerActions={<HistoryButtons {...annotate} onStep={(step) => send(step, {})} />}
     >
       {focus?.kind === 'field' && <FieldBar {...focus} send={send} />}
       {focus?.kind === 'mark' && <MarkBar key={focus.id} {...focus} send={send} />}

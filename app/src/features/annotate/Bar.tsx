@@ -12,6 +12,11 @@ export function Bar({ children }: PropsWithChildren): ReactNode {
   return <View style={styles.bar}>{children}</View>;
 }
 
+/** Controls that stay together where a narrow phone breaks their bar into two lines. */
+export function Group({ children }: PropsWithChildren): ReactNode {
+  return <View style={styles.group}>{children}</View>;
+}
+
 export function Spacer(): ReactNode {
   return <View style={styles.spacer} />;
 }
@@ -59,12 +64,13 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
-    justifyContent: 'space-between',
+    justifyContent: 'space-around',
     minHeight: TOUCH_TARGET + space.s,
     paddingHorizontal: space.xs,
   },
+  group: { flexDirection: 'row' },
   spacer: { flex: 1 },
-  hint: { flex: 1, paddingHorizontal: space.m, paddingVertical: space.xs },
+  hint: { flex: 1, minWidth: 110, paddingHorizontal: space.m, paddingVertical: space.xs },
   typing: { paddingHorizontal: space.l, paddingTop: space.s },
   input: { minHeight: TOUCH_TARGET, maxHeight: 2.5 * TOUCH_TARGET },
 });

@@ -6,7 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../ui/Button';
-import { Bar, ColorChoice, Spacer, TypingField } from './Bar';
+import { Bar, ColorChoice, Group, TypingField } from './Bar';
 import { INKS, MARKERS } from './kit';
 import type { Annotate } from './use-annotate';
 
@@ -36,19 +36,20 @@ export function MarkBar({ id, text, color, isHighlight, send }: MarkBarProps): R
             onChange={(chosen) => send('recolor', { color: chosen })}
           />
         )}
-        <Spacer />
-        <IconButton
-          icon={Minus}
-          label={t('annotate.smaller')}
-          onPress={() => send('resize', { factor: 1 / SIZE_STEP })}
-        />
-        <IconButton
-          icon={Plus}
-          label={t('annotate.larger')}
-          onPress={() => send('resize', { factor: SIZE_STEP })}
-        />
-        <IconButton icon={Trash} label={t('delete')} isDestructive onPress={() => send('remove', {})} />
-        <IconButton icon={Check} label={t('done')} onPress={() => send('deselect', {})} />
+        <Group>
+          <IconButton
+            icon={Minus}
+            label={t('annotate.smaller')}
+            onPress={() => send('resize', { factor: 1 / SIZE_STEP })}
+          />
+          <IconButton
+            icon={Plus}
+            label={t('annotate.larger')}
+            onPress={() => send('resize', { factor: SIZE_STEP })}
+          />
+          <IconButton icon={Trash} label={t('delete')} isDestructive onPress={() => send('remove', {})} />
+          <IconButton icon={Check} label={t('done')} onPress={() => send('deselect', {})} />
+        </Group>
       </Bar>
     </>
   );

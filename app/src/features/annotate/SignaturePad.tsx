@@ -5,7 +5,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Line, Path } from 'react-native-svg';
 import { Button } from '../../ui/Button';
-import { radius, space, useTheme } from '../../ui/theme';
+import { ButtonPair } from '../../ui/ButtonPair';
+import { radius, useTheme } from '../../ui/theme';
 import { INKS } from './kit';
 
 const TALLEST_PAD = 220;
@@ -52,21 +53,19 @@ export function SignaturePad({ onSave }: { onSave: (svgPath: string) => void }):
           </Svg>
         </View>
       </GestureDetector>
-      <View style={styles.buttons}>
+      <ButtonPair>
         <Button
           kind="secondary"
           label={t('clear')}
           disabled={strokes.length === 0}
           onPress={() => setStrokes([])}
         />
-        <View style={styles.fill}>
-          <Button
-            label={t('annotate.signatures.save')}
-            disabled={strokes.every((stroke) => stroke.length < 3)}
-            onPress={() => onSave(svgPathOf(strokes.map(smoothed)))}
-          />
-        </View>
-      </View>
+        <Button
+          label={t('annotate.signatures.save')}
+          disabled={strokes.every((stroke) => stroke.length < 3)}
+          onPress={() => onSave(svgPathOf(strokes.map(smoothed)))}
+        />
+      </ButtonPair>
     </>
   );
 }
@@ -78,6 +77,4 @@ function SmoothStroke({ stroke }: { stroke: Stroke }): ReactNode {
 
 const styles = StyleSheet.create({
   pad: { backgroundColor: 'white', borderWidth: 1, borderRadius: radius.control, overflow: 'hidden' },
-  buttons: { flexDirection: 'row', gap: space.m },
-  fill: { flex: 1 },
 });

@@ -5,7 +5,7 @@ import { IconButton, TextButton } from '../../ui/Button';
 import { Chips } from '../../ui/Choices';
 import { Swatches } from '../../ui/Swatches';
 import { useTheme } from '../../ui/theme';
-import { Bar, ColorChoice, Hint } from './Bar';
+import { Bar, ColorChoice, Group, Hint } from './Bar';
 import { INKS, MARKERS, PEN_WIDTHS } from './kit';
 import type { Annotate } from './use-annotate';
 
@@ -68,18 +68,20 @@ function PenOptions({ kit, changeKit }: Pick<Annotate, 'kit' | 'changeKit'>): Re
   return (
     <Bar>
       <ColorChoice colors={INKS} value={kit.ink} onChange={(ink) => changeKit({ tool: 'pen', ink })} />
-      <Swatches
-        label={t('annotate.width')}
-        options={widths}
-        value={kit.penWidth}
-        onChange={(penWidth) => changeKit({ tool: 'pen', penWidth })}
-      />
-      <IconButton
-        icon={Eraser}
-        label={t('annotate.tools.eraser')}
-        isOn={isErasing}
-        onPress={() => changeKit({ tool: isErasing ? 'pen' : 'eraser' })}
-      />
+      <Group>
+        <Swatches
+          label={t('annotate.width')}
+          options={widths}
+          value={kit.penWidth}
+          onChange={(penWidth) => changeKit({ tool: 'pen', penWidth })}
+        />
+        <IconButton
+          icon={Eraser}
+          label={t('annotate.tools.eraser')}
+          isOn={isErasing}
+          onPress={() => changeKit({ tool: isErasing ? 'pen' : 'eraser' })}
+        />
+      </Group>
     </Bar>
   );
 }

@@ -3,7 +3,6 @@ import { useMutation } from '@tanstack/react-query';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { DocumentCard } from '../../documents/DocumentCard';
 import { useDocument, useDocuments } from '../../documents/use-documents';
 import { describeError } from '../../i18n/describe-error';
@@ -14,10 +13,9 @@ import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Notice } from '../../ui/Notice';
 import { Section, SwitchRow } from '../../ui/Row';
-import { FormScreen, Screen } from '../../ui/Screen';
+import { ActionBar, FormScreen, Screen } from '../../ui/Screen';
 import { moved, SortableGrid } from '../../ui/SortableGrid';
 import { Text } from '../../ui/Text';
-import { space } from '../../ui/theme';
 import { prepareConversion } from './conversion';
 import { TargetPicker } from './TargetPicker';
 import { useSheets, type SheetChoice } from './use-sheets';
@@ -59,7 +57,7 @@ export function ConvertScreen({ route }: ScreenProps<'Convert'>): ReactNode {
   }
   const pictures = [first, ...others];
   return (
-    <Screen title={t('convert.title')} bottom={<View style={styles.action}>{button}</View>}>
+    <Screen title={t('convert.title')} isNarrow bottom={<ActionBar>{button}</ActionBar>}>
       <SortableGrid
         items={pictures}
         keyOf={({ id }) => id}
@@ -103,5 +101,3 @@ function SheetSwitches({ all, chosen, choose, error }: SheetChoice): ReactNode {
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ action: { paddingHorizontal: space.l, paddingVertical: space.m } });

@@ -14,6 +14,7 @@ import { runJob } from '../../jobs/use-job';
 import { useFolio } from '../../shell/folio-context';
 import { useAppNavigation, type ScreenProps } from '../../shell/routes';
 import { Button } from '../../ui/Button';
+import { ButtonPair } from '../../ui/ButtonPair';
 import { Fact } from '../../ui/Fact';
 import { Row, Section } from '../../ui/Row';
 import { FormScreen } from '../../ui/Screen';
@@ -63,14 +64,14 @@ function CheckForm({ document, paragraphs }: { document: Document; paragraphs: P
   }
 
   const buttons = (
-    <>
-      <Button label={t('finalCheck.check')} onPress={() => folio.attempt(() => check(false))} />
+    <ButtonPair>
       <Button
         kind="secondary"
         label={t('finalCheck.checkOnDevice')}
         onPress={() => folio.attempt(() => check(true))}
       />
-    </>
+      <Button label={t('finalCheck.check')} onPress={() => folio.attempt(() => check(false))} />
+    </ButtonPair>
   );
   return (
     <FormScreen title={t('finalCheck.title')} action={buttons}>

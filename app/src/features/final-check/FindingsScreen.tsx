@@ -21,7 +21,7 @@ export function FindingsScreen({ route, navigation }: ScreenProps<'Findings'>): 
   const note = t(isPartial ? 'finalCheck.partial' : 'finalCheck.complete');
 
   return (
-    <Screen title={t('finalCheck.findings', { count: findings.length })} ground="surface">
+    <Screen title={t('finalCheck.findings', { count: findings.length })} ground="surface" isNarrow>
       {findings.length === 0 ? (
         <Empty icon={CircleCheck} title={t('finalCheck.none')} message={note} />
       ) : (

@@ -5,12 +5,11 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { TextButton } from '../../ui/Button';
+import { IconButton, TextButton } from '../../ui/Button';
 import { FittedBox, type BoxSize } from '../../ui/FittedBox';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { space } from '../../ui/theme';
-import { Toolbar } from '../../ui/Toolbar';
 import { useStep } from '../../ui/use-step';
 import { boxBetween } from './black-box';
 import { aspectOf } from './id-shape';
@@ -37,8 +36,12 @@ export function BlackOutScreen({ side, kind, onChange, onDone }: BlackOutScreenP
   return (
     <Screen
       title={t('idCopy.blackOut')}
-      headerActions={<TextButton label={t('done')} onPress={onDone} />}
-      bottom={<Toolbar commands={[undo]} />}
+      headerActions={
+        <>
+          <IconButton {...undo} />
+          <TextButton label={t('done')} onPress={onDone} />
+        </>
+      }
     >
       <View style={styles.content}>
         <Notice message={t('idCopy.blackOutHint')} />

@@ -8,9 +8,9 @@ import type { Document } from '../../documents/document';
 import { DocumentRow } from '../../documents/DocumentRow';
 import { DAYS_IN_TRASH, daysUntilGone } from '../../documents/trash';
 import { useFolio } from '../../shell/folio-context';
-import { TextButton } from '../../ui/Button';
+import { Button } from '../../ui/Button';
 import { CommandSheet } from '../../ui/CommandSheet';
-import { Screen } from '../../ui/Screen';
+import { ActionBar, Screen } from '../../ui/Screen';
 import { Empty } from '../../ui/States';
 import { Text } from '../../ui/Text';
 
@@ -46,7 +46,15 @@ export function RecentlyDeletedScreen(): ReactNode {
     <Screen
       title={t('library.trash.title')}
       ground="surface"
-      bottom={<TextButton label={t('library.trash.deleteAll')} onPress={() => deleteForGood(deleted)} />}
+      bottom={
+        <ActionBar>
+          <Button
+            kind="destructive"
+            label={t('library.trash.deleteAll')}
+            onPress={() => deleteForGood(deleted)}
+          />
+        </ActionBar>
+      }
     >
       <FlashList
         data={deleted}

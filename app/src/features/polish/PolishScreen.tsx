@@ -94,6 +94,7 @@ function ParagraphChoice({
   return (
     <Screen
       title={t('polish.title')}
+      isNarrow
       bottom={
         <ActionBar>
           <Button label={label} disabled={chosen.size === 0} onPress={() => folio.attempt(polish)} />

@@ -8,6 +8,8 @@ import { radius, space, useTheme } from '../../ui/theme';
 import { wordDiff } from './rewording';
 import { changesNumber, type PolishSuggestion } from './suggestions';
 
+const THIN_SPACE = '\u2009';
+
 interface SuggestionCardProps {
   suggestion: PolishSuggestion;
   onDecide: (decision: PolishSuggestion['decision']) => void;
@@ -28,6 +30,7 @@ export function SuggestionCard({ suggestion, onDecide }: SuggestionCardProps): R
               <Text color="danger" style={[styles.removed, { backgroundColor: colors.dangerFill }]}>
                 {before}
               </Text>
+              {before !== '' && after !== '' && THIN_SPACE}
               <Text color="success" style={[styles.added, { backgroundColor: colors.successFill }]}>
                 {after}
               </Text>

@@ -10,6 +10,7 @@ import { useJob } from '../../jobs/use-job';
 import { useFolio } from '../../shell/folio-context';
 import type { ScreenProps } from '../../shell/routes';
 import { Button } from '../../ui/Button';
+import { ButtonPair } from '../../ui/ButtonPair';
 import { Notice } from '../../ui/Notice';
 import { ActionBar, Screen } from '../../ui/Screen';
 import { Empty } from '../../ui/States';
@@ -51,22 +52,24 @@ export function SuggestionsScreen({ route }: ScreenProps<'PolishSuggestions'>): 
   }
   const buttons = (
     <ActionBar>
-      {suggestions.some(isLeftForAcceptAll) && (
+      <ButtonPair>
+        {suggestions.some(isLeftForAcceptAll) && (
+          <Button
+            kind="secondary"
+            label={t('polish.acceptAll')}
+            onPress={() => attempt(() => keep(withAllAccepted(suggestions)))}
+          />
+        )}
         <Button
-          kind="secondary"
-          label={t('polish.acceptAll')}
-          onPress={() => attempt(() => keep(withAllAccepted(suggestions)))}
+          label={t('editing.saveCopy')}
+          disabled={accepted.length === 0}
+          onPress={() => attempt(saveCopy)}
         />
-      )}
-      <Button
-        label={t('editing.saveCopy')}
-        disabled={accepted.length === 0}
-        onPress={() => attempt(saveCopy)}
-      />
+      </ButtonPair>
     </ActionBar>
   );
   return (
-    <Screen title={t('polish.suggestions')} bottom={buttons}>
+    <Screen title={t('polish.suggestions')} bottom={buttons} isNarrow>
       <FlashList
         data={suggestions}
         contentContainerStyle={styles.list}

@@ -24,7 +24,7 @@ export function LicencesScreen(): ReactNode {
   const [open, setOpen] = useState<Licence>();
 
   return (
-    <Screen title={t('settings.licences.title')} ground="surface">
+    <Screen title={t('settings.licences.title')} ground="surface" isNarrow>
       {licences.isPending && <Busy label={t('opening')} />}
       {licences.isError && <Failed error={licences.error} onRetry={() => void licences.refetch()} />}
       {licences.isSuccess && (

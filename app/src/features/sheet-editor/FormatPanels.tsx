@@ -11,14 +11,14 @@ import AlignLeft from 'lucide-react-native/icons/text-align-start';
 import Underline from 'lucide-react-native/icons/underline';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useLocale } from '../../i18n/use-locale';
 import { useFolio } from '../../shell/folio-context';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Chips } from '../../ui/Choices';
 import { Row, SwitchRow } from '../../ui/Row';
 import { StepperRow } from '../../ui/StepperRow';
-import { Swatches } from '../../ui/Swatches';
+import { SwatchRow } from '../../ui/Swatches';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import type { Workbench } from './use-sheet-editor';
@@ -125,7 +125,9 @@ export function CellPanel({ workbench }: PanelProps): ReactNode {
     <>
       <ButtonRow commands={alignments} />
       <Colors of="fill" workbench={workbench} />
-      <Caption label={t('sheetEditor.borders')} />
+      <Text variant="detail" color="mutedText" aria-hidden style={styles.caption}>
+        {t('sheetEditor.borders')}
+      </Text>
       <Chips
         label={t('sheetEditor.borders')}
         options={BORDER_STYLES.map((style) => ({
@@ -194,14 +196,6 @@ export function NumberPanel({ workbench: { state, format } }: PanelProps): React
   );
 }
 
-function Caption({ label }: { label: string }): ReactNode {
-  return (
-    <Text variant="detail" color="mutedText" style={styles.caption}>
-      {label}
-    </Text>
-  );
-}
-
 function Colors({ of, workbench: { state, format } }: PanelProps & { of: keyof typeof PALETTES }): ReactNode {
   const { t } = useTranslation();
   const label = t(`sheetEditor.${of}`);
@@ -211,21 +205,15 @@ function Colors({ of, workbench: { state, format } }: PanelProps & { of: keyof t
     label: t(`sheetEditor.colors.${name}`),
   }));
   return (
-    <>
-      <Caption label={label} />
-      <View style={styles.swatches}>
-        <Swatches
-          label={label}
-          options={options}
-          value={state.cell.format[of]}
-          onChange={(color) => format({ [of]: color })}
-        />
-      </View>
-    </>
+    <SwatchRow
+      label={label}
+      options={options}
+      value={state.cell.format[of]}
+      onChange={(color) => format({ [of]: color })}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   caption: { paddingHorizontal: space.l, paddingTop: space.xs },
-  swatches: { paddingHorizontal: space.s },
 });

@@ -1,14 +1,13 @@
 import { sheetEditorEngine, sheetNameFault } from '@folio/contract/engine/sheet-editor';
 import Plus from 'lucide-react-native/icons/plus';
-import Redo from 'lucide-react-native/icons/redo-2';
 import Search from 'lucide-react-native/icons/search';
-import Undo from 'lucide-react-native/icons/undo-2';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDocument } from '../../documents/use-documents';
 import { useRetiringBlank } from '../../editing/blank-document';
 import { EditorScreen } from '../../editing/EditorScreen';
+import { HistoryButtons } from '../../editing/HistoryButtons';
 import type { EnginePage } from '../../engine/engine-page';
 import { useFind } from '../../engine/use-find';
 import { useFolio } from '../../shell/folio-context';
@@ -50,24 +49,14 @@ export function SheetEditorScreen({ route }: ScreenProps<'SheetEditor'>): ReactN
 }
 
 function History({ workbench: { state, entry, call } }: { workbench: Workbench }): ReactNode {
-  const { t } = useTranslation();
   const { attempt } = useFolio();
   const isTyping = entry !== undefined;
   return (
-    <>
-      <IconButton
-        icon={Undo}
-        label={t('undo')}
-        disabled={isTyping || !state.canUndo}
-        onPress={() => attempt(() => call('undo', {}))}
-      />
-      <IconButton
-        icon={Redo}
-        label={t('redo')}
-        disabled={isTyping || !state.canRedo}
-        onPress={() => attempt(() => call('redo', {}))}
-      />
-    </>
+    <HistoryButtons
+      canUndo={!isTyping && state.canUndo}
+      canRedo={!isTyping && state.canRedo}
+      onStep={(step) => attempt(() => call(step, {}))}
+    />
   );
 }
 

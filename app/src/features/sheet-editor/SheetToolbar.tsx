@@ -15,18 +15,16 @@ import Table from 'lucide-react-native/icons/table';
 import Type from 'lucide-react-native/icons/type';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions } from 'react-native';
 import type { Folio } from '../../shell/folio';
 import { useFolio } from '../../shell/folio-context';
 import type { Command } from '../../ui/command';
+import { FormatPanel } from '../../ui/FormatPanel';
 import { PromptSheet } from '../../ui/PromptSheet';
 import { Toolbar } from '../../ui/Toolbar';
-import { useBackButton } from '../../ui/use-back-button';
 import { useMenus } from '../../ui/use-menus';
 import { CellPanel, FontPanel, NumberPanel } from './FormatPanels';
 import type { Workbench } from './use-sheet-editor';
 
-/** They open above the toolbar and not in a sheet, so that the cells stay in view and in reach. */
 const PANELS = [
   { name: 'font', icon: Type, Panel: FontPanel },
   { name: 'cell', icon: PaintBucket, Panel: CellPanel },
@@ -38,10 +36,9 @@ export function SheetToolbar({ workbench }: { workbench: Workbench }): ReactNode
   const { t } = useTranslation();
   const folio = useFolio();
   const { menu, openMenu } = useMenus();
-  const { height } = useWindowDimensions();
   const [open, setOpen] = useState<(typeof PANELS)[number]>();
   const [isRenaming, setIsRenaming] = useState(false);
-  useBackButton(open && (() => setOpen(undefined)));
+
   const rename = { icon: Pencil, label: t('sheetEditor.renameSheet'), onPress: () => setIsRenaming(true) };
   const commands = [
     ...menu(Scissors, t('edit'), contentCommands(folio, workbench)),
@@ -56,9 +53,9 @@ export function SheetToolbar({ workbench }: { workbench: Workbench }): ReactNode
   return (
     <>
       {open && (
-        <ScrollView key={open.name} style={{ maxHeight: height * MAX_PANEL_SHARE }}>
+        <FormatPanel key={open.name} maxShare={MAX_PANEL_SHARE} onClose={() => setOpen(undefined)}>
           <open.Panel workbench={workbench} />
-        </ScrollView>
+        </FormatPanel>
       )}
       <Toolbar commands={commands} />
       {openMenu}

@@ -2,8 +2,8 @@ import { MAX_LABEL_CHARS, type OutlineSlide } from '@folio/contract/relay/ai-res
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { TextField } from '../../ui/TextField';
-import { space } from '../../ui/theme';
+import { TextField, type TextFieldProps } from '../../ui/TextField';
+import { space, TOUCH_TARGET, useTheme } from '../../ui/theme';
 
 interface SlideFieldsProps {
   number: number;
@@ -14,23 +14,24 @@ interface SlideFieldsProps {
 /** A field for each text that the slide's layout shows. */
 export function SlideFields({ number, slide, onChange }: SlideFieldsProps): ReactNode {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { layout, columns } = slide;
   const hasSubtitle = layout !== 'bullets' && layout !== 'twoColumn';
   const hasBullets = layout === 'bullets' || layout === 'closing';
   return (
-    <View style={styles.slide}>
-      <TextField
+    <View style={[styles.slide, { borderColor: colors.line }]}>
+      <LabelField
         label={t('slides.slideTitle', { number })}
         value={slide.title}
-        maxLength={MAX_LABEL_CHARS}
+
         onChangeText={(title) => onChange({ ...slide, title })}
         style={styles.title}
       />
       {hasSubtitle && (
-        <TextField
+        <LabelField
           label={t('slides.subtitle')}
           value={slide.subtitle}
-          maxLength={MAX_LABEL_CHARS}
+
           onChangeText={(subtitle) => onChange({ ...slide, subtitle })}
         />
       )}
@@ -45,10 +46,10 @@ export function SlideFields({ number, slide, onChange }: SlideFieldsProps): Reac
           });
         return (
           <Fragment key={index}>
-            <TextField
+            <LabelField
               label={t('slides.columnHeading', { number: index + 1 })}
               value={column.heading}
-              maxLength={MAX_LABEL_CHARS}
+
               onChangeText={(heading) => changeColumn({ heading })}
             />
             <BulletsField bullets={column.bullets} onChange={(bullets) => changeColumn({ bullets })} />
@@ -56,6 +57,21 @@ export function SlideFields({ number, slide, onChange }: SlideFieldsProps): Reac
         );
       })}
     </View>
+  );
+}
+
+/** One line of a slide, which wraps so that all of it can be checked. */
+function LabelField({ style, onChangeText, ...field }: TextFieldProps): ReactNode {
+  return (
+    <TextField
+      {...field}
+      multiline
+      submitBehavior="blurAndSubmit"
+      returnKeyType="done"
+      maxLength={MAX_LABEL_CHARS}
+      onChangeText={(text) => onChangeText?.(text.replace(/\n/g, ' '))}
+      style={[styles.label, style]}
+    />
   );
 }
 
@@ -77,4 +93,8 @@ function BulletsField({
   );
 }
 
-const styles = StyleSheet.create({ slide: { gap: space.s }, title: { fontWeight: '600' } });
+const styles = StyleSheet.create({
+  slide: { gap: space.s, paddingTop: space.l, borderTopWidth: StyleSheet.hairlineWidth },
+  label: { minHeight: TOUCH_TARGET },
+  title: { fontWeight: '600' },
+});

@@ -36,7 +36,7 @@ export function ThemePicker({
           onPress={() => onChange(name)}
           style={styles.theme}
         >
-          <View style={[styles.picture, { borderColor: name === theme ? colors.accent : 'transparent' }]}>
+          <View style={[styles.picture, { borderColor: name === theme ? colors.accent : colors.line }]}>
             <CoverPicture theme={SLIDE_THEMES[name]} />
           </View>
           <Text variant="caption" color={name === theme ? 'accent' : 'mutedText'}>
@@ -91,6 +91,6 @@ function CoverPicture({ theme: { cover, colors, isCentred } }: { theme: SlideThe
 const styles = StyleSheet.create({
   themes: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: space.s },
   heading: { width: '100%' },
-  theme: { width: '32.5%', alignItems: 'center' },
+  theme: { width: '32%', gap: 2, alignItems: 'center' },
   picture: { width: '100%', aspectRatio: 1.68, padding: 2, borderWidth: 2, borderRadius: 6 },
 });

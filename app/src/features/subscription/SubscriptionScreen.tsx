@@ -16,6 +16,7 @@ import { Row, Section } from '../../ui/Row';
 import { FormScreen } from '../../ui/Screen';
 import { InvoiceSection } from './InvoiceSection';
 import { ManageSections } from './ManageSections';
+import { MeterRow } from './MeterRow';
 
 export function SubscriptionScreen({ route, navigation }: ScreenProps<'Subscription'>): ReactNode {
   const { t } = useTranslation();
@@ -89,13 +90,11 @@ function MetersSection({ entitlement }: { entitlement: Entitlement }): ReactNode
   return (
     <Section title={t('subscription.thisMonth')} footer={footer}>
       {counters.map(({ feature, limit }) => (
-        <Row
+        <MeterRow
           key={feature}
           label={t(`subscription.meters.${feature}`)}
-          value={t('subscription.left', {
-            left: usesLeft(entitlement, feature).toLocaleString(locale),
-            limit: limit.toLocaleString(locale),
-          })}
+          left={usesLeft(entitlement, feature)}
+          limit={limit}
         />
       ))}
     </Section>

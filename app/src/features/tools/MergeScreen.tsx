@@ -4,7 +4,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { Document } from '../../documents/document';
 import { DocumentCard } from '../../documents/DocumentCard';
 import { DocumentPicker } from '../../documents/DocumentPicker';
@@ -15,10 +14,9 @@ import type { ScreenProps } from '../../shell/routes';
 import { Button, IconButton } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Notice } from '../../ui/Notice';
-import { Screen } from '../../ui/Screen';
+import { ActionBar, Screen } from '../../ui/Screen';
 import { moved, SortableGrid } from '../../ui/SortableGrid';
 import { Text } from '../../ui/Text';
-import { space } from '../../ui/theme';
 import { mergeObstacle, prepareMerge } from './merge';
 import { toggled } from './page-order';
 
@@ -40,15 +38,16 @@ export function MergeScreen({ route }: ScreenProps<'Merge'>): ReactNode {
   return (
     <Screen
       title={t('pdfTools.merge.title')}
+      isNarrow
       bottom={
-        <View style={styles.action}>
+        <ActionBar>
           <Button
             label={t('pdfTools.merge.title')}
             disabled={obstacle !== undefined}
             isBusy={merge.isPending}
             onPress={() => merge.mutate()}
           />
-        </View>
+        </ActionBar>
       }
     >
       <SortableGrid
@@ -110,5 +109,3 @@ function Explanations({ documents }: { documents: Document[] }): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({ action: { paddingHorizontal: space.l, paddingVertical: space.m } });

@@ -3,9 +3,10 @@ import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { TextButton } from '../../ui/Button';
+import { Button } from '../../ui/Button';
 import { Segments } from '../../ui/Choices';
 import { Row } from '../../ui/Row';
+import { ActionBar } from '../../ui/Screen';
 import { Sheet } from '../../ui/Sheet';
 import { space } from '../../ui/theme';
 import { PageGrid } from './PageGrid';
@@ -61,7 +62,9 @@ export function PagesSheet({ documentId, viewer, onAskForNumber, onClose }: Page
           )}
         />
       )}
-      <TextButton label={t('viewer.goToPage')} onPress={onAskForNumber} />
+      <ActionBar>
+        <Button kind="secondary" label={t('viewer.goToPage')} onPress={onAskForNumber} />
+      </ActionBar>
     </Sheet>
   );
 }

@@ -14,7 +14,7 @@ import { Button } from '../../ui/Button';
 import type { Command } from '../../ui/command';
 import { CommandSheet } from '../../ui/CommandSheet';
 import { PromptSheet } from '../../ui/PromptSheet';
-import { Sheet } from '../../ui/Sheet';
+import { Sheet, SheetRows } from '../../ui/Sheet';
 import { StepperRow } from '../../ui/StepperRow';
 import { tableCommands } from './commands';
 import { linkAddress } from './link-address';
@@ -113,16 +113,18 @@ function NewTableSheet({ tools, onShow }: SheetProps): ReactNode {
   }
   return (
     <Sheet title={t('wordEditor.table')} onClose={() => onShow(undefined)}>
-      {(['rows', 'columns'] as const).map((which) => (
-        <StepperRow
-          key={which}
-          label={t(`wordEditor.${which}`)}
-          steps={TABLE_SIZES}
-          value={size[which]}
-          valueText={String(size[which])}
-          onChange={(count) => setSize({ ...size, [which]: count })}
-        />
-      ))}
+      <SheetRows>
+        {(['rows', 'columns'] as const).map((which) => (
+          <StepperRow
+            key={which}
+            label={t(`wordEditor.${which}`)}
+            steps={TABLE_SIZES}
+            value={size[which]}
+            valueText={String(size[which])}
+            onChange={(count) => setSize({ ...size, [which]: count })}
+          />
+        ))}
+      </SheetRows>
       <Button label={t('wordEditor.insertTable')} onPress={insert} />
     </Sheet>
   );

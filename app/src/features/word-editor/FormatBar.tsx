@@ -7,12 +7,12 @@ import Search from 'lucide-react-native/icons/search';
 import Table from 'lucide-react-native/icons/table';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardEvents, useKeyboardState } from 'react-native-keyboard-controller';
 import { IconButton } from '../../ui/Button';
 import type { Command } from '../../ui/command';
+import { FormatPanel } from '../../ui/FormatPanel';
 import { useTheme } from '../../ui/theme';
-import { useBackButton } from '../../ui/use-back-button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { listCommands, switchCommands } from './commands';
 import { EditorSheet, type SheetName } from './EditorSheet';
@@ -28,6 +28,7 @@ const PANEL_SHARE_OF_SCREEN = 0.38;
 /** The toolbar above the keyboard, with the panels and sheets that it opens. */
 export function FormatBar({ tools, onFind }: { tools: WordTools; onFind: () => void }): ReactNode {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const [panel, setPanel] = useState<PanelName>();
   const [sheet, setSheet] = useState<SheetName>();
   const isTyping = useKeyboardState(({ isVisible }) => isVisible);
@@ -43,13 +44,14 @@ export function FormatBar({ tools, onFind }: { tools: WordTools; onFind: () => v
     onPress: () => show(panel === name ? undefined : name),
   });
   const table = { icon: Table, label: t('wordEditor.rowsAndColumns'), onPress: () => setSheet('table') };
+  // What a narrow phone scrolls out of sight is in the panels too.
   const commands = [
-    ...switchCommands(t, tools).slice(0, 3),
     panelCommand('textFormat', Letters),
     panelCommand('paragraphFormat', Pilcrow),
     { icon: Plus, label: t('wordEditor.insert'), onPress: () => setSheet('insert') },
     ...(tools.selection.isInTable ? [table] : []),
     { icon: Search, label: t('wordEditor.findAndReplace'), onPress: onFind },
+    ...switchCommands(t, tools).slice(0, 3),
     ...listCommands(t, tools),
   ];
 
@@ -58,11 +60,13 @@ export function FormatBar({ tools, onFind }: { tools: WordTools; onFind: () => v
       <ItemBar tools={tools} onEditLink={() => setSheet('link')} />
       <View role="toolbar" style={styles.bar}>
         <ButtonRow commands={commands} />
-        <IconButton
-          icon={isTyping ? KeyboardOff : KeyboardIcon}
-          label={t(isTyping ? 'wordEditor.hideKeyboard' : 'wordEditor.showKeyboard')}
-          onPress={() => show(isTyping ? undefined : 'keyboard')}
-        />
+        <View style={[styles.keyboard, { borderColor: colors.line }]}>
+          <IconButton
+            icon={isTyping ? KeyboardOff : KeyboardIcon}
+            label={t(isTyping ? 'wordEditor.hideKeyboard' : 'wordEditor.showKeyboard')}
+            onPress={() => show(isTyping ? undefined : 'keyboard')}
+          />
+        </View>
       </View>
       {panel && (
         <Panel key={panel} onClose={() => setPanel(undefined)}>
@@ -80,24 +84,19 @@ export function FormatBar({ tools, onFind }: { tools: WordTools; onFind: () => v
 
 /** Stands in the keyboard's place, so that the text stays in sight while it is formatted. */
 function Panel({ onClose, children }: { onClose: () => void; children: ReactNode }): ReactNode {
-  const { colors } = useTheme();
-  const { height } = useWindowDimensions();
-  useBackButton(onClose);
   useEffect(() => {
     const subscription = KeyboardEvents.addListener('keyboardWillShow', onClose);
     return () => subscription.remove();
   }, [onClose]);
 
   return (
-    <ScrollView
-      style={[styles.panel, { maxHeight: height * PANEL_SHARE_OF_SCREEN, borderColor: colors.line }]}
-    >
+    <FormatPanel maxShare={PANEL_SHARE_OF_SCREEN} onClose={onClose}>
       {children}
-    </ScrollView>
+    </FormatPanel>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center' },
-  panel: { flexGrow: 0, borderTopWidth: StyleSheet.hairlineWidth },
+  keyboard: { borderLeftWidth: StyleSheet.hairlineWidth },
 });

@@ -2,6 +2,7 @@ import Outdent from 'lucide-react-native/icons/list-indent-decrease';
 import Indent from 'lucide-react-native/icons/list-indent-increase';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../i18n/use-locale';
 import { Row } from '../../ui/Row';
 import { StepperRow } from '../../ui/StepperRow';
@@ -26,14 +27,20 @@ export function ParagraphPanel({
   const style = choices.styles.find(({ id }) => id === selection.styleId);
   return (
     <>
-      <ButtonRow
-        commands={[
-          ...alignmentCommands(t, tools),
-          ...listCommands(t, tools),
-          { icon: Outdent, label: t('wordEditor.outdent'), onPress: () => run({ type: 'indent', step: -1 }) },
-          { icon: Indent, label: t('wordEditor.indent'), onPress: () => run({ type: 'indent', step: 1 }) },
-        ]}
-      />
+      <View style={styles.buttons}>
+        <ButtonRow commands={alignmentCommands(t, tools)} />
+        <ButtonRow
+          commands={[
+            ...listCommands(t, tools),
+            {
+              icon: Outdent,
+              label: t('wordEditor.outdent'),
+              onPress: () => run({ type: 'indent', step: -1 }),
+            },
+            { icon: Indent, label: t('wordEditor.indent'), onPress: () => run({ type: 'indent', step: 1 }) },
+          ]}
+        />
+      </View>
       {choices.styles.length > 0 && (
         <Row
           label={t('wordEditor.style')}
@@ -58,3 +65,5 @@ export function ParagraphPanel({
     </>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { flexDirection: 'row', flexWrap: 'wrap' } });

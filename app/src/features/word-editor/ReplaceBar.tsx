@@ -1,6 +1,5 @@
 import { wordEditorEngine } from '@folio/contract/engine/word-editor';
 import CaseSensitive from 'lucide-react-native/icons/case-sensitive';
-import Replace from 'lucide-react-native/icons/replace';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -42,7 +41,8 @@ export function ReplaceBar({ page, onClose }: { page: EnginePage; onClose: () =>
       <FindBar {...find} onClose={close} />
       <View style={styles.bar}>
         <SearchField
-          icon={Replace}
+          hasIcon={false}
+          maxFontSizeMultiplier={1.3}
           label={t('wordEditor.replaceWith')}
           value={text}
           onChangeText={setText}

@@ -1,13 +1,10 @@
 import { HIGHLIGHTS } from '@folio/contract/engine/word-editor';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../i18n/use-locale';
 import { Row } from '../../ui/Row';
 import { StepperRow } from '../../ui/StepperRow';
-import { Swatches } from '../../ui/Swatches';
-import { Text } from '../../ui/Text';
-import { space } from '../../ui/theme';
+import { SwatchRow } from '../../ui/Swatches';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { switchCommands } from './commands';
 import type { WordTools } from './use-word-editor';
@@ -22,7 +19,6 @@ const PALETTES = {
     ['orange', '#ED7D31'],
     ['green', '#00803C'],
     ['blue', '#0070C0'],
-    ['purple', '#7030A0'],
     ['white', '#FFFFFF'],
   ],
   highlight: [
@@ -61,24 +57,18 @@ export function TextPanel({
         onChange={(points) => run({ type: 'size', points })}
       />
       {(['color', 'highlight'] as const).map((type) => (
-        <View key={type} style={styles.palette}>
-          <Text variant="detail" color="mutedText" aria-hidden>
-            {t(`wordEditor.${type}`)}
-          </Text>
-          <Swatches
-            label={t(`wordEditor.${type}`)}
-            options={PALETTES[type].map(([name, value]) => ({
-              value,
-              color: value ?? WITHOUT_COLOR[type],
-              label: t(`wordEditor.colors.${name}`),
-            }))}
-            value={selection[type]}
-            onChange={(color) => run({ type, color })}
-          />
-        </View>
+        <SwatchRow
+          key={type}
+          label={t(`wordEditor.${type}`)}
+          options={PALETTES[type].map(([name, value]) => ({
+            value,
+            color: value ?? WITHOUT_COLOR[type],
+            label: t(`wordEditor.colors.${name}`),
+          }))}
+          value={selection[type]}
+          onChange={(color) => run({ type, color })}
+        />
       ))}
     </>
   );
 }
-
-const styles = StyleSheet.create({ palette: { paddingHorizontal: space.l, paddingVertical: space.s } });

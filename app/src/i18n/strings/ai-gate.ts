@@ -44,7 +44,7 @@ export const aiGate = strings({
     suggestion: 'Was die KI schreibt, ist ein Vorschlag. Bitte prüfen Sie ihn.',
     whatLeaves: 'Text, der das Telefon verlässt',
     characters: '{{characters}} Zeichen',
-    uses: 'Verbraucht {{cost}}; diesen Monat übrig: {{left}}',
+    uses: 'Verbraucht {{cost}}; diesen Monat übrig:\u00a0{{left}}',
     agree: 'Zustimmen',
     notNow: 'Jetzt nicht',
     offline: 'Sie sind offline – KI braucht eine Verbindung',

@@ -30,6 +30,7 @@ export const subscription = strings({
     yourPlan: 'Your plan',
     thisMonth: 'AI uses this month',
     left: '{{left}} of {{limit}} left',
+    notIncluded: 'Not included',
     resets: 'Resets on {{date}}. Failed and cancelled jobs don’t count. A page is {{characters}} characters.',
     plans: {
       title: 'Plans',
@@ -118,6 +119,7 @@ export const subscription = strings({
     yourPlan: 'Ihr Tarif',
     thisMonth: 'KI-Nutzung in diesem Monat',
     left: '{{left}} von {{limit}} übrig',
+    notIncluded: 'Nicht enthalten',
     resets:
       'Wird am {{date}} zurückgesetzt. Fehlgeschlagene und abgebrochene Aufträge zählen nicht. Eine Seite sind {{characters}} Zeichen.',
     plans: {

@@ -11,7 +11,7 @@ import { useFolio } from '../../../shell/folio-context';
 import { Button, IconButton } from '../../../ui/Button';
 import { Screen } from '../../../ui/Screen';
 import { Empty } from '../../../ui/States';
-import { MAX_CONTENT_WIDTH, space } from '../../../ui/theme';
+import { space } from '../../../ui/theme';
 import { Toolbar } from '../../../ui/Toolbar';
 import { LiveView } from './LiveView';
 import { pickPhotos, takePhoto, type KeepPhoto } from './photos';
@@ -102,13 +102,7 @@ export function CameraScreen({
 }
 
 const styles = StyleSheet.create({
-  controls: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
-    gap: space.m,
-    padding: space.m,
-  },
+  controls: { gap: space.m, padding: space.m },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.s },
   beside: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useFolio } from '../../../shell/folio-context';
 import { TextButton } from '../../../ui/Button';
 import { Screen } from '../../../ui/Screen';
@@ -12,6 +12,8 @@ import { useStep } from '../../../ui/use-step';
 import { PageThumbnail } from '../PageThumbnail';
 import { useScan } from '../use-scan';
 
+const LEAST_TILE_WIDTH = 115;
+
 interface OrderScreenProps {
   onOpenPage: (index: number) => void;
   onDone: () => void;
@@ -22,6 +24,7 @@ export function OrderScreen({ onOpenPage, onDone }: OrderScreenProps): ReactNode
   const { t } = useTranslation();
   const { attempt } = useFolio();
   const { scan, pages } = useScan();
+  const { width } = useWindowDimensions();
   useStep(onDone);
 
   function open(index: number): void {
@@ -34,7 +37,7 @@ export function OrderScreen({ onOpenPage, onDone }: OrderScreenProps): ReactNode
       <SortableGrid
         items={pages}
         keyOf={({ id }) => id}
-        columns={3}
+        columns={Math.floor(width / LEAST_TILE_WIDTH)}
         header={
           <Text variant="detail" color="mutedText">
             {t('scanner.reorderHint')}

@@ -1,15 +1,13 @@
 import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { MAX_NAME_LENGTH } from '../../../documents/names';
 import { useFolio } from '../../../shell/folio-context';
 import { useAppNavigation } from '../../../shell/routes';
 import { Button } from '../../../ui/Button';
 import { SwitchRow } from '../../../ui/Row';
-import { Sheet } from '../../../ui/Sheet';
+import { Sheet, SheetRows } from '../../../ui/Sheet';
 import { TextField } from '../../../ui/TextField';
-import { space } from '../../../ui/theme';
 import { useScan } from '../use-scan';
 import { saveScan, suggestName } from './save-scan';
 
@@ -54,14 +52,14 @@ function SaveForm({ onSave }: { onSave: (name: string | Promise<string>) => void
         maxLength={MAX_NAME_LENGTH}
         selectTextOnFocus
       />
-      <View style={styles.edgeToEdge}>
+      <SheetRows>
         <SwitchRow
           label={t('scanner.recognize.label')}
           detail={t('scanner.recognize.detail')}
           isOn={ocr}
           onChange={(isOn) => folio.attempt(() => scan.change({ ocr: isOn }))}
         />
-      </View>
+      </SheetRows>
       <Button
         label={t('scanner.savePdf')}
         onPress={() => onSave(typedName?.trim() || queries.fetchQuery(suggestion))}
@@ -69,5 +67,3 @@ function SaveForm({ onSave }: { onSave: (name: string | Promise<string>) => void
     </>
   );
 }
-
-const styles = StyleSheet.create({ edgeToEdge: { marginHorizontal: -space.l } });
