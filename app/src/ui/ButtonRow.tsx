@@ -21,5 +21,5 @@ export function ButtonRow({ commands }: { commands: Command[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexGrow: 1, justifyContent: 'space-between', gap: 1, padding: space.xs },
+  buttons: { flexGrow: 1, justifyContent: 'space-around', gap: 1, padding: space.xs },
 });

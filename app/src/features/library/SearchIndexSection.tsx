@@ -10,12 +10,15 @@ export function SearchIndexSection(): ReactNode {
   const { waitingCount: count } = useStore(search.state);
   return (
     <Section title={t('library.index.title')} footer={t('library.index.explanation')}>
-      <Row
-        label={t('library.index.rebuild')}
-        detail={count > 0 ? t('library.index.waiting', { count }) : t('library.index.upToDate')}
-        disabled={count > 0}
-        onPress={() => attempt(() => search.rebuild())}
-      />
+      {count > 0 ? (
+        <Row label={t('library.index.waiting', { count })} />
+      ) : (
+        <Row
+          label={t('library.index.rebuild')}
+          detail={t('library.index.upToDate')}
+          onPress={() => attempt(() => search.rebuild())}
+        />
+      )}
     </Section>
   );
 }

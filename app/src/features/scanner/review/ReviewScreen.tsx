@@ -50,7 +50,7 @@ export function ReviewScreen({ navigation }: ScreenProps<'ScanReview'>): ReactNo
   if (step === 'order') return <OrderScreen onOpenPage={setIndex} onDone={endStep} />;
   if (step === 'corners') {
     const keepCrop = (crop: ScanPage['crop']): void => {
-      change({ crop });
+      if (crop !== page.crop) change({ crop });
       endStep();
     };
     return <CornersScreen photoPath={page.imagePath} crop={page.crop} onDone={keepCrop} />;
