@@ -50,6 +50,8 @@ test('a contract is translated, polished, checked, corrected and protected', asy
 
   await tapEach('KI', 'Schlussprüfung', 'Mit KI prüfen', /^Im Text steht €12,448.50/, 'Bearbeiten');
   await surface().locator('[contenteditable=true]').getByText('12,448.50').waitFor();
+  await tap('Tastatur einblenden');
+  await surface().locator('.ProseMirror-focused').waitFor();
   await page.keyboard.type('€12,484.50');
   await tap('Speichern');
   await showing(/\(bearbeitet\)$/);
