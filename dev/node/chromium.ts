@@ -10,6 +10,19 @@ const COMMANDS = [
   '/Applications/Chromium.app/Contents/MacOS/Chromium',
 ];
 
+const UNWANTED_FEATURES = [
+  // Even without a window, Chromium would load two pages for the address bar of every tab.
+  ...['PreloadTopChromeWebUI', 'InitialWebUI', 'WebUIOmniboxPopup', 'WebUIOmniboxAimPopup'],
+  // This list replaces Playwright's own, which keeps Chromium off the network and its input prompt.
+  ...['AimEnabled', 'MediaRouter', 'NetworkTimeServiceQuerying', 'OptimizationHints', 'PreconnectToSearch'],
+  ...[
+    'AvoidUnnecessaryBeforeUnloadCheckSync',
+    'DestroyProfileOnBrowserClose',
+    'HttpsUpgrades',
+    'PaintHolding',
+  ],
+];
+
 export const PHONE_SCREEN = {
   viewport: { width: 390, height: 844 },
   deviceScaleFactor: 2,
@@ -21,7 +34,10 @@ export function launchChromium(): Promise<Browser> {
   const executablePath =
     process.env.CHROMIUM ?? COMMANDS.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
   if (!executablePath) throw new Error('Chromium was not found. Install it, or set CHROMIUM to its path.');
-  return chromium.launch({ executablePath, args: ['--disable-gpu'] });
+  return chromium.launch({
+    executablePath,
+    args: ['--disable-gpu', `--disable-features=${UNWANTED_FEATURES.join()}`],
+  });
 }
 
 export interface ChromiumWebView extends WebViewHandle {
