@@ -1,7 +1,7 @@
 import { FolioError } from '@folio/contract/errors';
 import { asStored } from '../calculation/results';
 import { toDigits } from '../formulas/convert';
-import { loadLibrary } from '../formulas/functions/index';
+import { loadLibrary } from '../formulas/functions/lazy-library';
 import { Matrix } from '../formulas/operands';
 import { localFormat } from '../locale/display';
 import { looksLikeForeignDecimal, parseTypedValue, TEXT_MARK, type TypedValue } from '../locale/typed-value';

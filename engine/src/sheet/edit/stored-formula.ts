@@ -1,6 +1,7 @@
 import { tokenTypes, type AstExpression, type Token } from '@borgar/fx/xlsx';
 import { FolioError } from '@folio/contract/errors';
-import { functionNamed, takesArgumentCount } from '../formulas/functions/index';
+import { functionNamed } from '../formulas/functions/index';
+import { loadedLibrary } from '../formulas/functions/lazy-library';
 import { parseFormula } from '../formulas/program';
 import { prefixFor, sheetNamesIn, splitPrefix } from '../formulas/references';
 import { storedTableReference } from '../formulas/table-references';
@@ -62,7 +63,7 @@ function requireValid(node: AstExpression): void {
   }
   const name =
     node.type === 'CallExpression' && node.callee.type === 'Identifier' ? node.callee.name.toUpperCase() : '';
-  if ('arguments' in node && !takesArgumentCount(name, node.arguments.length))
+  if ('arguments' in node && !loadedLibrary().takesArgumentCount(name, node.arguments.length))
     throw new FolioError('wrongArgumentCount');
 }
 

@@ -18,6 +18,7 @@ const validation =
 test.each([
   ['a cell', xlsx({ cells: { A1: formula('SUM(1,COS(1))', 0) } })],
   ['an argument', xlsx({ cells: { A1: formula('_xlfn.MAP(B1:B2,_xleta.COS)', 0) } })],
+  ['a subtotal', xlsx({ cells: { A1: formula('SUBTOTAL(7,B1:B2)', 0) } })],
   ['a name', xlsx({}, { names: { Angle: 'COS(1)' } })],
   ['a conditional format', xlsx({ after: rule('expression', '<formula>COS(1)</formula>') })],
   ['a data bar', xlsx({ after: rule('dataBar', '<dataBar><cfvo type="formula" val="COS(1)"/></dataBar>') })],

@@ -1,5 +1,6 @@
 import { allFormulas, type Workbook } from '../model/workbook';
-import { isOwnFunction, loadLibrary } from './functions/index';
+import { worksWithoutLibrary } from './functions/index';
+import { loadLibrary } from './functions/lazy-library';
 import { withoutFilePrefixes } from './program';
 
 /** A name that is called, or passed as a function. A match within quoted text only loads more than is needed. */
@@ -20,7 +21,7 @@ export function needsLibrary(workbook: Workbook): boolean {
 
 function namesOtherFunction(text: string): boolean {
   const names = text.match(FUNCTION_NAME) ?? [];
-  return names.some((name) => !isOwnFunction(name) && !isOwnFunction(withoutFilePrefixes(name)));
+  return names.some((name) => !worksWithoutLibrary(withoutFilePrefixes(name)));
 }
 
 function formulaTextsOf(workbook: Workbook): string[] {

@@ -5,7 +5,7 @@ import { referencesIn } from '../locate';
 import { Matrix, WRONG_VALUE, type Context, type Operand } from '../operands';
 import { AGGREGATES } from './aggregates';
 import type { Functions, PlainFunction } from './function';
-import { libraryFunction } from './library';
+import { loadedLibrary } from './lazy-library';
 
 /** By the number that SUBTOTAL and AGGREGATE take, from 1. */
 const OVER_ALL =
@@ -23,7 +23,7 @@ interface Omissions {
 
 function aggregateNumbered(number: number): PlainFunction {
   const name = [...OVER_ALL, ...WITH_RANK][number - 1] ?? '';
-  const found = AGGREGATES[name] ?? libraryFunction(name);
+  const found = AGGREGATES[name] ?? loadedLibrary().libraryFunction(name);
   if (!found) throw WRONG_VALUE;
   return found;
 }
