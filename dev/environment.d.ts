@@ -3,5 +3,6 @@ declare namespace NodeJS {
   interface ProcessEnv {
     APP_PORT?: string;
     CHROMIUM?: string;
+    PORT?: string;
   }
 }

@@ -39,3 +39,5 @@ export function documentFile(
 }
 
 export const emptyOutput = () => outputFolder(tempFolder());
+
+export { answer } from '@folio/app/src/engine/calls';

@@ -1,4 +1,4 @@
-import { nodeDatabases } from '@folio/dev/node/sql';
+import { nodeDatabases } from '@folio/test/app/stores';
 import { emptyDisk } from '@folio/test/app/disk';
 import { tempFolder } from '@folio/test/temp-folder';
 import fc from 'fast-check';

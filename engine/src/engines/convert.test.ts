@@ -1,4 +1,4 @@
-import { answer } from '@folio/app/src/engine/calls';
+import { answer } from '@folio/test/engine/page';
 import { convertEngine, type Target } from '@folio/contract/engine/convert';
 import { documentEngine } from '@folio/contract/engine/document';
 import { inputFile, type DocumentFile } from '@folio/contract/engine/files';

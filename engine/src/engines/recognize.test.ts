@@ -5,7 +5,7 @@ import { textOf } from '@folio/contract/engine/paragraphs';
 import { recognizeText, type RecognizedWord } from '@folio/contract/engine/recognition';
 import { recognizeEngine } from '@folio/contract/engine/recognize';
 import { scanEngine } from '@folio/contract/engine/scan';
-import { photoJpeg } from '@folio/dev/node/photos';
+import { photoJpeg } from '@folio/test/fixtures/photos';
 import { documentFile, emptyOutput, jobPage } from '@folio/test/engine/page';
 import { pdf } from '@folio/test/fixtures/pdf';
 import { readFileSync } from 'node:fs';

@@ -1,6 +1,5 @@
 import type { ScanFilter } from '@folio/contract/engine/scan';
-import { photoPixels } from '@folio/dev/node/photos';
-import { fillBox } from '@folio/dev/samples/photos/canvas';
+import { fillBox, photoPixels } from '@folio/test/fixtures/photos';
 import type { Scene } from '@folio/dev/samples/photos/photo';
 import { FULL_PAGE } from '@folio/test/fixtures/scenes';
 import { isBlurred } from './blur';

@@ -1,6 +1,5 @@
 import { WHOLE_PHOTO, type Quad } from '@folio/contract/engine/detect';
-import { trueCorners } from '@folio/dev/samples/photos/photo';
-import { RECEIPT } from '@folio/dev/samples/photos/sheets';
+import { RECEIPT, trueCorners } from '@folio/test/fixtures/photos';
 import fc from 'fast-check';
 import { A4 } from '../pages/paper';
 import { paperSizeFor } from './page-size';

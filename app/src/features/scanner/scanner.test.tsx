@@ -1,4 +1,4 @@
-import { photoJpeg } from '@folio/dev/node/photos';
+import { photoJpeg } from '@folio/test/fixtures/photos';
 import { filesIn } from '@folio/test/app/disk';
 import { goBack, launch, tap } from '@folio/test/app/launch';
 import { testPhone } from '@folio/test/app/phone';

@@ -1,4 +1,4 @@
-import { nodeFiles } from '@folio/dev/node/files';
+import { nodeFiles } from '@folio/test/app/stores';
 import { tempFolder } from '@folio/test/temp-folder';
 import { createHash, randomUUID } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';

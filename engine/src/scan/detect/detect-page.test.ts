@@ -1,5 +1,4 @@
-import { photoPixels } from '@folio/dev/node/photos';
-import { trueCorners } from '@folio/dev/samples/photos/photo';
+import { photoPixels, trueCorners } from '@folio/test/fixtures/photos';
 import { overlap } from '@folio/test/fixtures/overlap';
 import { KINDS_WITH_EDGES, scene } from '@folio/test/fixtures/scenes';
 import { detectPage } from './detect-page';

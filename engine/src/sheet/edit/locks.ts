@@ -27,7 +27,11 @@ function hasProtectedCell({ styles }: Workbook, sheet: Sheet, area: Area): boole
 /** The areas of the array formulas that reach into an area. */
 export function arraysIn(sheet: Sheet, area: Area): Area[] {
   const arrays = new Set<Area>();
-  forEachCell(sheet, ({ formula }) => formula?.results && formula.kind !== 'spill' && arrays.add(formula.results), area);
+  forEachCell(
+    sheet,
+    ({ formula }) => formula?.results && formula.kind !== 'spill' && arrays.add(formula.results),
+    area,
+  );
   return [...arrays];
 }
 
@@ -35,7 +39,10 @@ export function requireUnlocked(workbook: Workbook, cells: Cells): void {
   const lock = lockOn(workbook, cells);
   if (lock) throw new FolioError(lock);
   const { sheet, area } = cells;
-  const reachesUnseenRows = heightOf(area) > 1 && isFiltered(sheet) && sheet.rows.slice(area.top, area.bottom + 1).some((row) => row?.isHidden);
+  const reachesUnseenRows =
+    heightOf(area) > 1 &&
+    isFiltered(sheet) &&
+    sheet.rows.slice(area.top, area.bottom + 1).some((row) => row?.isHidden);
   if (reachesUnseenRows) throw new FolioError('rowsAreFiltered');
 }
 
