@@ -1,6 +1,5 @@
 import type { ScanFilter } from '@folio/contract/engine/scan';
-import { fillBox, photoPixels } from '@folio/test/fixtures/photos';
-import type { Scene } from '@folio/dev/samples/photos/photo';
+import { fillBox, photoPixels, type Scene } from '@folio/test/fixtures/photos';
 import { FULL_PAGE } from '@folio/test/fixtures/scenes';
 import { isBlurred } from './blur';
 import { applyFilter } from './filters';
