@@ -124,7 +124,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
     minHeight: TOUCH_TARGET,
     paddingHorizontal: space.s,
-    marginTop: space.xs,
+    marginVertical: space.xs,
   },
   name: { minWidth: 36, textAlign: 'center', fontWeight: '600' },
   field: {

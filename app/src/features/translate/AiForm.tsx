@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { planAiJob } from '../../ai/ai-job';
@@ -93,7 +93,9 @@ export function UnsavedAiTranslation({ document }: { document: Document }): Reac
   const { attempt } = useFolio();
   const translate = useTranslate(document, 'ai');
   const { result, discard } = useKeptResult(KEPT_AI_TRANSLATION, document);
-  if (!result) return null;
+  // A running job keeps its translation too, just before it saves it.
+  const isTranslating = useIsMutating() > 0;
+  if (!result || isTranslating) return null;
   const save = async (): Promise<void> => {
     if (await translate(result, withTranslations(result.translations))) await discard();
   };

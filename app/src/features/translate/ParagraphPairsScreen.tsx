@@ -9,10 +9,10 @@ import { showResults, type ScreenProps } from '../../shell/routes';
 import { Button } from '../../ui/Button';
 import { Segments } from '../../ui/Choices';
 import { Notice } from '../../ui/Notice';
-import { Screen } from '../../ui/Screen';
+import { ActionBar, Screen } from '../../ui/Screen';
 import { Busy, Empty } from '../../ui/States';
 import { Text } from '../../ui/Text';
-import { MAX_CONTENT_WIDTH, radius, space, useTheme } from '../../ui/theme';
+import { radius, space, useTheme } from '../../ui/theme';
 import { KEPT_PAIRS } from './kept';
 
 /** A translation as each paragraph under its source, with the sentences that were left untranslated. */
@@ -45,9 +45,9 @@ export function ParagraphPairsScreen({ route, navigation }: ScreenProps<'Paragra
     </View>
   );
   const open = (
-    <View style={styles.column}>
+    <ActionBar>
       <Button label={t('translate.pairs.open')} onPress={() => showResults(navigation, [document])} />
-    </View>
+    </ActionBar>
   );
   const nothing = isLoading ? (
     <Busy label={t('opening')} />
@@ -55,13 +55,13 @@ export function ParagraphPairsScreen({ route, navigation }: ScreenProps<'Paragra
     <Empty icon={Languages} title={t('translate.pairs.gone')} message={t('translate.pairs.goneHint')} />
   );
   return (
-    <Screen title={t('translate.pairs.title')} bottom={isNew && open}>
+    <Screen title={t('translate.pairs.title')} bottom={isNew && open} isNarrow>
       {pairs.length === 0 ? (
         nothing
       ) : (
         <FlatList
           data={shown}
-          contentContainerStyle={[styles.column, styles.stack]}
+          contentContainerStyle={[styles.list, styles.stack]}
           ListHeaderComponent={count > 0 ? header : null}
           renderItem={({ item, index }) => (
             <Pair {...item} startsPage={item.page !== shown[index - 1]?.page} />
@@ -107,7 +107,7 @@ function Pair({
 }
 
 const styles = StyleSheet.create({
-  column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', padding: space.l },
+  list: { padding: space.l },
   stack: { gap: space.m },
   card: { gap: space.s, padding: space.l, borderRadius: radius.control },
 });
