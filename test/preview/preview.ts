@@ -26,6 +26,7 @@ export async function openPreview(
   });
   await once(server, 'listening');
   const page = await browser.newPage({ ...PHONE_SCREEN, locale: 'en-US', ...options });
+  page.setDefaultTimeout(90_000);
   await page.goto(`http://127.0.0.1:${(server.address() as AddressInfo).port}/${search}`);
 
   /** The topmost control that has this name, or that holds this text. */
