@@ -1,3 +1,4 @@
+import { decodeBase64 } from '../page/base64';
 import type { Bytes } from '../page/context';
 import type { PageSource, Region, Size } from './source';
 
@@ -57,13 +58,13 @@ export async function drawWholePage(
 }
 
 /** Encodes a canvas and gives its memory back. */
-export async function encodeCanvas(
+export function encodeCanvas(
   canvas: HTMLCanvasElement,
   type: 'image/png' | 'image/jpeg',
   quality = 0.85,
 ): Promise<Bytes> {
   // `toBlob` waits for the page to be idle, which can take seconds in a WebView that draws nothing.
-  const response = await fetch(canvas.toDataURL(type, quality));
+  const dataUri = canvas.toDataURL(type, quality);
   discardCanvas(canvas);
-  return new Uint8Array(await response.arrayBuffer());
+  return Promise.resolve(decodeBase64(dataUri.slice(dataUri.indexOf(',') + 1)));
 }
