@@ -43,7 +43,7 @@ async function startDriver() {
   const { sessionId } = await send('POST', '/session', {
     capabilities: { alwaysMatch: { timeouts: { script: 300_000 } } },
   });
-  // The driver loses a command that arrives while it is busy with another.
+  // WebDriver takes one command at a time.
   const inTurn = createQueue();
   return {
     command: (path: string, body?: object) =>
@@ -84,7 +84,6 @@ export async function startWebKit() {
   return {
     page,
     evaluate,
-    screenshot: async () => Buffer.from(await driver.command('/screenshot'), 'base64'),
     async stop() {
       page.end();
       await carrying;
