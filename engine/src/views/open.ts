@@ -1,12 +1,11 @@
 import type { ViewMode } from '@folio/contract/engine/viewer';
-import { FolioError } from '@folio/contract/errors';
 import { formatOf } from '@folio/contract/formats';
 import type { DocumentView, ViewRequest } from './view';
 
 type OpenView = (request: ViewRequest) => Promise<DocumentView>;
 
 /** Each view's code is loaded only when a file needs it. */
-const VIEWS: Partial<Record<ViewMode, () => Promise<OpenView>>> = {
+const VIEWS: Record<ViewMode, () => Promise<OpenView>> = {
   grid: async () => (await import('./grid/open')).openGridView,
   pages: async () => (await import('./pages/open')).openPagesView,
   reading: async () => (await import('./reading/open-text')).openTextView,
@@ -27,6 +26,5 @@ export async function openView(request: ViewRequest, mode?: ViewMode): Promise<D
   if (formatOf(request.file) === 'docx')
     return (await import('./reading/open-word')).openWordView(request, mode);
   const load = VIEWS[mode ?? modeThatSuits(request)];
-  if (!load) throw new FolioError('unknownFormat');
   return (await load())(request);
 }
