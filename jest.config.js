@@ -7,7 +7,7 @@ module.exports = {
   maxWorkers: Math.max(2, availableParallelism() - 1),
   workerIdleMemoryLimit: '1500MB',
   projects: [
-    nodeProject('unit', ['{app,contract,dev,engine,relay}/**/*.test.ts', 'test/stored/*.test.ts']),
+    nodeProject('unit', ['{app,contract,dev,engine,relay}/**/*.test.ts', 'test/{mishaps,stored}/*.test.ts']),
     phoneProject('ios', ['test/{acceptance,stored}/*.test.tsx', 'app/src/**/*.test.tsx']),
     phoneProject('android', ['test/acceptance/*.test.tsx']),
     {

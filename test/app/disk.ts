@@ -9,10 +9,6 @@ import path from 'node:path';
 import { tempFolder } from '../temp-folder';
 import { memoryKeyValues } from './key-values';
 
-const WRITES = ['writeBase64', 'writeText', 'makeFolder', 'move', 'copy', 'remove', 'setItem', 'removeItem'];
-
-class AppDied extends Error {}
-
 /** Every file under a folder, by its relative path. */
 export function filesIn(root: string) {
   return readdirSync(root, { recursive: true, withFileTypes: true })
@@ -26,21 +22,8 @@ export function emptyDisk() {
   const index = new Map<string, string>();
 
   async function launch() {
-    let writesLeft = Infinity;
-    const mortal = <Store extends object>(store: Store) =>
-      Object.fromEntries(
-        Object.entries(store).map(([name, call]) => [
-          name,
-          (...args: unknown[]) =>
-            WRITES.includes(name) && writesLeft-- <= 0 ? Promise.reject(new AppDied()) : call(...args),
-        ]),
-      ) as Store;
-
-    const files = mortal(nodeFiles(root));
-    // As on iOS, a move onto a file is two steps.
-    const move = (from: string, to: string) => files.remove(to).then(() => files.move(from, to));
-    const storage = new Storage({ ...files, move }, { randomUuid: randomUUID });
-    const library = new Library(storage, mortal(memoryKeyValues(index)));
+    const storage = new Storage(nodeFiles(root), { randomUuid: randomUUID });
+    const library = new Library(storage, memoryKeyValues(index));
     await Promise.all([library.load(), storage.sweep()]);
 
     async function textFile(folder: string, name: string, text = name): Promise<NewDocument> {
@@ -55,9 +38,6 @@ export function emptyDisk() {
       textFile,
       add: (name: string, text?: string, sources?: Document[]) =>
         storage.inScratch(async (folder) => library.add(await textFile(folder, name, text), sources)),
-      /** The app dies after this many more writes: none after them happens. */
-      dieAfter: (writes: number) => void (writesLeft = writes),
-      hasDied: () => writesLeft < 0,
     };
   }
 

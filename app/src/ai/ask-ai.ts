@@ -1,7 +1,7 @@
 import type { AiFeature } from '@folio/contract/relay/ai-requests';
 import type { AiResult } from '@folio/contract/relay/ai-results';
 import type { JobRequest } from '../jobs/job';
-import { runJob } from '../jobs/use-job';
+import { runJob } from '../jobs/run-job';
 import type { Folio } from '../shell/folio';
 import type { AiJob } from './ai-job';
 

@@ -14,6 +14,8 @@ import { daysUntilGone } from './trash';
 const FIRST_SCREENS = 50;
 
 export interface NewDocument {
+  /** For work that must be able to tell, after a sudden end, whether its Document was made. */
+  id?: string;
   name: string;
   /** It is moved into the Library. */
   file: WrittenDocument;
@@ -64,11 +66,11 @@ export class Library {
   }
 
   /** `sources` are what it was made from. The first is its parent, and it inherits the AI mark of any. */
-  add({ name, file, aiGenerated = false }: NewDocument, sources: Document[] = []): Promise<Document> {
+  add({ id, name, file, aiGenerated = false }: NewDocument, sources: Document[] = []): Promise<Document> {
     const { path, extension, encrypted, pageCount } = file;
     const now = new Date().toISOString();
     const description = {
-      id: this.storage.newId(),
+      id: id ?? this.storage.newId(),
       name,
       extension,
       pageCount,
@@ -81,7 +83,7 @@ export class Library {
     return this.adopt(description, path);
   }
 
-  /** Moves a file into the Library as the Document described, with that id and those dates. */
+  /** Moves a file into the Library as the Document described, with that id and those dates, unless it is there already. */
   adopt(description: Omit<Document, 'format' | 'localPath' | 'sizeBytes'>, path: string): Promise<Document> {
     const { files } = this.storage;
     return this.storage.inScratch(async (folder) => {
@@ -92,6 +94,7 @@ export class Library {
       const document = { ...description, format: formatOf(description), localPath, sizeBytes };
       await files.move(path, `${folder}/${fileName}`);
       await this.inTurn(async () => {
+        if (this.find(document.id)) return;
         await this.records.create(document, folder);
         this.state.setState({ documents: [document, ...this.documents].sort(newestFirst) });
       });
@@ -136,6 +139,7 @@ export class Library {
 
   deleteForGood(document: Document): Promise<void> {
     return this.inTurn(async () => {
+      if (!this.find(document.id)) return;
       await this.records.delete(document);
       this.state.setState({ documents: this.documents.filter(({ id }) => id !== document.id) });
     });

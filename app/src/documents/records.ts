@@ -53,16 +53,14 @@ export class Records {
 
   async update(document: Document): Promise<void> {
     // The key goes first, so that the index is never older than the record.
-    await this.index.removeItem(keyOf(document.id));
+    await this.storage.noticingFullDisk(() => this.index.removeItem(keyOf(document.id)));
     await this.storage.writeJson(`${folderOf(document)}/${RECORD_FILE}`, recordOf(document));
     await this.putInIndex(document);
   }
 
   async delete(document: Document): Promise<void> {
-    await this.index.removeItem(keyOf(document.id));
-    await this.storage.inScratch((scratch) =>
-      this.storage.files.move(folderOf(document), `${scratch}/deleted`),
-    );
+    await this.tryIndex(() => this.index.removeItem(keyOf(document.id)));
+    await this.storage.removeFolder(folderOf(document));
   }
 
   private async recover(id: string): Promise<Document | undefined> {

@@ -1,5 +1,6 @@
 import { documentEngine } from '@folio/contract/engine/document';
 import { outputFolder } from '@folio/contract/engine/files';
+import { hasCode } from '@folio/contract/errors';
 import type { Folio } from '../shell/folio';
 import { fileOf, folderOf, type Document } from './document';
 
@@ -23,8 +24,13 @@ export async function thumbnailUri(
 async function drawThumbnail({ storage, jobPage }: Folio, document: Document, path: string): Promise<void> {
   // The empty file stays if drawing fails, so that a file which kills the WebView is not tried again.
   await storage.files.writeText(path, '');
-  await storage.inScratch(async (folder) => {
-    const params = { file: fileOf(document), out: outputFolder(folder) };
-    await storage.files.move(await jobPage.call(documentEngine, 'thumbnail', params), path);
-  });
+  try {
+    await storage.inScratch(async (folder) => {
+      const params = { file: fileOf(document), out: outputFolder(folder) };
+      await storage.files.move(await jobPage.call(documentEngine, 'thumbnail', params), path);
+    });
+  } catch (error) {
+    if (hasCode(error, 'diskFull')) await storage.files.remove(path);
+    throw error;
+  }
 }

@@ -47,17 +47,17 @@ export class EditingSession {
 
   noteEdit(call: CallEngine, hasChanges: boolean): void {
     this.state.setState({ hasChanges });
-    this.draftTimer ??= setTimeout(() => this.updateDraftNow(call), DRAFT_DELAY_MS);
+    this.draftTimer ??= setTimeout(() => void this.updateDraftNow(call), DRAFT_DELAY_MS);
   }
 
-  /** Does nothing if the draft is up to date. */
-  updateDraftNow(call: CallEngine): void {
+  /** Does nothing if the draft is up to date. It never fails: the user is told instead. */
+  async updateDraftNow(call: CallEngine): Promise<void> {
     if (this.draftTimer === undefined) return;
     this.stopDrafting();
     const update = this.state.getState().hasChanges
       ? this.draft.keep((out) => call(this.engine, 'writeDraft', { out }))
       : this.draft.discard();
-    update.catch((error: unknown) => this.tellOfFailedDraft(error));
+    await update.catch((error: unknown) => this.tellOfFailedDraft(error));
   }
 
   stopDrafting(): void {
@@ -67,7 +67,7 @@ export class EditingSession {
 
   async saveCopy(call: CallEngine): Promise<void> {
     const { storage, library, t } = this.folio;
-    this.updateDraftNow(call);
+    void this.updateDraftNow(call);
     this.state.setState({ isSaving: true });
     try {
       await storage.requireRoom(this.document.sizeBytes);

@@ -44,7 +44,7 @@ export function useEditor(
   useEngineEvent(page, edited, (edit) => session.noteEdit(page.call, edit.hasChanges));
   useEngineEvent(page, pageKilled, () => session.stopDrafting());
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', () => session.updateDraftNow(page.call));
+    const subscription = AppState.addEventListener('change', () => void session.updateDraftNow(page.call));
     return () => {
       subscription.remove();
       session.stopDrafting();

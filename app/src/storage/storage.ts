@@ -1,4 +1,4 @@
-import { FolioError, isFolioError } from '@folio/contract/errors';
+import { FolioError, toFailure, type ErrorCode } from '@folio/contract/errors';
 import { MEGABYTE } from '@folio/contract/formats';
 import * as v from 'valibot';
 import type { Device } from '../services/device';
@@ -9,6 +9,9 @@ const SCRATCH = 'scratch';
 
 /** With less than this free, the disk counts as full. */
 const RESERVE_BYTES = 20 * MEGABYTE;
+
+/** How a write to a full disk fails. Each system has its own words for that, so we look for ourselves. */
+const MAY_MEAN_FULL_DISK: ErrorCode[] = ['unexpected', 'fileUnreadable'];
 
 /** Gives nothing for text that is not JSON of this shape. */
 export function parseStored<T>(schema: v.GenericSchema<unknown, T>, text: string | null): T | undefined {
@@ -35,22 +38,39 @@ export class Storage {
   }
 
   sweep(): Promise<void> {
-    return (this.swept ??= this.files.remove(SCRATCH));
+    return (this.swept ??= this.emptyScratch());
   }
 
   /** Lends `work` an empty folder. What it has not moved out is removed afterwards, or at the next launch. */
   async inScratch<T>(work: (folder: string) => Promise<T>): Promise<T> {
-    await this.sweep();
-    const folder = `${SCRATCH}/${this.newId()}`;
+    const folder = await this.newScratchPath();
     try {
-      await this.files.makeFolder(folder);
-      return await work(folder);
-    } catch (error) {
-      // Each system has its own words for a full disk, so we look for ourselves.
-      if (!isFolioError(error) || error.code === 'unexpected') await this.requireRoom(0);
-      throw error;
+      return await this.noticingFullDisk(async () => {
+        await this.files.makeFolder(folder);
+        return work(folder);
+      });
     } finally {
       await this.files.remove(folder);
+    }
+  }
+
+  /** Removes all of a folder or none of it. That takes no room, so it works on a full disk. */
+  async removeFolder(folder: string): Promise<void> {
+    const outOfTheWay = await this.newScratchPath();
+    await this.noticingFullDisk(async () => {
+      await this.files.makeFolder(SCRATCH);
+      await this.files.move(folder, outOfTheWay);
+    });
+    await this.files.remove(outOfTheWay);
+  }
+
+  /** Fails with `diskFull` if `write` fails for that reason. */
+  async noticingFullDisk<T>(write: () => Promise<T>): Promise<T> {
+    try {
+      return await write();
+    } catch (error) {
+      if (MAY_MEAN_FULL_DISK.includes(toFailure(error).code)) await this.requireRoom(0);
+      throw error;
     }
   }
 
@@ -60,8 +80,11 @@ export class Storage {
 
   /** Puts a finished file in the place of another, so that `find` always gives one of the two, whole. */
   async replace(finished: string, path: string): Promise<void> {
-    await this.files.move(finished, `${path}.new`);
-    await this.files.move(`${path}.new`, path);
+    const { files } = this;
+    const wasCutOff = (await files.sizeOf(`${path}.new`)) !== undefined;
+    if (wasCutOff) await files.move(`${path}.new`, path);
+    await files.move(finished, `${path}.new`);
+    await files.move(`${path}.new`, path);
   }
 
   /** Where the file that `replace` put at `path` is, if there is one. */
@@ -72,17 +95,21 @@ export class Storage {
     return undefined;
   }
 
-  async remove(path: string): Promise<void> {
-    await this.files.remove(path);
-    await this.files.remove(`${path}.new`);
+  /** Removes what `replace` or `writeJson` put at `path`. */
+  remove(path: string): Promise<void> {
+    return this.inTurn(async () => {
+      await this.files.remove(path);
+      await this.files.remove(`${path}.new`);
+    });
   }
 
-  /** Writes are taken in turn, so that the last one asked for is the one that stays. */
+  /** Makes the file's folder if need be. Writes are taken in turn, so that the last one asked for is the one that stays. */
   writeJson(path: string, value: unknown): Promise<void> {
     const text = JSON.stringify(value);
     return this.inTurn(() =>
       this.inScratch(async (folder) => {
         await this.files.writeText(`${folder}/value.json`, text);
+        await this.files.makeFolder(path.slice(0, path.lastIndexOf('/') + 1));
         await this.replace(`${folder}/value.json`, path);
       }),
     );
@@ -94,5 +121,15 @@ export class Storage {
       const found = await this.find(path);
       return found === undefined ? undefined : parseStored(schema, await this.files.readText(found));
     });
+  }
+
+  private async newScratchPath(): Promise<string> {
+    await this.sweep();
+    return `${SCRATCH}/${this.newId()}`;
+  }
+
+  /** The folder itself stays, because a full disk would not let `removeFolder` make it again. */
+  private async emptyScratch(): Promise<void> {
+    for (const name of await this.files.list(SCRATCH)) await this.files.remove(`${SCRATCH}/${name}`);
   }
 }

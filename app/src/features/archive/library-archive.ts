@@ -5,7 +5,7 @@ import * as v from 'valibot';
 import { documentSchema, fileOf, type Document } from '../../documents/document';
 import { fileNameOf } from '../../documents/names';
 import type { JobTools } from '../../jobs/job';
-import { runJob } from '../../jobs/use-job';
+import { runJob } from '../../jobs/run-job';
 import type { IncomingFile } from '../../services/exchange';
 import type { Folio } from '../../shell/folio';
 import { parseStored } from '../../storage/storage';

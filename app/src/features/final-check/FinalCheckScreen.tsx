@@ -10,7 +10,7 @@ import type { Document } from '../../documents/document';
 import { useDocument } from '../../documents/use-documents';
 import { WithParagraphs } from '../../documents/WithParagraphs';
 import { useLocale } from '../../i18n/use-locale';
-import { runJob } from '../../jobs/use-job';
+import { runJob } from '../../jobs/run-job';
 import { useFolio } from '../../shell/folio-context';
 import { useAppNavigation, type ScreenProps } from '../../shell/routes';
 import { Button } from '../../ui/Button';

@@ -14,7 +14,7 @@ import { useStep } from '../../ui/use-step';
 import { boxBetween } from './black-box';
 import { aspectOf } from './id-shape';
 import { SidePicture } from './SidePicture';
-import type { Side } from './use-sides';
+import type { Side } from './side-photos';
 
 interface BlackOutScreenProps {
   side: Side;

@@ -13,7 +13,7 @@ import { Section } from '../../ui/Row';
 import { Toolbar } from '../../ui/Toolbar';
 import { aspectOf } from './id-shape';
 import { SidePicture } from './SidePicture';
-import type { Side } from './use-sides';
+import type { Side } from './side-photos';
 
 export type SideTask = 'photo' | 'corners' | 'blackOut';
 

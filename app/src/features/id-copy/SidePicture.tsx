@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, View, type DimensionValue } from 'react-native';
-import type { Side } from './use-sides';
+import type { Side } from './side-photos';
 
 const percent = (share: number): DimensionValue => `${100 * share}%`;
 

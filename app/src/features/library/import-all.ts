@@ -2,7 +2,7 @@ import type { Document } from '../../documents/document';
 import { importFile } from '../../documents/import';
 import { describeError } from '../../i18n/describe-error';
 import type { Translate } from '../../i18n/i18n';
-import { runJob } from '../../jobs/use-job';
+import { runJob } from '../../jobs/run-job';
 import type { IncomingFile } from '../../services/exchange';
 import type { Folio } from '../../shell/folio';
 

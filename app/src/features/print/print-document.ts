@@ -3,7 +3,7 @@ import { pdfToolsEngine } from '@folio/contract/engine/pdf-tools';
 import { asPdf } from '../../documents/as-pdf';
 import type { Document } from '../../documents/document';
 import { askToGoOn, warnBeforeExport } from '../../documents/export-cautions';
-import { runJob } from '../../jobs/use-job';
+import { runJob } from '../../jobs/run-job';
 import type { Folio } from '../../shell/folio';
 
 /** The systems' print services take only a PDF that has no password. No Document is made of it. */

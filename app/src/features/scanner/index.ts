@@ -6,6 +6,7 @@ import { RetakeScreen } from './RetakeScreen';
 import { ReviewScreen } from './review/ReviewScreen';
 import { ScannerScreen } from './ScannerScreen';
 import { startScan } from './start-scan';
+import { ScanResident } from './use-scan';
 
 export { CameraScreen } from './camera/CameraScreen';
 export { CornersScreen } from './corners/CornersScreen';
@@ -13,6 +14,7 @@ export { datedName } from './review/suggested-name';
 
 export const scanner: Feature = {
   screens: { Scanner: ScannerScreen, ScanReview: ReviewScreen, ScanRetake: RetakeScreen },
+  Resident: ScanResident,
   libraryActions: [{ group: 'scan', icon: ScanLine, label: (t) => t('scanner.scan'), run: startScan }],
   documentActions: [
     {

@@ -17,6 +17,8 @@ export const sessionSchema = v.object({
   pages: v.array(pageSchema),
   ocr: v.boolean(),
   status: v.picklist(['capturing', 'reviewing', 'building', 'done', 'failed']),
+  /** The id that its Document gets. If the Library has that, the scan has been saved. */
+  documentId: v.optional(v.string()),
 });
 
 export type ScanPage = v.InferOutput<typeof pageSchema>;

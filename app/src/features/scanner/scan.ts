@@ -3,6 +3,7 @@ import { inputFile, outputFolder } from '@folio/contract/engine/files';
 import { PAGE_DEFAULTS, scanEngine } from '@folio/contract/engine/scan';
 import { FolioError } from '@folio/contract/errors';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { folderOf } from '../../documents/document';
 import type { CallEngine } from '../../engine/calls';
 import { createQueue } from '../../storage/queue';
 import type { Storage } from '../../storage/storage';
@@ -23,7 +24,7 @@ export class Scan {
   readonly session: StoreApi<ScanSession>;
   private readonly previews = new WeakMap<ScanPage, PagePreview>();
   private readonly drawInTurn = createQueue();
-  private isLoaded = false;
+  private loaded?: Promise<void>;
 
   constructor(
     private readonly storage: Storage,
@@ -37,15 +38,8 @@ export class Scan {
   }
 
   /** Brings back what an earlier run left unfinished, and removes photos that belong to no page. */
-  async load(): Promise<void> {
-    if (this.isLoaded) return;
-    const { files } = this.storage;
-    const stored = await this.storage.readJson(SESSION_FILE, sessionSchema);
-    if (stored && stored.status !== 'done') this.session.setState(stored);
-    for (const id of await files.list(PAGES_FOLDER)) {
-      if (!this.pages.some((page) => page.id === id)) await files.remove(`${PAGES_FOLDER}/${id}`);
-    }
-    this.isLoaded = true;
+  load(): Promise<void> {
+    return (this.loaded ??= this.takeUpStoredSession());
   }
 
   /** Makes a photo the last page, or puts it in the place of the page that is being retaken. */
@@ -82,14 +76,13 @@ export class Scan {
 
   async change(changes: Partial<ScanSession>): Promise<void> {
     this.session.setState(changes);
-    await this.storage.files.makeFolder(SCAN_FOLDER);
     await this.storage.writeJson(SESSION_FILE, this.session.getState());
   }
 
-  /** Deletes all photos and begins an empty scan. */
+  /** Deletes all photos and begins an empty scan. That takes no room on the disk. */
   async end(): Promise<void> {
-    await this.change({ status: 'done' });
     this.session.setState(this.newSession());
+    await this.storage.remove(SESSION_FILE);
     await this.drawInTurn(() => this.storage.files.remove(SCAN_FOLDER));
   }
 
@@ -101,12 +94,29 @@ export class Scan {
     );
   }
 
+  private async takeUpStoredSession(): Promise<void> {
+    const { files } = this.storage;
+    const stored = await this.storage.readJson(SESSION_FILE, sessionSchema);
+    if (!stored || (await this.wasSaved(stored))) return files.remove(SCAN_FOLDER);
+    this.session.setState(stored);
+    for (const id of await files.list(PAGES_FOLDER)) {
+      if (!this.pages.some((page) => page.id === id)) await files.remove(`${PAGES_FOLDER}/${id}`);
+    }
+  }
+
+  private async wasSaved({ status, documentId }: ScanSession): Promise<boolean> {
+    if (documentId === undefined) return status === 'done';
+    return (await this.storage.files.list(folderOf({ id: documentId }))).length > 0;
+  }
+
   private async drawPreview(page: ScanPage): Promise<PagePreview> {
     if (!this.pages.includes(page)) throw new FolioError('cancelled', 'The page has changed meanwhile.');
     const { files } = this.storage;
     const out = outputFolder(`${PAGES_FOLDER}/${page.id}/${this.storage.newId()}`);
-    await files.makeFolder(out.path);
-    const drawn = await this.call(scanEngine, 'preview', { page: photographed(page), out });
+    const drawn = await this.storage.noticingFullDisk(async () => {
+      await files.makeFolder(out.path);
+      return this.call(scanEngine, 'preview', { page: photographed(page), out });
+    });
     const preview = { ...drawn, uri: await files.uriOf(drawn.path) };
     this.previews.set(page, preview);
     return preview;

@@ -1,4 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import type { Folio } from '../../shell/folio';
 import { useFolio } from '../../shell/folio-context';
@@ -12,6 +13,13 @@ export function scanOf(folio: Folio): Scan {
   const scan = scans.get(folio) ?? new Scan(folio.storage, folio.jobPage.call);
   scans.set(folio, scan);
   return scan;
+}
+
+/** Loads the scan at launch, so that photos which a sudden end left over don't wait for the next scan to go. */
+export function ScanResident(): null {
+  const folio = useFolio();
+  useEffect(() => folio.attempt(() => scanOf(folio).load()), [folio]);
+  return null;
 }
 
 export function useScan(): ScanSession & { scan: Scan } {

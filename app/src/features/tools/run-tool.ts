@@ -3,7 +3,7 @@ import type { Document } from '../../documents/document';
 import type { NewDocument } from '../../documents/library';
 import { unlockForChange } from '../../documents/pdf-cautions';
 import type { JobRequest, JobTools } from '../../jobs/job';
-import { runJob } from '../../jobs/use-job';
+import { runJob } from '../../jobs/run-job';
 import type { Folio } from '../../shell/folio';
 import { useFolio } from '../../shell/folio-context';
 import { showResults, useAppNavigation, type Navigation } from '../../shell/routes';

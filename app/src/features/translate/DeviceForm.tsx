@@ -7,7 +7,7 @@ import type { Document } from '../../documents/document';
 import { describeError, mayPassOnRetry } from '../../i18n/describe-error';
 import { formatSize } from '../../i18n/format';
 import { useLocale } from '../../i18n/use-locale';
-import { runJob } from '../../jobs/use-job';
+import { runJob } from '../../jobs/run-job';
 import { useFolio } from '../../shell/folio-context';
 import { Button, TextButton } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';

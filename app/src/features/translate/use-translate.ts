@@ -1,7 +1,7 @@
 import type { ParagraphPair, TranslationRequest } from '@folio/contract/engine/translate';
 import { keptResult } from '../../ai/kept-result';
 import type { Document } from '../../documents/document';
-import { runJob } from '../../jobs/use-job';
+import { runJob } from '../../jobs/run-job';
 import type { Folio } from '../../shell/folio';
 import { useFolio } from '../../shell/folio-context';
 import { showResults, useAppNavigation } from '../../shell/routes';

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_NAME_LENGTH } from '../../../documents/names';
 import { useFolio } from '../../../shell/folio-context';
-import { useAppNavigation } from '../../../shell/routes';
+import { showResults, useAppNavigation } from '../../../shell/routes';
 import { Button } from '../../../ui/Button';
 import { SwitchRow } from '../../../ui/Row';
 import { Sheet, SheetRows } from '../../../ui/Sheet';
@@ -19,7 +19,7 @@ export function SaveSheet({ onClose }: { onClose: () => void }): ReactNode {
 
   function save(name: string | Promise<string>): void {
     onClose();
-    folio.attempt(() => saveScan(folio, navigation, name));
+    folio.attempt(() => saveScan(folio, name, (saved) => showResults(navigation, saved)));
   }
 
   return (

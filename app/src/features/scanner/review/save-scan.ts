@@ -1,7 +1,7 @@
 import { scanEngine } from '@folio/contract/engine/scan';
-import { runJob } from '../../../jobs/use-job';
+import type { Document } from '../../../documents/document';
+import { runJob } from '../../../jobs/run-job';
 import type { Folio } from '../../../shell/folio';
-import { showResults, type Navigation } from '../../../shell/routes';
 import { photographed } from '../scan-session';
 import { scanOf } from '../use-scan';
 import { datedName, firstHeading } from './suggested-name';
@@ -26,15 +26,14 @@ export async function suggestName(folio: Folio): Promise<string> {
 /** Makes the scan a Document and opens it. Until that has worked, its pages stay. */
 export async function saveScan(
   folio: Folio,
-  navigation: Navigation,
   name: string | Promise<string>,
+  open: (saved: Document[]) => void,
 ): Promise<void> {
   const { t } = folio;
   const scan = scanOf(folio);
   const { pages, ocr } = scan.session.getState();
   let unreadPages = 0;
 
-  await scan.change({ status: 'building' });
   const saved = await runJob(folio, {
     kind: 'scan',
     title: t('scanner.saving'),
@@ -42,14 +41,16 @@ export async function saveScan(
     params: { ocr },
     describeStep: ({ done, total }) => t('pageOf', { page: done + 1, pageCount: total }),
     work: async ({ call, out }) => {
+      const documentId = folio.storage.newId();
+      await scan.change({ status: 'building', documentId });
       const file = await call(scanEngine, 'writePdf', { pages: pages.map(photographed), ocr, out });
       unreadPages = file.unreadPages;
-      return [{ name: await name, file }];
+      return [{ id: documentId, name: await name, file }];
     },
   });
-  if (!saved) return scan.change({ status: 'failed' });
+  if (!saved) return scan.session.setState({ status: 'failed' });
 
-  showResults(navigation, saved);
+  open(saved);
   await scan.end();
   if (unreadPages === 0) return;
   await folio.inform({
