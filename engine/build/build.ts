@@ -1,11 +1,12 @@
 // Builds the engine into the app's assets: the files, a manifest with the page, and a module for Metro.
 import { createHash } from 'node:crypto';
-import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { MODULE_FILE } from '../src/page/module-file';
-import type { Asset } from './asset';
+import { gzip, type Asset } from './asset';
 import { bundleEngines, bundleScript } from './bundles';
 import { libraryAssets } from './library-assets';
+import { licencesAsset } from './licences';
 import { pageHtml } from './page-html';
 
 const OUTPUT = path.join(__dirname, '../../app/assets/engine');
@@ -35,22 +36,21 @@ async function buildEngine(): Promise<void> {
     bundleScript('page/main.ts', constants),
     bundleScript('page/worker-main.ts', constants),
   ]);
+  const readByPage = [{ name: 'worker-main.js', bytes: Buffer.from(worker) }, ...libraries];
   const files = [
-    { name: 'worker-main.js', bytes: Buffer.from(worker) },
+    ...readByPage.map(({ name, bytes }) => ({ name: `${name}.gz`, bytes })),
     { name: MODULE_FILE, bytes: modules.bytes },
-    ...libraries,
+    licencesAsset(),
   ].map((asset) => ({ ...asset, file: fileNameOf(asset) }));
 
   await mkdir(OUTPUT, { recursive: true });
   const leftOver = new Set((await readdir(OUTPUT)).filter((file) => file.endsWith('.bin')));
-  for (const { file, bytes } of files) {
+  const listed = files.map(async ({ name, file, bytes }) => {
     const isAlreadyThere = leftOver.delete(file);
-    if (!isAlreadyThere) await replaceFile(file, bytes);
-  }
-
-  const assets = Object.fromEntries(
-    files.map(({ name, file, bytes }) => [name, { file, sizeBytes: bytes.length }]),
-  );
+    if (!isAlreadyThere) await replaceFile(file, name.endsWith('.gz') ? await gzip(bytes) : bytes);
+    return [name, { file, sizeBytes: (await stat(path.join(OUTPUT, file))).size }] as const;
+  });
+  const assets = Object.fromEntries(await Promise.all(listed));
   await replaceFile('manifest.json', JSON.stringify({ pageHtml: pageHtml(page), assets }));
   await replaceFile('modules.ts', metroModule(files));
   for (const file of leftOver) await rm(path.join(OUTPUT, file), { force: true });

@@ -3,7 +3,6 @@ import path from 'node:path';
 import { BUNDLED_FACES, faceAssetName, type Face } from '../src/fonts/catalogue';
 import type { Asset } from './asset';
 import { bergamotAssets } from './bergamot';
-import { licencesAsset } from './licences';
 
 const PACKAGES = path.join(__dirname, '../../node_modules');
 
@@ -19,7 +18,7 @@ export async function libraryAssets(): Promise<Asset[]> {
     folder('ooxml', '@silurus/ooxml/dist', /\.wasm$|^mathjax-stix2\.js$/),
     bergamotAssets(),
   ]);
-  return [...groups.flat(), licencesAsset()];
+  return groups.flat();
 }
 
 async function asset(name: string, file: string): Promise<Asset> {

@@ -1,6 +1,7 @@
 // A call's context without a browser, for testing engine code directly in Node.
 import { builtEngineAssets } from '@folio/dev/node/files';
 import { appendFile, readFile, writeFile } from 'node:fs/promises';
+import { gunzipSync } from 'node:zlib';
 import { sourceOf, type CallContext } from '../../engine/src/page/context';
 
 const read = async ({ path }: { path: string }) => new Uint8Array(await readFile(path));
@@ -15,8 +16,10 @@ export function nodeContext(changes: Partial<CallContext> = {}): CallContext {
   const { readBase64, sizeOf } = builtEngineAssets();
   return {
     assets: {
-      read: async (name) =>
-        new Uint8Array(Buffer.from(await readBase64(name, 0, sizeOf(name) ?? 0), 'base64')),
+      read: async (name) => {
+        const gzipped = await readBase64(`${name}.gz`, 0, sizeOf(`${name}.gz`) ?? 0);
+        return new Uint8Array(gunzipSync(Buffer.from(gzipped, 'base64')));
+      },
     },
     signal: new AbortController().signal,
     open: async (file) => sourceOf(await read(file)),

@@ -1,18 +1,16 @@
-import { MODULE_FILE, type ModulePlaces } from './module-file';
+import { MODULE_FILE, MODULE_ORIGIN, type ModulePlaces } from './module-file';
+import { gunzip } from './streams';
 import { ChunkReader, type Request } from './transfer';
 
 /** The build fills this in. */
 declare const MODULE_PLACES: ModulePlaces;
 
-// The build gives our modules addresses like "folio:/chunks/pdf-X7.js". The page may load only blobs,
-// so each address is replaced with the blob of the asset that it names.
-const STATIC_IMPORT = /"folio:\/([^"]+)"/g;
-const DYNAMIC_IMPORT = /\bimport\("folio:\/([^"]+)"\)/g;
+const STATIC_IMPORT = new RegExp(`"${MODULE_ORIGIN}([^"]+)"`, 'g');
 
 export type ImportModule = (name: string) => Promise<unknown>;
 
-export function scriptUrl(source: BlobPart): string {
-  return URL.createObjectURL(new Blob([source], { type: 'text/javascript' }));
+export function scriptUrl(...parts: BlobPart[]): string {
+  return URL.createObjectURL(new Blob(parts, { type: 'text/javascript' }));
 }
 
 /** Makes the engines' modules loadable on this thread. Each is fetched on first use and runs once. */
@@ -27,18 +25,22 @@ export function installModuleLoader(request: Request): ImportModule {
     return url;
   }
 
+  /** The page may load only blobs, so each address that a module imports is replaced with a blob's. */
   async function link(name: string): Promise<string> {
     const place = MODULE_PLACES[name];
     if (!place) throw new Error(`There is no module ${name}.`);
-    const source = new TextDecoder()
-      .decode(await file.read(...place))
-      .replace(DYNAMIC_IMPORT, 'folioImport("$1")');
-    const imported = Array.from(source.matchAll(STATIC_IMPORT), ([, other = '']) => other);
+    const [offset, length, importsLength] = place;
+    const code = await gunzip(await file.read(offset, length));
+    const imports = new TextDecoder().decode(code.subarray(0, importsLength));
+    const imported = Array.from(imports.matchAll(STATIC_IMPORT), ([, other = '']) => other);
     const linked = new Map(
       await Promise.all(imported.map(async (other) => [other, await urlOf(other)] as const)),
     );
-    const code = source.replace(STATIC_IMPORT, (_, other: string) => JSON.stringify(linked.get(other)));
-    return scriptUrl(`${code}\n//# sourceURL=${name}`);
+    return scriptUrl(
+      imports.replace(STATIC_IMPORT, (_, other: string) => JSON.stringify(linked.get(other))),
+      code.subarray(importsLength),
+      `\n//# sourceURL=${name}`,
+    );
   }
 
   const folioImport: ImportModule = async (name) => (await import(await urlOf(name))) as unknown;

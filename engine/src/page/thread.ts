@@ -10,6 +10,7 @@ import {
 import { FolioError } from '@folio/contract/errors';
 import type { Assets, CallContext } from './context';
 import { installModuleLoader } from './modules';
+import { gunzip } from './streams';
 import { openSource, readWhole, writeChunks, type Request } from './transfer';
 
 interface EngineModule {
@@ -18,7 +19,9 @@ interface EngineModule {
 
 /** The engine's end of the channel on one thread: the page itself, or one of its workers. */
 export class Thread {
-  readonly assets: Assets = { read: (asset) => readWhole(this.request, { asset }) };
+  readonly assets: Assets = {
+    read: async (name) => gunzip(await readWhole(this.request, { asset: `${name}.gz` })),
+  };
   private readonly importModule = installModuleLoader((request) => this.request(request));
   private readonly runningCalls = new Map<number, AbortController>();
   private readonly openRequests = new Map<number, (outcome: Outcome) => void>();
