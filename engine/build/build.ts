@@ -32,11 +32,16 @@ async function replaceFile(name: string, content: string | Uint8Array): Promise<
 async function buildEngine(): Promise<void> {
   const [modules, libraries] = await Promise.all([bundleEngines(), libraryAssets()]);
   const constants = { MODULE_PLACES: JSON.stringify(modules.places) };
-  const [page, worker] = await Promise.all([
+  const [page, worker, encoder] = await Promise.all([
     bundleScript('page/main.ts', constants),
     bundleScript('page/worker-main.ts', constants),
+    bundleScript('pages/encoder-main.ts'),
   ]);
-  const readByPage = [{ name: 'worker-main.js', bytes: Buffer.from(worker) }, ...libraries];
+  const readByPage = [
+    { name: 'worker-main.js', bytes: Buffer.from(worker) },
+    { name: 'encoder-main.js', bytes: Buffer.from(encoder) },
+    ...libraries,
+  ];
   const files = [
     ...readByPage.map(({ name, bytes }) => ({ name: `${name}.gz`, bytes })),
     { name: MODULE_FILE, bytes: modules.bytes },

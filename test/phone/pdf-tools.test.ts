@@ -1,8 +1,9 @@
 import { annotateEngine } from '@folio/contract/engine/annotate';
+import { convertEngine } from '@folio/contract/engine/convert';
 import { inputFile, outputFolder } from '@folio/contract/engine/files';
 import { pdfToolsEngine } from '@folio/contract/engine/pdf-tools';
 import { PLAIN_APPEARANCE as appearance } from '@folio/dev/stand-ins/appearance';
-import { writeFileSync } from 'node:fs';
+import { statSync, writeFileSync } from 'node:fs';
 import { writeDraftFile } from '../../engine/src/drafts/draft-file';
 import { nodeContext } from '../engine/context';
 import { everythingIn, readPdf } from '../engine/pdf';
@@ -27,6 +28,15 @@ test('WebKit shrinks a picture in a worker', async () => {
   });
 
   expect(sizeBytes).toBeLessThanOrEqual(150_000);
+});
+
+test('WebKit encodes a page as a JPEG in a worker', async () => {
+  const params = { files: [await noisyPdfFile()], to: 'jpg', out: newFolder() };
+
+  const [{ path }] = await webKit.page.call(convertEngine, 'convert', params);
+
+  // A blank page of this size takes under 5,000 bytes.
+  expect(statSync(path).size).toBeGreaterThan(50_000);
 });
 
 test('WebKit saves a form with a black-out', async () => {

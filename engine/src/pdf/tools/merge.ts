@@ -1,12 +1,13 @@
 import { MAX_MERGE_BYTES, MERGE_INPUTS } from '@folio/contract/engine/pdf-tools';
 import { FolioError } from '@folio/contract/errors';
 import { MEGABYTE } from '@folio/contract/formats';
+import { fewAtOnce } from '../../few-at-once';
 import type { Assets } from '../../page/context';
 import { newProtection, ObjectBudget, parsePdf } from '../file/load';
 import type { Pdf } from '../file/pdf';
 import { savePdf } from '../file/save';
 import { joinPdfs } from '../structure/join';
-import { fewAtOnce, type Tool } from './tool';
+import { FILES_AT_ONCE, type Tool } from './tool';
 
 export const merge: Tool<'merge'> = async ({ files, out }, context) => {
   if (files.length < MERGE_INPUTS.min || files.length > MERGE_INPUTS.max) {
@@ -24,9 +25,10 @@ export const merge: Tool<'merge'> = async ({ files, out }, context) => {
   }
 
   const budget = new ObjectBudget();
-  const pdfs = await fewAtOnce(context, sources, async (source, index) =>
-    parsePdf(await source.read(0, source.sizeBytes), files[index]?.password, budget),
-  );
+  const pdfs = await fewAtOnce(sources, FILES_AT_ONCE, async (source, index) => {
+    context.progress(index, sources.length);
+    return parsePdf(await source.read(0, source.sizeBytes), files[index]?.password, budget);
+  });
   await drawFieldsLeftToReaders(context.assets, pdfs);
   const password = files.find((file) => file.password)?.password;
   const protection = password ? await newProtection(password) : undefined;

@@ -1,16 +1,18 @@
 import { FolioError } from '@folio/contract/errors';
 import { parsePageRanges } from '@folio/contract/text/page-ranges';
+import { fewAtOnce } from '../../few-at-once';
 import { loadPdf } from '../file/load';
 import { savePdf } from '../file/save';
 import { removeAttachments } from '../structure/attachments';
 import { PageExtractor } from '../structure/extract';
-import { fewAtOnce, type Tool } from './tool';
+import { FILES_AT_ONCE, type Tool } from './tool';
 
 export const split: Tool<'split'> = async ({ file, out, ranges: typedRanges }, context) => {
   const pdf = await loadPdf(context, file);
   const ranges = parsePageRanges(typedRanges, pdf.pages.length);
   const extractor = new PageExtractor(pdf);
-  return fewAtOnce(context, ranges, async (range, index) => {
+  return fewAtOnce(ranges, FILES_AT_ONCE, async (range, index) => {
+    context.progress(index, ranges.length);
     const part = extractor.extract(pdf.pages.slice(range.first - 1, range.last));
     if (part.pages.length < pdf.pages.length) removeAttachments(part);
     return { range, file: await savePdf(context, out, part, `part-${index + 1}.pdf`) };
