@@ -3,13 +3,8 @@ import { scaleThatFits } from '../../pages/canvas';
 import { offscreenContext } from '../drawing/pictures';
 import { deflate } from '../file/deflate';
 import { Stream } from '../file/objects';
+import type { Quality } from './best-quality';
 import { componentsOf, decodePdfImage, isPlainJpeg } from './image-pixels';
-
-export interface Quality {
-  dotsPerInch: number;
-  /** From 0 to 1. */
-  jpeg: number;
-}
 
 const POINTS_PER_INCH = 72;
 const SMALLEST_WORTH_SHRINKING_BYTES = 4000;
@@ -29,14 +24,15 @@ export function canShrink(image: Stream): boolean {
 export class ShrinkableImage {
   private readonly original: Stream;
 
-  static async of(image: Stream, pixelSizePoints: number): Promise<ShrinkableImage> {
+  static async of(assets: Assets, image: Stream, pixelSizePoints: number): Promise<ShrinkableImage> {
     // Saving would compress it anyway, and that is the size to beat.
     if (!image.get('Filter'))
       image.assign({ Filter: 'FlateDecode', DecodeParms: undefined }).data = await deflate(image.data);
-    return new ShrinkableImage(image, pixelSizePoints);
+    return new ShrinkableImage(assets, image, pixelSizePoints);
   }
 
   private constructor(
+    private readonly assets: Assets,
     private readonly image: Stream,
     private readonly pixelSizePoints: number,
   ) {
@@ -48,9 +44,9 @@ export class ShrinkableImage {
   }
 
   /** The image as a JPEG of this quality, or as it was if that is smaller or it can't be decoded. */
-  async versionAt(assets: Assets, quality: Quality): Promise<Stream> {
+  async versionAt(quality: Quality): Promise<Stream> {
     const { original } = this;
-    const bitmap = await decodePdfImage(assets, original);
+    const bitmap = await decodePdfImage(this.assets, original);
     if (!bitmap) return original;
     const wanted = (quality.dotsPerInch * this.pixelSizePoints) / POINTS_PER_INCH;
     const least = FEWEST_PIXELS_ACROSS / Math.max(bitmap.width, bitmap.height);
