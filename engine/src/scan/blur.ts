@@ -1,4 +1,4 @@
-import { brightnessAt, type Pixels } from './plane';
+import { brightnessOf, wordsOf, type Pixels } from './plane';
 
 /** The page is probed along short runs of pixels, this long and this far apart. */
 const RUN_PX = 16;
@@ -18,11 +18,12 @@ export function isBlurred(page: Pixels): boolean {
 
 /** `stride` leads from a pixel to the next one of a run. */
 function isSoftAlong(page: Pixels, stride: number): boolean {
+  const pixels = wordsOf(page);
   const steps: number[] = [];
   // The outermost pixels show the page's edge, not its print.
   for (let y = RUN_PX; y + 2 * RUN_PX < page.height; y += RUN_SPACING_PX) {
     for (let x = RUN_PX; x + 2 * RUN_PX < page.width; x += RUN_SPACING_PX) {
-      const step = steepestStep(page, y * page.width + x, stride);
+      const step = steepestStep(pixels, y * page.width + x, stride);
       if (step !== undefined) steps.push(step);
     }
   }
@@ -30,11 +31,11 @@ function isSoftAlong(page: Pixels, stride: number): boolean {
 }
 
 /** As a share of the run's contrast. Gives nothing if the run crosses no print. */
-function steepestStep(page: Pixels, first: number, stride: number): number | undefined {
-  let previous = brightnessAt(page, first);
+function steepestStep(pixels: Int32Array, first: number, stride: number): number | undefined {
+  let previous = brightnessOf(pixels[first]);
   let [darkest, brightest, steepest] = [previous, previous, 0];
   for (let step = 1; step <= RUN_PX; step++) {
-    const own = brightnessAt(page, first + step * stride);
+    const own = brightnessOf(pixels[first + step * stride]);
     darkest = Math.min(darkest, own);
     brightest = Math.max(brightest, own);
     steepest = Math.max(steepest, Math.abs(own - previous));

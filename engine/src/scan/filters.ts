@@ -1,7 +1,18 @@
 import type { ScanFilter } from '@folio/contract/engine/scan';
 import { findInk } from './ink';
 import { barePaperOf } from './paper';
-import { brightnessAt, quantileOf, shrinkColors, type Pixels, type Plane } from './plane';
+import {
+  blueOf,
+  brightnessOf,
+  greenOf,
+  opaquePixel,
+  quantileOf,
+  redOf,
+  shrinkColors,
+  wordsOf,
+  type Pixels,
+  type Plane,
+} from './plane';
 
 /** Maps a pixel's share of the bare paper's brightness, in 255ths, to its new value. */
 type Curve = Uint8ClampedArray;
@@ -18,6 +29,8 @@ const CRISP = curve({ black: 0.1, white: 0.89, gamma: 1.25 });
 /** Keeps pale tints, and the shades of photos. */
 const GENTLE = curve({ black: 0.04, white: 0.96, gamma: 1.05 });
 
+/** Gains are whole numbers, with this many bits behind the point. */
+const GAIN_BITS = 16;
 const ROWS_PER_GAIN = 4;
 const WELL_LIT = 240;
 
@@ -28,10 +41,10 @@ const DARKEST_PAPER = 40;
 export function applyFilter(page: Pixels, filter: ScanFilter): void {
   if (filter === 'original') return;
   evenOutLight(page, filter === 'colour' || filter === 'grey' ? GENTLE : CRISP);
-  if (filter === 'grey') paintGrey(page, (pixel) => brightnessAt(page, pixel));
+  if (filter === 'grey') paintGrey(page, brightnessOf);
   if (filter === 'blackAndWhite') {
     const ink = findInk(page);
-    paintGrey(page, (pixel) => (ink[pixel] ? 0 : 255));
+    paintGrey(page, (_, index) => (ink[index] ? 0 : 255));
   }
 }
 
@@ -43,45 +56,62 @@ export function brighten(picture: Pixels): void {
   for (let at = 0; at < data.length; at++) data[at] = gain * (data[at] ?? 0);
 }
 
-function paintGrey({ data }: Pixels, greyAt: (pixel: number) => number): void {
-  for (let at = 0; at < data.length; at += 4) data[at] = data[at + 1] = data[at + 2] = greyAt(at / 4);
+function paintGrey(page: Pixels, greyOf: (pixel: number, index: number) => number): void {
+  const pixels = wordsOf(page);
+  for (let index = 0; index < pixels.length; index++) {
+    const grey = greyOf(pixels[index] ?? 0, index);
+    pixels[index] = opaquePixel(grey, grey, grey);
+  }
 }
 
 /** Divides each pixel by the bare paper's colour there, which removes shadows and the light's tint. */
 function evenOutLight(page: Pixels, tones: Curve): void {
-  const { width, height, data } = page;
+  const { width, height } = page;
+  const pixels = wordsOf(page);
   const { cellPx, colors } = barePaperOf(page);
-  const gains = new Float32Array(4 * width);
+  const gains = new Int32Array(3 * width);
   for (let y = 0; y < height; y++) {
     // The light changes too slowly to be worth working out for every row.
     if (y % ROWS_PER_GAIN === 0)
       colors.forEach((paper, channel) => fillGains(gains, channel, paper, y, cellPx));
-    for (let at = 4 * y * width, x = 0; x < gains.length; at += 4, x += 4) {
-      data[at] = tones[Math.min(255, ((data[at] ?? 0) * (gains[x] ?? 0)) | 0)] ?? 0;
-      data[at + 1] = tones[Math.min(255, ((data[at + 1] ?? 0) * (gains[x + 1] ?? 0)) | 0)] ?? 0;
-      data[at + 2] = tones[Math.min(255, ((data[at + 2] ?? 0) * (gains[x + 2] ?? 0)) | 0)] ?? 0;
-    }
+    amplify(pixels.subarray(y * width, (y + 1) * width), gains, tones);
+  }
+}
+
+function amplify(row: Int32Array, gains: Int32Array, tones: Curve): void {
+  const toned = (value: number, gain = 0): number => tones[Math.min(255, (value * gain) >> GAIN_BITS)] ?? 0;
+  for (let x = 0; x < row.length; x++) {
+    const pixel = row[x] ?? 0;
+    row[x] = opaquePixel(
+      toned(redOf(pixel), gains[3 * x]),
+      toned(greenOf(pixel), gains[3 * x + 1]),
+      toned(blueOf(pixel), gains[3 * x + 2]),
+    );
   }
 }
 
 /** Sets, for one channel of a row of pixels, the factors that would make the bare paper white. */
 function fillGains(
-  gains: Float32Array,
+  gains: Int32Array,
   channel: number,
   { width, height, values }: Plane,
   y: number,
   cellPx: number,
 ): void {
   const row = Math.max(0, Math.min(height - 1, (y + ROWS_PER_GAIN / 2) / cellPx - 0.5));
-  const [above, below] = [Math.floor(row) * width, Math.ceil(row) * width];
-  const ofCells = new Float32Array(width).map((_, column) => {
-    const paper = between(values[above + column] ?? 0, values[below + column] ?? 0, row % 1);
-    return 255 / Math.max(DARKEST_PAPER, paper);
-  });
-  for (let x = 0; 4 * x < gains.length; x++) {
-    const column = Math.max(0, Math.min(width - 1, (x + 0.5) / cellPx - 0.5));
-    const left = Math.floor(column);
-    gains[4 * x + channel] = between(ofCells[left] ?? 0, ofCells[Math.ceil(column)] ?? 0, column - left);
+  const [above, below, downward] = [Math.floor(row) * width, Math.ceil(row) * width, row % 1];
+  const gainOf = (cell: number): number => {
+    const paper = between(values[above + cell] ?? 0, values[below + cell] ?? 0, downward);
+    return (255 << GAIN_BITS) / Math.max(DARKEST_PAPER, paper);
+  };
+  // Each stretch ends at the middle of a cell, and the last one at the row's end.
+  let left = gainOf(0);
+  for (let cell = 0, x = 0; cell <= width; cell++) {
+    const right = gainOf(Math.min(cell, width - 1));
+    const end = cell < width ? (cell + 0.5) * cellPx - 0.5 : gains.length / 3;
+    const slope = (right - left) / cellPx;
+    for (; x < end; x++) gains[3 * x + channel] = right - slope * (end - x);
+    left = right;
   }
 }
 

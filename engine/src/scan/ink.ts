@@ -1,5 +1,17 @@
 // All of this works on a page whose light has been evened out, so that its paper is white.
-import { blurred, brightnessAt, darkestWithin, emptyPlane, WHITE_PIXEL, type Pixels } from './plane';
+import type { Size } from '../pages/source';
+import {
+  blueOf,
+  blurred,
+  brightnessOf,
+  darkestWithin,
+  emptyPlane,
+  greenOf,
+  redOf,
+  WHITE_PIXEL,
+  wordsOf,
+  type Pixels,
+} from './plane';
 
 /** A byte for each pixel: 1 where there is ink. */
 export type InkMask = Uint8Array;
@@ -23,40 +35,64 @@ const LEAST_WHITE_AROUND_TEXT = 0.3;
 const FRINGE_PX = 2;
 
 export function findInk(page: Pixels): InkMask {
-  const ink = new Uint8Array(page.width * page.height);
-  const rows = SHARPEN_PX * page.width;
-  for (let pixel = rows; pixel < ink.length - rows; pixel++) {
-    const own = brightnessAt(page, pixel);
-    if (own > NEARLY_WHITE) continue;
-    const beside = brightnessAt(page, pixel - SHARPEN_PX) + brightnessAt(page, pixel + SHARPEN_PX);
-    const around = (beside + brightnessAt(page, pixel - rows) + brightnessAt(page, pixel + rows)) / 4;
-    if (own + SHARPENING * (own - around) < LIGHTEST_INK) ink[pixel] = 1;
+  const { width, height } = page;
+  const pixels = wordsOf(page);
+  const ink = new Uint8Array(pixels.length);
+  const rows = SHARPEN_PX * width;
+
+  function markRow(first: number): void {
+    for (let at = first; at < first + width; at++) {
+      if (pixels[at] === WHITE_PIXEL) continue;
+      const own = brightnessOf(pixels[at]);
+      if (own > NEARLY_WHITE) continue;
+      const beside = brightnessOf(pixels[at - SHARPEN_PX]) + brightnessOf(pixels[at + SHARPEN_PX]);
+      const around = (beside + brightnessOf(pixels[at - rows]) + brightnessOf(pixels[at + rows])) / 4;
+      if (own + SHARPENING * (own - around) < LIGHTEST_INK) ink[at] = 1;
+    }
   }
+
+  for (let y = SHARPEN_PX; y < height - SHARPEN_PX; y++) markRow(y * width);
   return ink;
+}
+
+/** Visits each unbroken stretch of ink in each row. `end` is the column behind it. */
+export function forEachStroke(
+  ink: InkMask,
+  width: number,
+  visit: (y: number, start: number, end: number) => void,
+): void {
+  for (let y = 0; y * width < ink.length; y++) {
+    const row = ink.subarray(y * width, (y + 1) * width);
+    let start = row.indexOf(1);
+    while (start >= 0) {
+      let end = start + 1;
+      while (end < width && row[end]) end++;
+      visit(y, start, end);
+      start = row.indexOf(1, end);
+    }
+  }
 }
 
 /** Takes the black print off a page and returns it. Colours, pictures and faint marks stay on the page. */
 export function liftBlackPrint(page: Pixels): InkMask {
-  const { width, height } = page;
+  const { width } = page;
   const ink = findInk(page);
   const isText = textTiles(page);
   const tilesAcross = Math.ceil(width / TILE_PX);
-  const pixels = new Int32Array(page.data.buffer);
-  for (let y = 0; y < height; y++) {
+  forEachStroke(ink, width, (y, start, end) => {
     const firstTile = Math.floor(y / TILE_PX) * tilesAcross;
-    for (let x = 0, pixel = y * width; x < width; x++, pixel++) {
-      if (!ink[pixel]) continue;
-      if (isText[firstTile + Math.floor(x / TILE_PX)]) whitenAround(pixels, pixel, width);
-      else ink[pixel] = 0;
-    }
-  }
-  return ink;
-}
+    for (let x = start; x < end; x++)
+      if (!isText[firstTile + Math.floor(x / TILE_PX)]) ink[y * width + x] = 0;
+  });
 
-function whitenAround(pixels: Int32Array, centre: number, width: number): void {
-  for (let row = centre - FRINGE_PX * width; row <= centre + FRINGE_PX * width; row += width) {
-    for (let pixel = row - FRINGE_PX; pixel <= row + FRINGE_PX; pixel++) pixels[pixel] = WHITE_PIXEL;
-  }
+  const pixels = wordsOf(page);
+  forEachStroke(ink, width, (y, start, end) => {
+    const [left, right] = [Math.max(0, start - FRINGE_PX), Math.min(width, end + FRINGE_PX)];
+    for (let row = y - FRINGE_PX; row <= y + FRINGE_PX; row++) {
+      for (let x = left; x < right; x++) pixels[row * width + x] = WHITE_PIXEL;
+    }
+  });
+  return ink;
 }
 
 /** For each tile, whether it holds only black on white. */
@@ -65,10 +101,11 @@ function textTiles(page: Pixels): boolean[] {
     width: Math.ceil(page.width / TILE_PX),
     height: Math.ceil(page.height / TILE_PX),
   });
+  const pixels = wordsOf(page);
   const colourfulness: number[] = [];
   for (let top = 0; top < page.height; top += TILE_PX) {
     for (let left = 0; left < page.width; left += TILE_PX) {
-      const { white, colour } = surveyTile(page, left, top);
+      const { white, colour } = surveyTile(pixels, page, left, top);
       whiteness.values[colourfulness.length] = white;
       colourfulness.push(colour);
     }
@@ -81,18 +118,20 @@ function textTiles(page: Pixels): boolean[] {
 
 /** The share of a tile that is white, and how far the mean colour of the rest is from grey. */
 function surveyTile(
-  { width, height, data }: Pixels,
+  pixels: Int32Array,
+  { width, height }: Size,
   left: number,
   top: number,
 ): { white: number; colour: number } {
   const [right, bottom] = [Math.min(width, left + TILE_PX), Math.min(height, top + TILE_PX)];
   let [red, green, blue, marked] = [0, 0, 0, 0];
   for (let y = top; y < bottom; y++) {
-    for (let at = 4 * (y * width + left); at < 4 * (y * width + right); at += 4) {
-      if (Math.min(data[at] ?? 0, data[at + 1] ?? 0, data[at + 2] ?? 0) > NEARLY_WHITE) continue;
-      red += data[at] ?? 0;
-      green += data[at + 1] ?? 0;
-      blue += data[at + 2] ?? 0;
+    for (let at = y * width + left; at < y * width + right; at++) {
+      const pixel = pixels[at] ?? 0;
+      if (looksWhite(pixel)) continue;
+      red += redOf(pixel);
+      green += greenOf(pixel);
+      blue += blueOf(pixel);
       marked++;
     }
   }
@@ -103,7 +142,19 @@ function surveyTile(
 }
 
 /** Whether nothing that could be seen is on the page. */
-export function isBlank({ data }: Pixels): boolean {
-  for (let at = 0; at < data.length; at++) if ((data[at] ?? 0) <= NEARLY_WHITE) return false;
+export function isBlank(page: Pixels): boolean {
+  const pixels = wordsOf(page);
+  for (let first = 0; first < pixels.length; first += page.width) {
+    if (!isBlankRow(pixels.subarray(first, first + page.width))) return false;
+  }
   return true;
+}
+
+function isBlankRow(row: Int32Array): boolean {
+  for (let x = 0; x < row.length; x++) if (!looksWhite(row[x] ?? 0)) return false;
+  return true;
+}
+
+function looksWhite(pixel: number): boolean {
+  return pixel === WHITE_PIXEL || Math.min(redOf(pixel), greenOf(pixel), blueOf(pixel)) > NEARLY_WHITE;
 }

@@ -1,7 +1,7 @@
 import type { ScanFilter } from '@folio/contract/engine/scan';
 import type { Size } from '../pages/source';
 import { jpegPicture, rawPicture, type Picture } from '../pdf/drawing/pictures';
-import { findInk, isBlank, liftBlackPrint, type InkMask } from './ink';
+import { findInk, forEachStroke, isBlank, liftBlackPrint, type InkMask } from './ink';
 import { encodeJpeg } from './photo';
 import type { StraightPage } from './straighten';
 
@@ -39,13 +39,12 @@ export async function layersOf(
 function stencil(ink: InkMask, { width, height }: Size): Picture {
   const bytesPerRow = Math.ceil(width / 8);
   const data = new Uint8Array(bytesPerRow * height).fill(0xff);
-  for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
-      if (!ink[y * width + x]) continue;
+  forEachStroke(ink, width, (y, start, end) => {
+    for (let x = start; x < end; x++) {
       const at = y * bytesPerRow + (x >> 3);
       data[at] = (data[at] ?? 0) ^ (0x80 >> (x & 7));
     }
-  }
+  });
   const picture = rawPicture({ width, height, format: 'bilevel', data });
   return {
     ...picture,

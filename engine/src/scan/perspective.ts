@@ -1,4 +1,5 @@
 import type { Quad } from '@folio/contract/engine/detect';
+import type { Point } from '@folio/contract/engine/point';
 import type { Size } from '../pages/source';
 
 /** Takes `u` and `v`, each from 0 to 1, to x = (a·u + b·v + c) / w and y = (d·u + e·v + f) / w, where w = g·u + h·v + 1. */
@@ -16,6 +17,11 @@ export function projectionOnto([p0, p1, p2, p3]: Quad): Projection {
   const [a, b] = [p1.x - p0.x + g * p1.x, p3.x - p0.x + h * p3.x];
   const [d, e] = [p1.y - p0.y + g * p1.y, p3.y - p0.y + h * p3.y];
   return { a, b, c: p0.x, d, e, f: p0.y, g, h };
+}
+
+export function project({ a, b, c, d, e, f, g, h }: Projection, u: number, v: number): Point {
+  const w = g * u + h * v + 1;
+  return { x: (a * u + b * v + c) / w, y: (d * u + e * v + f) / w };
 }
 
 /** Below this, the sides of a quad converge too little to tell the focal length. */

@@ -1,3 +1,4 @@
+// Loops over a whole page call a function for each row, because engines optimise one that is called often best.
 import type { Point } from '@folio/contract/engine/point';
 import type { Size } from '../pages/source';
 
@@ -6,8 +7,28 @@ export interface Pixels extends Size {
   data: Uint8ClampedArray<ArrayBuffer>;
 }
 
-/** A pixel's four bytes read as one 32-bit integer. */
+/** Each pixel as one integer, with red in its lowest byte. A loop over these is several times quicker. */
+export function wordsOf({ data }: Pixels): Int32Array {
+  return new Int32Array(data.buffer, data.byteOffset, data.length / 4);
+}
+
 export const WHITE_PIXEL = -1;
+
+/** Leaves a pixel's red and blue, with room above each to calculate in. */
+export const EVERY_OTHER_BYTE = 0x00ff00ff;
+
+export const redOf = (pixel: number): number => pixel & 255;
+export const greenOf = (pixel: number): number => (pixel >> 8) & 255;
+export const blueOf = (pixel: number): number => (pixel >> 16) & 255;
+
+export function opaquePixel(red: number, green: number, blue: number): number {
+  return red | (green << 8) | (blue << 16) | (255 << 24);
+}
+
+/** From 0 to 255. */
+export function brightnessOf(pixel = WHITE_PIXEL): number {
+  return (77 * redOf(pixel) + 150 * greenOf(pixel) + 29 * blueOf(pixel)) >> 8;
+}
 
 /** One number for each pixel, row by row. */
 export interface Plane extends Size {
@@ -18,13 +39,6 @@ export type ColorPlanes = [Plane, Plane, Plane];
 
 export function emptyPlane({ width, height }: Size): Plane {
   return { width, height, values: new Float32Array(width * height) };
-}
-
-/** From 0 to 255. Pixels are counted row by row. */
-export function brightnessAt({ data }: Pixels, pixel: number): number {
-  return (
-    (77 * (data[4 * pixel] ?? 0) + 150 * (data[4 * pixel + 1] ?? 0) + 29 * (data[4 * pixel + 2] ?? 0)) >> 8
-  );
 }
 
 export function isWithin({ width, height }: Size, { x, y }: Point): boolean {
@@ -51,28 +65,36 @@ export function quantileOf({ values }: Pick<Plane, 'values'>, share: number): nu
   return sample.sort()[Math.floor(share * (SAMPLE_SIZE - 1))] ?? 0;
 }
 
-/** The mean red, green and blue of each square of `cell` by `cell` pixels. */
-export function shrinkColors({ width, height, data }: Pixels, cell: number): ColorPlanes {
+/** The mean red, green and blue of each square of `cell` by `cell` pixels. `cell` is at most 256. */
+export function shrinkColors(picture: Pixels, cell: number): ColorPlanes {
+  const { width, height } = picture;
+  const pixels = wordsOf(picture);
   const size = { width: Math.floor(width / cell), height: Math.floor(height / cell) };
   const [reds, greens, blues] = [emptyPlane(size), emptyPlane(size), emptyPlane(size)];
-  for (let row = 0, index = 0; row < size.height; row++) {
-    for (let column = 0; column < size.width; column++, index++) {
+
+  function shrinkRow(row: number): void {
+    for (let column = 0; column < size.width; column++) {
       let red = 0;
       let green = 0;
       let blue = 0;
       for (let y = row * cell; y < (row + 1) * cell; y++) {
-        const start = 4 * (y * width + column * cell);
-        for (let at = start; at < start + 4 * cell; at += 4) {
-          red += data[at] ?? 0;
-          green += data[at + 1] ?? 0;
-          blue += data[at + 2] ?? 0;
+        const start = y * width + column * cell;
+        let redAndBlue = 0;
+        for (let at = start; at < start + cell; at++) {
+          redAndBlue += (pixels[at] ?? 0) & EVERY_OTHER_BYTE;
+          green += greenOf(pixels[at] ?? 0);
         }
+        red += redAndBlue & 0xffff;
+        blue += redAndBlue >>> 16;
       }
+      const index = row * size.width + column;
       reds.values[index] = red / (cell * cell);
       greens.values[index] = green / (cell * cell);
       blues.values[index] = blue / (cell * cell);
     }
   }
+
+  for (let row = 0; row < size.height; row++) shrinkRow(row);
   return [reds, greens, blues];
 }
 
