@@ -1,6 +1,8 @@
 import type { WebViewProps } from '@folio/app/src/services/web-view';
 import { useEffect, useImperativeHandle, useRef, type ReactNode } from 'react';
 
+export const FRAME_STYLE = { flex: 1, width: '100%', minHeight: 0, border: 0 };
+
 export function IframeWebView({ ref, html, onMessage }: WebViewProps): ReactNode {
   const iframe = useRef<HTMLIFrameElement>(null);
 
@@ -25,5 +27,5 @@ export function IframeWebView({ ref, html, onMessage }: WebViewProps): ReactNode
     page.document.close();
   }, [html, onMessage]);
 
-  return <iframe ref={iframe} title="Document" style={{ flex: 1, width: '100%', minHeight: 0, border: 0 }} />;
+  return <iframe ref={iframe} title="Document" style={FRAME_STYLE} />;
 }

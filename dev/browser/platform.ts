@@ -11,6 +11,7 @@ import { browserCamera } from './camera';
 import { browserInbox, browserOutbox } from './exchange';
 import { browserFiles } from './files';
 import { IframeWebView } from './IframeWebView';
+import { isolatedWebView } from './IsolatedWebView';
 import { adoptPhoneHabits } from './phone-habits';
 import { browserRelayServices } from './relay-services';
 import { openBrowserDatabase } from './sql';
@@ -48,6 +49,8 @@ export function devPlatform(): Promise<DevPlatform> {
   adoptPhoneHabits();
   const files = browserFiles();
   const { dialogs, DialogHost } = drawnDialogs();
+  // The benchmarks name one, so that the engine does not share the app's thread.
+  const webViewHost = new URLSearchParams(location.search).get('webViewHost');
   return Promise.resolve({
     Overlay: DialogHost,
     services: {
@@ -65,7 +68,7 @@ export function devPlatform(): Promise<DevPlatform> {
       openDatabase: openBrowserDatabase,
       outbox: browserOutbox(files),
       textRecognizer: browserTextRecognizer(files),
-      WebView: IframeWebView,
+      WebView: webViewHost ? isolatedWebView(webViewHost) : IframeWebView,
     },
   });
 }

@@ -13,6 +13,8 @@ const COMMANDS = [
 const UNWANTED_FEATURES = [
   // Even without a window, Chromium would load two pages for the address bar of every tab.
   ...['PreloadTopChromeWebUI', 'InitialWebUI', 'WebUIOmniboxPopup', 'WebUIOmniboxAimPopup'],
+  // A phone does not slow the timers of a small WebView, as Chromium would those of a small frame.
+  'ThrottleUnimportantFrameTimers',
   // This list replaces Playwright's own, which keeps Chromium off the network and its input prompt.
   ...['AimEnabled', 'MediaRouter', 'NetworkTimeServiceQuerying', 'OptimizationHints', 'PreconnectToSearch'],
   ...[
@@ -30,13 +32,13 @@ export const PHONE_SCREEN = {
   isMobile: true,
 };
 
-export function launchChromium(): Promise<Browser> {
+export function launchChromium(moreArguments: string[] = []): Promise<Browser> {
   const executablePath =
     process.env.CHROMIUM ?? COMMANDS.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
   if (!executablePath) throw new Error('Chromium was not found. Install it, or set CHROMIUM to its path.');
   return chromium.launch({
     executablePath,
-    args: ['--disable-gpu', `--disable-features=${UNWANTED_FEATURES.join()}`],
+    args: ['--disable-gpu', `--disable-features=${UNWANTED_FEATURES.join()}`, ...moreArguments],
   });
 }
 

@@ -2,7 +2,7 @@ import type { Comparison, Graph, ModelFinding, OutlineSlide } from '@folio/contr
 import type { Material, Model, NumberedParagraph } from '../../relay/src/ai/model';
 
 const LABEL_CHARS = 60;
-const MAX_PHRASES = 12;
+const MAX_PHRASES = 40;
 
 const PLAINER_WORDS: [RegExp, string][] = [
   [/\bin order to\b/g, 'to'],

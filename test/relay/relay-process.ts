@@ -35,8 +35,8 @@ export async function spawnServer(entry: string, environment: NodeJS.ProcessEnv)
   };
 }
 
-/** For the app's tests: what `npm run dev:relay` runs, in a process and on a schema of its own. */
-async function startDevRelay(environment: NodeJS.ProcessEnv = {}) {
+/** What `npm run dev:relay` runs, in a process and on a schema of its own. */
+export async function startDevRelay(environment: NodeJS.ProcessEnv = {}) {
   const schema = newSchemaName();
   const { url, end } = await spawnServer('dev/relay/main.ts', {
     DATABASE_URL,
