@@ -3,6 +3,7 @@ import { CONTENT_TYPES_PART, OfficePackage } from './package';
 import { relationshipsPartOf } from './relationships';
 import { attribute, childElements, escapeXml, parsePart } from './xml';
 import { writeZip } from './zip';
+import type { NewContent } from './zip';
 
 export const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
 
@@ -37,7 +38,7 @@ interface Link {
 
 /** Collects changes to a package, and keeps its relationships and content types in step with them. */
 export class PackageEdits {
-  private readonly parts = new Map<string, string | Uint8Array | null>();
+  private readonly parts = new Map<string, NewContent | null>();
   private readonly contentTypes: string[] = [];
   private readonly cutLinks: Link[] = [];
   private readonly links: (Link & { kind: string; targetAttributes: string })[] = [];
@@ -52,7 +53,7 @@ export class PackageEdits {
   }
 
   /** Gives a part new content. `null` removes it. */
-  setPart(name: string, content: string | Uint8Array | null): void {
+  setPart(name: string, content: NewContent | null): void {
     this.parts.set(name, content);
   }
 

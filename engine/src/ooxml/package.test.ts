@@ -31,6 +31,14 @@ test('a very long part is written whole, with its characters of two code units',
   expect(partText(copy, 'a.xml') === text).toBe(true);
 });
 
+test('a very long part can be given in stretches', async () => {
+  const stretches = ['<a>', '', 'ü'.repeat(4_000_000), '</a>'];
+
+  const copy = await (await open(zip({ 'a.xml': 'old' }))).zipWith(new Map([['a.xml', stretches]]));
+
+  expect(partText(copy, 'a.xml') === stretches.join('')).toBe(true);
+});
+
 test('any part survives a copy byte for byte', async () => {
   const survives = fc.asyncProperty(fc.uint8Array({ maxLength: 5000, size: 'max' }), async (bytes) => {
     const copy = await (await open(zip({ 'part.bin': bytes }))).zipWith(new Map());

@@ -2,12 +2,12 @@ import { FolioError } from '@folio/contract/errors';
 import type { Bytes, ByteSource } from '../page/context';
 import { parseRelationships, relationshipsPartOf, type Relationship } from './relationships';
 import { attribute, childElements, parsePart } from './xml';
-import { inflate, listEntries, writeZip, type EntryContent, type FileEntry } from './zip';
+import { inflate, listEntries, writeZip, type EntryContent, type FileEntry, type NewContent } from './zip';
 
 export const CONTENT_TYPES_PART = '[Content_Types].xml';
 
 /** New content by part name. `null` removes the part. */
-export type PartChanges = ReadonlyMap<string, string | Uint8Array | null>;
+export type PartChanges = ReadonlyMap<string, NewContent | null>;
 
 /** Part names ignore case (ECMA-376 part 2), and some writers store them with backslashes or unescaped spaces. */
 function keyOf(partName: string): string {

@@ -20,8 +20,11 @@ const PIECE_BYTES = 256 * 1024;
 
 export type { FileEntry };
 
-/** What an entry of a new zip holds: text, bytes, or an entry of another zip, which is copied raw. */
-export type EntryContent = string | Uint8Array | FileEntry;
+/** Bytes or text. A very long text can come in stretches, since joining them would take as much memory again. */
+export type NewContent = Uint8Array | string | string[];
+
+/** What an entry of a new zip holds. An entry of another zip is copied raw. */
+export type EntryContent = NewContent | FileEntry;
 
 export class SourceReader extends Reader<ByteSource> {
   constructor(private readonly source: ByteSource) {
@@ -53,31 +56,33 @@ export function inflate(entry: FileEntry): Promise<Bytes> {
 export async function writeZip(entries: Iterable<[name: string, content: EntryContent]>): Promise<Bytes> {
   const zip = new ZipWriter(new Uint8ArrayWriter(), { dataDescriptor: false, extendedTimestamp: false });
   for (const [name, content] of entries) {
-    if (typeof content === 'string') await addText(zip, name, content);
+    if (typeof content === 'string') await addText(zip, name, [content]);
+    else if (Array.isArray(content)) await addText(zip, name, content);
     else if ('filename' in content) await copyRaw(zip, name, content);
     else await zip.add(name, new Uint8ArrayReader(content));
   }
   return zip.close();
 }
 
-function addText(zip: ZipWriter<Bytes>, name: string, text: string): Promise<unknown> {
-  if (text.length < LONG_TEXT_LENGTH)
-    return zip.add(name, new Uint8ArrayReader(new TextEncoder().encode(text)));
+function addText(zip: ZipWriter<Bytes>, name: string, stretches: string[]): Promise<unknown> {
+  if (stretches.reduce((sum, { length }) => sum + length, 0) < LONG_TEXT_LENGTH)
+    return zip.add(name, new Uint8ArrayReader(new TextEncoder().encode(stretches.join(''))));
   // Not knowing a stream's size, zip.js would write Zip64, which older readers refuse.
-  return zip.add(name, encodedInPieces(text), { level: QUICK_COMPRESSION_LEVEL, zip64: false });
+  return zip.add(name, encodedInPieces(stretches), { level: QUICK_COMPRESSION_LEVEL, zip64: false });
 }
 
 /** Encoding a long text in one go holds several copies of it. */
-function encodedInPieces(text: string): ReadableStream<Uint8Array> {
-  let offset = 0;
+function encodedInPieces(stretches: string[]): ReadableStream<Uint8Array> {
+  const left = [...stretches];
   return new ReadableStream({
     pull(controller): void {
+      const text = left.shift() ?? '';
       const piece = new Uint8Array(PIECE_BYTES);
       // Where the slice cuts a character in two, the piece has no room left for its first half.
-      const { read, written } = new TextEncoder().encodeInto(text.slice(offset, offset + PIECE_BYTES), piece);
+      const { read, written } = new TextEncoder().encodeInto(text.slice(0, PIECE_BYTES), piece);
       controller.enqueue(piece.subarray(0, written));
-      offset += read;
-      if (offset === text.length) controller.close();
+      if (read < text.length) left.unshift(text.slice(read));
+      if (left.length === 0) controller.close();
     },
   });
 }

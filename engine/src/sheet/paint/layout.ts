@@ -114,8 +114,9 @@ export class SheetLayout {
   private fittingHeight({ cells }: Row): number {
     let height = 0;
     cells.forEach((cell, column) => {
-      if (!cell || cell.value === null || this.mergeCorners.has(cell)) return;
-      height = Math.max(height, this.heightOfText(cell, column));
+      if (!cell || cell.value === null) return;
+      const needed = this.heightOfText(cell, column);
+      if (needed > height && !this.mergeCorners.has(cell)) height = needed;
     });
     return Math.min(MAX_ROW_HEIGHT, height);
   }

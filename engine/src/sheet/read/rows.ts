@@ -10,6 +10,9 @@ import { readCellText, unescapeText, type CellText } from './strings';
 const MS_PER_DAY = 86_400_000;
 const SERIAL_OF_1970 = 25_569;
 
+/** A number, a shared string or nothing, as nearly every program spells it. One match is quicker than four tags. */
+const USUAL_CELL = /<c r="([A-Z]+)\d+"(?: s="(\d+)")?(?: t="([ns])")?(?:\/>|><v>([\dE.+-]+)<\/v><\/c>)/y;
+
 /** Where the rows of a sheet's part start and end. */
 export function findRows(source: string): { start: number; end: number } | undefined {
   const scanner = new Scanner(source);
@@ -63,14 +66,33 @@ export class RowReader {
     };
     sheet.rows[this.row] = row;
     if (scanner.isSelfClosing) return;
+    this.readUsualCells(row);
     while (scanner.nextIn('row')) {
       if (scanner.name !== 'c') continue;
       const name = scanner.attribute('r');
       this.column = checked(name ? columnOf(name) : this.column + 1, COLUMN_COUNT);
       row.cells[this.column] = this.readCell();
+      this.readUsualCells(row);
     }
     row.end = scanner.end;
     sheet.columnCount = Math.max(sheet.columnCount, row.cells.length);
+  }
+
+  private readUsualCells({ cells }: Row): void {
+    for (let match = this.scanner.take(USUAL_CELL); match; match = this.scanner.take(USUAL_CELL)) {
+      const { 1: letters = '', 2: style = 0, 3: type, 4: stored, index: origin } = match;
+      const text = type === 's' ? this.sharedText(stored) : undefined;
+      const value = text ? text.text : this.valueOf(stored, type);
+      this.column = checked(columnOf(letters), COLUMN_COUNT);
+      cells[this.column] = {
+        value,
+        style: Number(style),
+        formula: undefined,
+        runs: text?.runs,
+        doubt: undefined,
+        origin,
+      };
+    }
   }
 
   private readCell(): Cell {
@@ -90,11 +112,15 @@ export class RowReader {
       else if (scanner.name === 'f') formula = this.readFormula(origin, spills);
       else if (scanner.name === 'is') text = readCellText(scanner);
     }
-    if (type === 's' && stored) text = this.strings[Number(stored)] ?? { text: '', runs: undefined };
+    if (type === 's' && stored) text = this.sharedText(stored);
     const value = text ? text.text : this.valueOf(stored, type);
     const doubt = formula && value === null ? 'outOfDate' : undefined;
     if (formula && doubt && isLeftToExcel) formula.trust = 'unreproducible';
     return { value, style, formula, runs: text?.runs, doubt, origin };
+  }
+
+  private sharedText(stored: string | undefined): CellText | undefined {
+    return stored ? (this.strings[Number(stored)] ?? { text: '', runs: undefined }) : undefined;
   }
 
   private valueOf(stored: string | undefined, type: string | undefined): CellValue {

@@ -60,6 +60,14 @@ export class Scanner {
     throw cutOff();
   }
 
+  /** Moves past what follows the current tag, if a sticky pattern matches there. */
+  take(pattern: RegExp): RegExpExecArray | null {
+    pattern.lastIndex = this.end;
+    const match = pattern.exec(this.source);
+    if (match) this.end = pattern.lastIndex;
+    return match;
+  }
+
   attribute(name: string): string | undefined {
     const { marks, source } = this;
     for (let index = 0; index < this.markCount; index += 4) {

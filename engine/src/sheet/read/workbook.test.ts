@@ -37,6 +37,16 @@ describe('reading cells', () => {
     expect(valuesOf(workbook)).toEqual([['a & <b>!']]);
   });
 
+  test.each([' s="1"/>', ' t="n"><v>-1.5E-3</v></c>', ' s="2" t="s"><v>0</v></c>', '><v>1.2.3</v></c>'])(
+    'a cell that ends in %s is read alike in its usual spelling and in another',
+    async (end) => {
+      const usual = await withRows(`<row><c r="AB1"${end}<c/></row>`);
+      const unusual = await withRows(`<row><c r='AB1'${end}<c/></row>`);
+
+      expect(usual.sheets[0].rows).toEqual(unusual.sheets[0].rows);
+    },
+  );
+
   test('the ISO date of a Strict file becomes a serial number', async () => {
     const workbook = await withRows('<row><c t="d"><v>2027-01-07T12:00:00</v></c></row>');
 

@@ -7,7 +7,10 @@ import { storable } from '../model/values';
 import { Scanner } from '../read/scanner';
 import { takeElement } from '../read/strings';
 import { constantContent, resultContent, textXml } from './cell-content';
-import { attributesXml, element, prefixed, prefixOf, replacing, settingAttributes } from './markup';
+import { attributesXml, element, prefixed, prefixOf, settingAttributes } from './markup';
+
+/** Shorter texts are joined up to this length. */
+const STRETCH_LENGTH = 200_000;
 
 /** Whether what is stored for a formula is less than its true result. */
 export function needsExcel(cell: Cell | undefined): boolean {
@@ -24,22 +27,35 @@ export class SheetWriter {
     private readonly spillMetadata: number | undefined,
   ) {}
 
-  toXml(): string {
-    const { sheet } = this;
-    const root = parsePart(sheet.frame);
-    const [data, dimension] = [child(root, 'sheetData'), child(root, 'dimension')];
-    if (!data) return sheet.frame;
+  /** In stretches, so that the long untouched ones are never copied. */
+  toXml(): string[] {
+    const frame = this.frameWithDimension();
+    const data = child(parsePart(frame), 'sheetData');
+    if (!data) return [frame];
     this.prefix = prefixOf(data);
-    const splices = [replacing(data, element(data.name, data.attributes, this.rowsXml()))];
-    const ref = areaName(storedArea(sheet));
-    if (dimension && attribute(dimension, 'ref') !== ref) splices.push(settingAttributes(dimension, { ref }));
-    return applySplices(sheet.frame, splices);
+    return [
+      `${frame.slice(0, data.start)}<${data.name}${attributesXml(data.attributes)}>`,
+      ...this.rowsXml(),
+      `</${data.name}>${frame.slice(data.end)}`,
+    ];
   }
 
-  private rowsXml(): string {
+  private frameWithDimension(): string {
+    const { frame } = this.sheet;
+    const dimension = child(parsePart(frame), 'dimension');
+    const ref = areaName(storedArea(this.sheet));
+    if (!dimension || attribute(dimension, 'ref') === ref) return frame;
+    return applySplices(frame, [settingAttributes(dimension, { ref })]);
+  }
+
+  private rowsXml(): string[] {
     const { source, rows } = this.sheet;
-    // Unlike `join`, adding strings does not copy the long untouched stretches.
-    let xml = '';
+    const stretches: string[] = [];
+    const add = (xml: string): void => {
+      const last = stretches.pop() ?? '';
+      if (last.length + xml.length < STRETCH_LENGTH) stretches.push(last + xml);
+      else stretches.push(last, xml);
+    };
     let untouched = { start: 0, end: 0 };
     rows.forEach((row, index) => {
       if (!row) return;
@@ -49,10 +65,12 @@ export class SheetWriter {
         untouched.end = row.end;
         return;
       }
-      xml += source.slice(untouched.start, untouched.end) + (isUntouched ? '' : this.rowXml(row, index));
+      add(source.slice(untouched.start, untouched.end));
+      if (!isUntouched) add(this.rowXml(row, index));
       untouched = isUntouched ? { start: row.start, end: row.end } : { start: 0, end: 0 };
     });
-    return xml + source.slice(untouched.start, untouched.end);
+    add(source.slice(untouched.start, untouched.end));
+    return stretches;
   }
 
   /** A shared formula is written only in its first cell, so the others depend on that one staying. */
