@@ -1,4 +1,5 @@
 import { childElements, localName, type XmlElement } from '../ooxml/xml';
+import { remembering } from '../remembering';
 import { parseFragment } from './excerpt';
 
 export type Attributes = Readonly<Record<string, string | undefined>>;
@@ -37,19 +38,8 @@ export function readFormat(properties: XmlElement | undefined): Format {
   return format;
 }
 
-const MAX_REMEMBERED = 5000;
-const remembered = new Map<string, Format>();
-
 /** Reads the properties of a run, paragraph, table, row or cell. A file repeats few of them very often. */
-export function parseFormat(xml: string): Format {
-  let format = remembered.get(xml);
-  if (!format) {
-    if (remembered.size >= MAX_REMEMBERED) remembered.clear();
-    format = readFormat(parseFragment(xml));
-    remembered.set(xml, format);
-  }
-  return format;
-}
+export const parseFormat = remembering((xml): Format => readFormat(parseFragment(xml)));
 
 function inheritAttributes(base: Attributes, own: Attributes): Attributes {
   const ended = RIVALS.filter((names) => names.some((name) => name in own)).flat();

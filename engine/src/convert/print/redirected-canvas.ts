@@ -2,6 +2,7 @@ import { createCanvas } from '../../pages/canvas';
 import type { Rect } from '../../pages/source';
 import type { PdfCanvas } from '../../pdf/drawing/canvas';
 import { multiply, transformRect, type Matrix } from '../../pdf/drawing/matrix';
+import { remembering } from '../../remembering';
 import type { Bitmap, Bitmaps } from './bitmaps';
 import { averageColor, hasShadow, paintPicture, withShadow, type Painted, type PaintShape } from './effects';
 
@@ -21,7 +22,7 @@ const PATH_METHODS = [
 ] as const;
 
 /** The layout library puts a name of its own before each font that we hand it. */
-const FONT_ALIAS = /"?ooxml-font-source[\w-]*"?,\s*/g;
+const withoutAlias = remembering((font) => font.replace(/"?ooxml-font-source[\w-]*"?,\s*/g, ''));
 
 /**
  * Lends `draw` a real canvas whose painting goes to a PDF page instead. The canvas itself still keeps the drawing
@@ -173,18 +174,19 @@ class Redirection {
   /** The layout may have measured with a font of the phone's, so our own is fitted to that width. */
   private fillText(text: string, x: number, y: number, maxWidth = Infinity): void {
     const { pen, page } = this;
-    const { textAlign, textBaseline, direction, letterSpacing = '0px', fillStyle } = pen;
+    // WebKit's canvas has neither of the last two.
+    const { fillStyle, letterSpacing = '0px', fontKerning = 'auto' } = pen;
     if (!this.followBlending()) return;
     const width = Math.min(maxWidth, pen.measureText(text).width);
-    const bounds = transformRect(multiply(this.toPixels, this.followTransform()), {
-      x,
-      y,
-      width,
-      height: -1,
-    });
-    Object.assign(page, { textAlign, textBaseline, direction, letterSpacing });
-    page.font = pen.font.replace(FONT_ALIAS, '');
-    page.fillStyle = averageColor(pen, fillStyle, bounds);
+    const matrix = this.followTransform();
+    const bounds = (): Rect => transformRect(multiply(this.toPixels, matrix), { x, y, width, height: -1 });
+    page.font = withoutAlias(pen.font);
+    page.fontKerning = fontKerning;
+    page.letterSpacing = letterSpacing;
+    page.textAlign = pen.textAlign;
+    page.textBaseline = pen.textBaseline;
+    page.direction = pen.direction;
+    page.fillStyle = typeof fillStyle === 'string' ? fillStyle : averageColor(pen, fillStyle, bounds());
     page.fitText(text, x, y, width);
   }
 

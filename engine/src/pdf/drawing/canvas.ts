@@ -5,7 +5,7 @@ import { flip, invert, multiply, transformRect, type Matrix } from './matrix';
 import { operands, transformOperator } from './operators';
 import type { Picture } from './pictures';
 import { ShapeCanvas } from './shape-canvas';
-import { measureText, shapeLine, type ShapedRun, type TextSize } from './shaping';
+import { shapeLine, sizeOfLine, type LineOptions, type ShapedRun, type TextSize } from './shaping';
 import { lineOperators, spacedWidth, type TextStyle } from './text-operators';
 import { loadFont, parseFont } from './typeface';
 
@@ -59,7 +59,7 @@ export class PdfCanvas extends ShapeCanvas {
 
   measureText(text: string): TextSize {
     const style = this.textStyle('fill');
-    return sizeOf(shapeLine(text, style.face), style, this.font);
+    return sizeOf(shapeLine(text, style.face, this.lineOptions()), style);
   }
 
   fillText(text: string, x: number, y: number, maxWidth?: number): void {
@@ -131,6 +131,11 @@ export class PdfCanvas extends ShapeCanvas {
     return { face, size, mode, color, spacing: parseFloat(this.letterSpacing) / size || 0 };
   }
 
+  private lineOptions(): LineOptions {
+    const { direction, fontKerning } = this;
+    return { direction: direction === 'inherit' ? undefined : direction, isKerned: fontKerning !== 'none' };
+  }
+
   private anchoredAt(x: number, y: number, maxWidth = Infinity, stretch = 1): (size: TextSize) => Matrix {
     const { textAlign, textBaseline, direction } = this;
     const em = parseFont(this.font).size;
@@ -155,23 +160,21 @@ export class PdfCanvas extends ShapeCanvas {
     const { font, matrix, embedder, resources } = this;
     const style = this.textStyle(mode);
     if (text === '' || style.size === 0) return;
-    const direction = this.direction === 'inherit' ? undefined : this.direction;
+    const options = this.lineOptions();
     const paint = `${this.colorOperators(style.color)}${mode === 'stroke' ? ` ${this.penOperators()}` : ''}`;
     this.textByFont.set(font, `${this.textByFont.get(font) ?? ''} ${text}`);
     this.operators.push(() => {
-      const runs = shapeLine(text, style.face, direction);
-      const onPage = multiply(matrix, place(sizeOf(runs, style, font)));
+      const runs = shapeLine(text, style.face, options);
+      const onPage = multiply(matrix, place(sizeOf(runs, style)));
       if (!invert(onPage)) return '';
       return `q ${transformOperator(onPage)} ${paint} ${lineOperators(runs, style, { embedder, resources })}Q`;
     });
   }
 }
 
-function sizeOf(runs: ShapedRun[], { size, spacing }: TextStyle, font: string): TextSize {
-  return {
-    ...measureText('', font),
-    width: size * runs.reduce((sum, run) => sum + spacedWidth(run, spacing), 0),
-  };
+function sizeOf(runs: ShapedRun[], style: TextStyle): TextSize {
+  const ems = runs.reduce((sum, run) => sum + spacedWidth(run, style.spacing), 0);
+  return sizeOfLine(ems, style);
 }
 
 function shareAboveBaseline({ fontBoundingBoxAscent, fontBoundingBoxDescent }: TextSize): number {

@@ -39,6 +39,14 @@ test('Arabic letters that differ only in their dots keep their own text', async 
   expect(await lettersFromLeft('ب ت ث')).toEqual(['ث', ' ', 'ت', ' ', 'ب']);
 });
 
+test('letters stand apart where kerning is off, as it usually is in Word', async () => {
+  await loadFont(context.assets, '12px Arial');
+  const widthOf = (text, options) => shapeLine(text, parseFont('12px Arial').face, options)[0].width;
+
+  expect(widthOf('AV', { isKerned: false })).toBe(widthOf('A') + widthOf('V'));
+  expect(widthOf('AV')).toBeLessThan(widthOf('A') + widthOf('V'));
+});
+
 test('of a 10 MB font, only the glyphs in use are embedded', async () => {
   const { path } = await write((addPage) => addPage(A4, (canvas) => canvas.fillText('合同', 72, 72)));
 

@@ -8,6 +8,7 @@ export const GLYPH_UNITS = 1000;
 
 const SYMBOLIC = 4;
 const ITALIC = 64;
+const USUAL_ITALIC_DEGREES = -12;
 const MAX_MAPPINGS_PER_BLOCK = 100;
 
 export interface EncodedGlyph {
@@ -80,7 +81,8 @@ export class EmbeddedFont {
       FontName: name,
       Flags: SYMBOLIC + (face.italic ? ITALIC : 0),
       FontBBox: [minX, minY, maxX, maxY].map((length) => this.scaled(length)),
-      ItalicAngle: font.italicAngle,
+      // The font's own figure lies in a table that is slow to read, and only a substitute font would need it.
+      ItalicAngle: face.italic ? USUAL_ITALIC_DEGREES : 0,
       Ascent: this.scaled(font.ascent),
       Descent: this.scaled(font.descent),
       CapHeight: this.scaled(font.capHeight || font.ascent),

@@ -12,9 +12,9 @@ export function matrixOf([a = 1, b = 0, c = 0, d = 1, e = 0, f = 0]: number[]): 
 
 /** The transform that applies `inner` first and `outer` second. */
 export function multiply(outer: Matrix, inner: Matrix): Matrix {
-  const [a, b, c, d] = outer;
+  const [a, b, c, d, e, f] = outer;
   const [g, h, i, j, x, y] = inner;
-  return [a * g + c * h, b * g + d * h, a * i + c * j, b * i + d * j, ...transformPoint(outer, [x, y])];
+  return [a * g + c * h, b * g + d * h, a * i + c * j, b * i + d * j, a * x + c * y + e, b * x + d * y + f];
 }
 
 /** Gives nothing for a transform that flattens the plane. */

@@ -1,5 +1,6 @@
 import type { OutputFolder, WrittenDocument } from '@folio/contract/engine/files';
 import type { CallContext } from '../../page/context';
+import { nextTask } from '../../page/next-task';
 import type { PageLink, Size } from '../../pages/source';
 import { Dict, indirect, Stream, textString } from '../file/objects';
 import type { Pdf } from '../file/pdf';
@@ -47,6 +48,7 @@ export async function writeNewPdf(
       pdf.pages.push(page);
       linksByPage.set(page, links);
       await output.writeEarly([contents, ...embedder.takeNewImages()]);
+      await nextTask();
     }),
   );
 

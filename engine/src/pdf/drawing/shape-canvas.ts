@@ -1,3 +1,4 @@
+import { remembering } from '../../remembering';
 import { Dict } from '../file/objects';
 import { invert } from './matrix';
 import { operands, parseColor, ResourceNames, transformOperator } from './operators';
@@ -5,6 +6,12 @@ import { PathBuilder } from './path';
 
 const LINE_CAPS: CanvasLineCap[] = ['butt', 'round', 'square'];
 const LINE_JOINS: CanvasLineJoin[] = ['miter', 'round', 'bevel'];
+
+const inkOf = remembering((color): { operators: string; alpha: number } => {
+  const { rgb, alpha } = parseColor(color);
+  const parts = operands(...rgb);
+  return { operators: `${parts} rg ${parts} RG`, alpha };
+});
 
 /** The part of `PdfCanvas` that keeps the drawing state and paints paths. */
 export class ShapeCanvas extends PathBuilder {
@@ -18,6 +25,7 @@ export class ShapeCanvas extends PathBuilder {
   miterLimit = 10;
   lineDashOffset = 0;
   font = '10px sans-serif';
+  fontKerning: CanvasFontKerning = 'auto';
   textAlign: CanvasTextAlign = 'start';
   textBaseline: CanvasTextBaseline = 'alphabetic';
   /** `inherit` orders a line by its first letter, and aligns it as left-to-right text. */
@@ -34,11 +42,11 @@ export class ShapeCanvas extends PathBuilder {
   save(): void {
     const { fillStyle, strokeStyle, globalAlpha, globalCompositeOperation, matrix } = this;
     const { lineWidth, lineCap, lineJoin, miterLimit, lineDash, lineDashOffset } = this;
-    const { font, textAlign, textBaseline, direction, letterSpacing } = this;
+    const { font, fontKerning, textAlign, textBaseline, direction, letterSpacing } = this;
     this.savedStates.push({
       ...{ fillStyle, strokeStyle, globalAlpha, globalCompositeOperation, matrix },
       ...{ lineWidth, lineCap, lineJoin, miterLimit, lineDash, lineDashOffset },
-      ...{ font, textAlign, textBaseline, direction, letterSpacing },
+      ...{ font, fontKerning, textAlign, textBaseline, direction, letterSpacing },
     });
     this.operators.push('q');
   }
@@ -82,9 +90,8 @@ export class ShapeCanvas extends PathBuilder {
 
   /** Sets a CSS colour for both filling and stroking. */
   protected colorOperators(color: string): string {
-    const { rgb, alpha } = parseColor(color);
-    const parts = operands(...rgb);
-    return `${this.blendOperator(alpha)}${parts} rg ${parts} RG`;
+    const { operators, alpha } = inkOf(color);
+    return this.blendOperator(alpha) + operators;
   }
 
   protected blendOperator(alpha = 1): string {

@@ -6,13 +6,15 @@ import {
   loadedTypeface,
   parseFont,
   typefaceWith,
-  type ShapedGlyph,
+  type CssFont,
+  type Setting,
+  type ShapedText,
   type Typeface,
 } from './typeface';
 
 /** A stretch of a line in one typeface and one direction. Its width is in ems. */
 export type ShapedRun =
-  | { typeface: Typeface; glyphs: ShapedGlyph[]; width: number }
+  | ({ typeface: Typeface } & ShapedText)
   /** Characters that no bundled font has. */
   | { typeface: undefined; text: string; width: number };
 
@@ -22,6 +24,12 @@ interface Stretch {
   /** Odd levels run from right to left. */
   level: number;
   start: number;
+}
+
+export interface LineOptions {
+  /** Without one, the first letter decides. */
+  direction?: 'ltr' | 'rtl';
+  isKerned?: boolean;
 }
 
 export interface TextSize {
@@ -35,35 +43,39 @@ const bidi = bidiFactory();
 const graphemes = new Intl.Segmenter();
 
 /** One line's runs from left to right. Its fonts must be loaded. */
-export function shapeLine(line: string, face: Face, direction?: 'ltr' | 'rtl'): ShapedRun[] {
+export function shapeLine(
+  line: string,
+  face: Face,
+  { direction, isKerned = true }: LineOptions = {},
+): ShapedRun[] {
   const text = drawableText(line);
   const typeface = loadedTypeface(face);
   const isPlain = direction !== 'rtl' && !RIGHT_TO_LEFT.test(text) && typeface.has(text);
   const stretches = isPlain
     ? [{ text, typeface, level: 0, start: 0 }]
     : visualStretches(text, face, direction);
-  return stretches.map((stretch) => shapeStretch(stretch, face));
-}
-
-function widthOf(runs: ShapedRun[]): number {
-  return runs.reduce((sum, run) => sum + run.width, 0);
+  return stretches.map((stretch) => shapeStretch(stretch, face, isKerned ? 'ltr' : 'unkerned'));
 }
 
 /** The size of a line as it will be drawn. `loadFont` must have been called with this font and text. */
 export function measureText(text: string, font: string): TextSize {
-  const { face, size } = parseFont(font);
+  const parsed = parseFont(font);
+  const ems = shapeLine(text, parsed.face).reduce((sum, run) => sum + run.width, 0);
+  return sizeOfLine(ems, parsed);
+}
+
+export function sizeOfLine(widthEms: number, { face, size }: CssFont): TextSize {
   const { ascent, descent, unitsPerEm } = loadedTypeface(face).font;
   return {
-    width: size * widthOf(shapeLine(text, face)),
+    width: size * widthEms,
     fontBoundingBoxAscent: (size * ascent) / unitsPerEm,
     fontBoundingBoxDescent: (size * -descent) / unitsPerEm,
   };
 }
 
-function shapeStretch({ text, typeface, level }: Stretch, face: Face): ShapedRun {
+function shapeStretch({ text, typeface, level }: Stretch, face: Face, leftToRight: Setting): ShapedRun {
   if (!typeface) return { typeface, text, width: systemTextWidth(text, face) };
-  const glyphs = typeface.shape(text, level % 2 === 1);
-  return { typeface, glyphs, width: glyphs.reduce((sum, { advance }) => sum + advance, 0) };
+  return { typeface, ...typeface.shape(text, level % 2 === 1 ? 'rtl' : leftToRight) };
 }
 
 function visualStretches(text: string, face: Face, direction: 'ltr' | 'rtl' | undefined): Stretch[] {

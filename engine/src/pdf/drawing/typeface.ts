@@ -2,6 +2,7 @@ import { create, type Font, type Glyph } from 'fontkit';
 import { BUNDLED_FACES, faceAssetName, substituteFor, type Face } from '../../fonts/catalogue';
 import { fontBytes } from '../../fonts/load';
 import type { Assets } from '../../page/context';
+import { remembering } from '../../remembering';
 
 /** Lengths are in ems. */
 export interface ShapedGlyph {
@@ -13,14 +14,30 @@ export interface ShapedGlyph {
   offsetY: number;
 }
 
-const MAX_REMEMBERED_WORDS = 20_000;
+export interface ShapedText {
+  /** From left to right. */
+  glyphs: ShapedGlyph[];
+  width: number;
+}
+
+/** `unkerned` runs from left to right. */
+export type Setting = 'ltr' | 'rtl' | 'unkerned';
+
+/** Letters that neither join nor carry separate accents. */
+const STAND_ALONE = /^(?:(?![\p{M}\p{Cf}])[\p{sc=Latin}\p{sc=Greek}\p{sc=Cyrillic}\p{sc=Common}])*$/u;
 const INVISIBLE = /\p{Default_Ignorable_Code_Point}/u;
 const FALLBACK_FACES = BUNDLED_FACES.filter(({ family }) => family.startsWith('Noto Sans '));
 
 /** A bundled face that is ready to shape text. */
 export class Typeface {
   readonly font: Font;
-  private readonly words = new Map<string, ShapedGlyph[]>();
+  private readonly shapers: Record<Setting, (word: string) => ShapedGlyph[]> = {
+    ltr: remembering((word) => this.shapeWord(word, 'ltr')),
+    rtl: remembering((word) => this.shapeWord(word, 'rtl')),
+    unkerned: remembering((word) =>
+      STAND_ALONE.test(word) ? Array.from(word, this.letter) : this.shapeWord(word, 'ltr'),
+    ),
+  };
   private readonly characters = new Set<string>();
 
   constructor(
@@ -45,17 +62,25 @@ export class Typeface {
     return true;
   }
 
-  /** The glyphs from left to right. Shaping is slow and words repeat, so it is done once for each word. */
-  shape(text: string, isRightToLeft: boolean): ShapedGlyph[] {
-    if (this.words.size > MAX_REMEMBERED_WORDS) this.words.clear();
-    const direction = isRightToLeft ? 'rtl' : 'ltr';
+  /** Shaping is slow and words repeat, so it is done once for each word. */
+  shape(text: string, setting: Setting): ShapedText {
     const words = text.match(/ |[^ ]+/g) ?? [];
-    return (isRightToLeft ? words.toReversed() : words).flatMap((word) => {
-      const glyphs = this.words.get(direction + word) ?? this.shapeWord(word, direction);
-      this.words.set(direction + word, glyphs);
-      return glyphs;
-    });
+    const glyphs: ShapedGlyph[] = [];
+    let width = 0;
+    for (const word of setting === 'rtl' ? words.toReversed() : words) {
+      for (const glyph of this.shapers[setting](word)) {
+        glyphs.push(glyph);
+        width += glyph.advance;
+      }
+    }
+    return { glyphs, width };
   }
+
+  /** A letter by itself needs none of the font's layout tables, which are slow to read. */
+  private readonly letter = remembering((text): ShapedGlyph => {
+    const glyph = this.font.glyphForCodePoint(text.codePointAt(0) ?? 0);
+    return { glyph, text, advance: glyph.advanceWidth / this.font.unitsPerEm, offsetX: 0, offsetY: 0 };
+  });
 
   private shapeWord(word: string, direction: 'ltr' | 'rtl'): ShapedGlyph[] {
     const { unitsPerEm } = this.font;
@@ -85,7 +110,7 @@ export interface CssFont {
 }
 
 /** Reads a font like `italic bold 12px "Times New Roman", serif`. A bundled family stands in for the first. */
-export function parseFont(font: string): CssFont {
+export const parseFont = remembering((font): CssFont => {
   const [, style = '', size = '10', unit, family = ''] =
     /^(.*?)([\d.]+)(px|pt)\S*\s+([^,]*)/.exec(font) ?? [];
   return {
@@ -96,7 +121,7 @@ export function parseFont(font: string): CssFont {
     },
     size: Number(size) * (unit === 'pt' ? 4 / 3 : 1),
   };
-}
+});
 
 /** As on a canvas, tabs and line breaks are spaces. So is the no-break space, whose Carlito glyph fontkit can't read. */
 export function drawableText(text: string): string {

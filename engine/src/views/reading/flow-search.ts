@@ -1,4 +1,5 @@
 import { findMatches, type Match } from '@folio/contract/text/find';
+import { nextTask } from '../../page/next-task';
 import type { Matches } from '../view';
 import type { Flow } from './flow';
 import type { Piece, Place } from './source';
@@ -69,7 +70,7 @@ export class FlowSearch {
         for (const match of findMatches(text, query)) matches.push({ ...match, piece, paragraph });
       }
       if (performance.now() < pauseAt) continue;
-      await new Promise((resume) => setTimeout(resume));
+      await nextTask();
       signal.throwIfAborted();
       pauseAt = performance.now() + WORK_SLICE_MS;
     }
