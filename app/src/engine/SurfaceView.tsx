@@ -1,10 +1,11 @@
 import { hasCode } from '@folio/contract/errors';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../shell/routes';
 import { Busy, Failed } from '../ui/States';
-import { useTheme } from '../ui/theme';
+import { Text } from '../ui/Text';
+import { radius, space, useTheme } from '../ui/theme';
 import { EnginePageView } from './EnginePageView';
 import type { Surface } from './use-surface';
 
@@ -16,8 +17,6 @@ interface SurfaceViewProps {
 
 /** Fills its parent with a document, or with why it isn't there yet. */
 export function SurfaceView({ surface: { page, state, reopen }, children }: SurfaceViewProps): ReactNode {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
   const navigation = useAppNavigation();
 
   const wasCalledOff = state.status === 'failed' && hasCode(state.error, 'cancelled');
@@ -28,16 +27,50 @@ export function SurfaceView({ surface: { page, state, reopen }, children }: Surf
   return (
     <View style={styles.surface}>
       <EnginePageView page={page} />
-      {state.status === 'shown' ? (
-        children
-      ) : (
-        <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}>
-          {state.status === 'opening' && <Busy label={t('opening')} />}
-          {state.status === 'failed' && !wasCalledOff && <Failed error={state.error} onRetry={reopen} />}
-        </View>
+      {state.status === 'shown' && children}
+      {state.status === 'opening' && <Opening hasSketch={state.hasSketch} />}
+      {state.status === 'failed' && (
+        <Cover>{!wasCalledOff && <Failed error={state.error} onRetry={reopen} />}</Cover>
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ surface: { flex: 1 } });
+function Opening({ hasSketch }: { hasSketch?: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  if (!hasSketch) {
+    return (
+      <Cover>
+        <Busy label={t('opening')} />
+      </Cover>
+    );
+  }
+  return (
+    <View style={[styles.notice, { backgroundColor: colors.surface, borderColor: colors.line }]}>
+      <ActivityIndicator color={colors.accent} />
+      <Text variant="detail">{t('opening')}</Text>
+    </View>
+  );
+}
+
+function Cover({ children }: { children: ReactNode }): ReactNode {
+  const { colors } = useTheme();
+  return <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  surface: { flex: 1 },
+  notice: {
+    position: 'absolute',
+    bottom: space.m,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    paddingHorizontal: space.m,
+    paddingVertical: space.s,
+    borderRadius: radius.sheet,
+    borderWidth: 1,
+  },
+});

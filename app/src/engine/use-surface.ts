@@ -1,4 +1,4 @@
-import { surfaceEngine, type Appearance } from '@folio/contract/engine/surface';
+import { sketchShown, surfaceEngine, type Appearance } from '@folio/contract/engine/surface';
 import { FolioError } from '@folio/contract/errors';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { AppState, useWindowDimensions } from 'react-native';
@@ -10,7 +10,9 @@ import { EnginePage, pageKilled } from './engine-page';
 import { useEngineEvent } from './use-engine-event';
 
 type SurfaceState<Opened> =
-  { status: 'opening' } | { status: 'shown'; opened: Opened } | { status: 'failed'; error: unknown };
+  | { status: 'opening'; hasSketch?: boolean }
+  | { status: 'shown'; opened: Opened }
+  | { status: 'failed'; error: unknown };
 
 export interface Surface<Opened> {
   page: EnginePage;
@@ -64,6 +66,8 @@ export function useSurface<Opened>(
     // This can fail only by the page ending, which is handled below.
     if (isShown) void Promise.allSettled([page.call(surfaceEngine, 'restyle', appearance)]);
   }, [page, isShown, appearance]);
+
+  useEngineEvent(page, sketchShown, () => setState({ status: 'opening', hasSketch: true }));
 
   // Systems often end WebViews in the background. One that dies twice in use was likely killed by its file.
   useEngineEvent(page, pageKilled, () => {

@@ -1,4 +1,4 @@
-import type { Call, Engine } from './define';
+import type { Call, Engine, EngineEvent } from './define';
 
 /** How a document surface fits into the app around it. */
 export interface Appearance {
@@ -25,3 +25,6 @@ export interface SurfaceCalls {
 }
 
 export const surfaceEngine: Engine<SurfaceCalls> = { name: 'surface', runsIn: 'page' };
+
+/** The document is still being opened, but a likeness of it is on the screen. */
+export const sketchShown: EngineEvent<null> = { name: 'sketchShown' };

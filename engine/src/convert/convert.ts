@@ -48,20 +48,20 @@ function taskOf(conversion: Conversion): Task {
   return { ...conversion, file, locale };
 }
 
-const print: Print = async (context, task, addPage) => {
-  switch (formatOf(task.file)) {
+async function printerFor(file: DocumentFile): Promise<Print> {
+  switch (formatOf(file)) {
     case 'docx':
-      return (await import('./print/word')).printWord(context, task, addPage);
+      return (await import('./print/word')).printWord;
     case 'pptx':
-      return (await import('./print/slides')).printSlides(context, task, addPage);
+      return (await import('./print/slides')).printSlides;
     case 'xlsx':
-      return (await import('./print/workbook')).printWorkbook(context, task, addPage);
+      return (await import('./print/workbook')).printWorkbook;
     case 'txt':
-      return (await import('./print/text')).printText(context, task, addPage);
+      return (await import('./print/text')).printText;
     default:
-      return (await import('./print/pictures')).printPictures(context, task, addPage);
+      return (await import('./print/pictures')).printPictures;
   }
-};
+}
 
 const readFlow: ReadFlow = async (context, task) => {
   switch (formatOf(task.file)) {
@@ -77,7 +77,10 @@ const readFlow: ReadFlow = async (context, task) => {
 };
 
 async function printToPdf(context: CallContext, task: Task): Promise<WrittenDocument> {
-  const { writeNewPdf } = await import('../pdf/drawing/new-pdf');
+  const [{ writeNewPdf }, print] = await Promise.all([
+    import('../pdf/drawing/new-pdf'),
+    printerFor(task.file),
+  ]);
   // A merge converts several files into one folder.
   const name = `converted-${crypto.getRandomValues(new Uint32Array(2)).join('')}.pdf`;
   const options = { name, title: task.title, password: task.file.password };

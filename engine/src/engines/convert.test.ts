@@ -8,7 +8,17 @@ import { readFileSync } from 'node:fs';
 import { nodeContext } from '../../../test/engine/context';
 import { documentFile, emptyOutput, jobPage } from '../../../test/engine/page';
 import { everythingIn, readPdf } from '../../../test/engine/pdf';
-import { bodyOf, cell, docx, link, listItem, paragraph, table } from '../../../test/fixtures/docx';
+import {
+  bodyOf,
+  cell,
+  docx,
+  link,
+  listItem,
+  pageBreak,
+  paragraph,
+  table,
+  trackedChange,
+} from '../../../test/fixtures/docx';
 import { cells } from '../../../test/fixtures/page-marks';
 import { pdf } from '../../../test/fixtures/pdf';
 import { pptx, slide } from '../../../test/fixtures/pptx';
@@ -56,6 +66,35 @@ describe('to PDF', () => {
       'pdf',
     );
     expect(await textsIn(result)).toEqual(lines);
+  });
+
+  test('a tracked change is printed with its old and its new words', async () => {
+    const [result] = await convert(documentFile('docx', docx(paragraph(trackedChange('30', '60')))), 'pdf');
+    expect(await textsIn(result)).toEqual([expect.stringMatching(/30 ?60/)]);
+  });
+
+  test('progress moves on through the layout of Word pages and then their painting', async () => {
+    const files = [
+      documentFile('docx', docx(paragraph('One', pageBreak, 'Two'), paragraph(pageBreak, 'Three'))),
+    ];
+    const shares: number[] = [];
+    const onProgress = ({ done, total }) => shares.push(done / total);
+
+    await (
+      await jobPage()
+    ).call(convertEngine, 'convert', { files, to: 'pdf', out: emptyOutput() }, { onProgress });
+
+    expect(shares.length).toBeGreaterThan(3);
+    expect(shares).toEqual(shares.toSorted());
+  });
+
+  test.each([
+    ['docx', docx('<w:p><w:r><w:t>Tom & Co</w:t></w:r></w:p>')],
+    ['pptx', pptx(slide('Offer'), slide('Tom and Co').replace(' and ', ' & '))],
+  ] as const)('a %s file with damaged XML is refused', async (extension, content) => {
+    await expect(convert(documentFile(extension, content), 'pdf')).rejects.toMatchObject({
+      code: 'fileCorrupt',
+    });
   });
 
   test('a link in Word is a link in the PDF', async () => {

@@ -2,11 +2,10 @@ import type { DocumentFile } from '@folio/contract/engine/files';
 import type { FindState } from '@folio/contract/engine/viewer';
 import type { WordEditorCalls } from '@folio/contract/engine/word-editor';
 import { readDraftFile, writeDraftFile } from '../drafts/draft-file';
-import { openOffice, writeOffice } from '../ooxml/office-file';
+import { writeOffice } from '../ooxml/office-file';
 import { preparePicture } from '../ooxml/prepare-picture';
 import type { Handlers } from '../page/context';
 import { EditorSurface } from '../views/word-editor/editor-surface';
-import { readWord } from '../word/document';
 import { selectedText } from '../word/editing/clipboard';
 import { runCommand } from '../word/editing/commands';
 import { describeChoices } from '../word/editing/describe';
@@ -16,7 +15,7 @@ import { goToPage, reveal } from '../word/editing/go-to';
 import { holdsAiPicture, insertPicture } from '../word/editing/insert';
 import { save } from '../word/editing/save';
 import { Search } from '../word/editing/search';
-import { Looks } from '../word/look/looks';
+import { openWordFile } from '../word/open';
 
 interface Opened {
   file: DocumentFile;
@@ -40,7 +39,7 @@ function showMatch(direction: 0 | 1 | -1): FindState {
 
 export const calls: Handlers<WordEditorCalls> = {
   open: async ({ file, draft, appearance }, context) => {
-    const looks = await Looks.of(await readWord(await openOffice(context, file)));
+    const { looks } = await openWordFile(context, file);
     const editor = draft
       ? restoreDraft(looks, await readDraftFile(context, draft, file.password))
       : new WordEditor(looks);

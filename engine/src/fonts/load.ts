@@ -20,7 +20,11 @@ export function installFont(assets: Assets, face: Face): Promise<void> {
   return done;
 }
 
+export function descriptorsOf({ bold, italic }: Face): { weight: string; style: string } {
+  return { weight: bold ? '700' : '400', style: italic ? 'italic' : 'normal' };
+}
+
 async function addToPage(assets: Assets, face: Face): Promise<void> {
-  const descriptors = { weight: face.bold ? '700' : '400', style: face.italic ? 'italic' : 'normal' };
-  document.fonts.add(await new FontFace(face.family, await fontBytes(assets, face), descriptors).load());
+  const bytes = await fontBytes(assets, face);
+  document.fonts.add(await new FontFace(face.family, bytes, descriptorsOf(face)).load());
 }

@@ -1,12 +1,10 @@
 // What Word pages and slides share in how they use the layout library.
-import type { DocumentFile } from '@folio/contract/engine/files';
 import { MAX_INFLATED_BYTES } from '@folio/contract/formats';
-import type { fontResolver, LoadOptions, MathRenderer } from '@silurus/ooxml/docx';
-import { BUNDLED_FACES, substituteFor } from '../fonts/catalogue';
-import { fontBytes } from '../fonts/load';
-import { openOfficeZip } from '../ooxml/office-file';
-import { CONTENT_TYPES_PART, OfficePackage } from '../ooxml/package';
-import { sourceOf, type Assets, type CallContext } from '../page/context';
+import type { FontFaceDeclaration, fontResolver, LoadOptions, MathRenderer } from '@silurus/ooxml/docx';
+import { BUNDLED_FACES, substituteFor, type Face } from '../fonts/catalogue';
+import { descriptorsOf, fontBytes } from '../fonts/load';
+import { CONTENT_TYPES_PART, type OfficePackage } from '../ooxml/package';
+import type { Assets, ByteSource, CallContext } from '../page/context';
 import { scriptUrl } from '../page/modules';
 import { createCanvas, cutOut, discardCanvas, scaleThatFits } from './canvas';
 import type { Region, Size, TextRun } from './source';
@@ -16,7 +14,7 @@ type Renderers = Pick<LoadOptions, 'math' | 'threeD' | 'chartEx' | 'tiff'>;
 
 interface LayoutInput {
   zip: ArrayBuffer;
-  options: Renderers & Pick<LoadOptions, 'wasmUrl' | 'resourceLimits'>;
+  options: Renderers & Pick<LoadOptions, 'wasmUrl' | 'resourceLimits'> & { signal?: AbortSignal };
 }
 
 /** Fonts whose characters the phone's own fonts draw better than a Latin substitute would. */
@@ -57,20 +55,20 @@ async function renderersFor(office: OfficePackage): Promise<Renderers> {
 }
 
 export async function layoutInput(
-  context: CallContext,
-  file: DocumentFile,
+  { assets, signal }: CallContext,
+  source: ByteSource,
+  office: OfficePackage,
   format: 'docx' | 'pptx',
 ): Promise<LayoutInput> {
-  const [source, wasmUrl] = await Promise.all([
-    openOfficeZip(context, file),
-    parserUrl(context.assets, format),
+  const [zip, renderers, wasmUrl] = await Promise.all([
+    source.read(0, source.sizeBytes),
+    renderersFor(office),
+    parserUrl(assets, format),
   ]);
-  const zip = await source.read(0, source.sizeBytes);
-  const renderers = await renderersFor(await OfficePackage.open(sourceOf(zip)));
   const resourceLimits = { maxTotalInflatedBytes: MAX_INFLATED_BYTES };
   return {
     zip: zip.buffer,
-    options: { ...renderers, math: equationRenderer(context.assets), wasmUrl, resourceLimits },
+    options: { ...renderers, math: equationRenderer(assets), wasmUrl, resourceLimits, signal },
   };
 }
 
@@ -79,19 +77,23 @@ export async function chartOptions(assets: Assets, office: OfficePackage): Promi
   return { ...(await renderersFor(office)), wasmUrl: await parserUrl(assets, 'xlsx') };
 }
 
-/** Answers the library's wish for a font with the bundled family that has its metrics or its kind. */
-export function bundledFonts(assets: Assets): FontResolver {
+/**
+ * Answers the library's wish for a font with the bundled family that has its metrics or its kind.
+ * Of the bold and italic faces it gives only those `inUse`, because each is slow to load.
+ */
+export function bundledFonts(assets: Assets, inUse = BUNDLED_FACES): FontResolver {
+  const faces = BUNDLED_FACES.filter((face) => inUse.includes(face) || !(face.bold || face.italic));
+  const declare = async (family: string, face: Face): Promise<FontFaceDeclaration> => ({
+    family,
+    data: (await fontBytes(assets, face)).slice().buffer,
+    ...descriptorsOf(face),
+  });
   return ({ authoredFamilies }) =>
     Promise.all(
       authoredFamilies
         .filter((family) => !LEFT_TO_THE_SYSTEM.test(family))
         .flatMap((family) =>
-          BUNDLED_FACES.filter((face) => face.family === substituteFor(family)).map(async (face) => ({
-            family,
-            data: (await fontBytes(assets, face)).slice().buffer,
-            weight: face.bold ? '700' : '400',
-            style: face.italic ? 'italic' : 'normal',
-          })),
+          faces.filter((face) => face.family === substituteFor(family)).map((face) => declare(family, face)),
         ),
     );
 }

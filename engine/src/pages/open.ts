@@ -21,14 +21,13 @@ export async function openPages(context: CallContext, file: DocumentFile): Promi
   }
 }
 
-/** Hands `work` the pages once all of them are laid out, and closes them afterwards. */
+/** Hands `work` the pages, and closes them afterwards. */
 export async function withPages<T>(
   context: CallContext,
   file: DocumentFile,
   work: (pages: PageSource) => T | Promise<T>,
 ): Promise<T> {
-  const open = formatOf(file) === 'docx' ? (await import('./word')).openAllWordPages : openPages;
-  const pages = await open(context, file);
+  const pages = await openPages(context, file);
   try {
     return await work(pages);
   } finally {

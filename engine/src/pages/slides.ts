@@ -1,6 +1,8 @@
 import type { DocumentFile } from '@folio/contract/engine/files';
-import { withCode } from '@folio/contract/errors';
-import { fontResolver, PptxPresentation, type PptxTextRunInfo } from '@silurus/ooxml/pptx';
+import { FolioError, withCode } from '@folio/contract/errors';
+import type { PptxPresentation, PptxTextRunInfo, RenderSlideOptions } from '@silurus/ooxml/pptx';
+import { openOfficeZip } from '../ooxml/office-file';
+import { OfficePackage } from '../ooxml/package';
 import type { CallContext } from '../page/context';
 import { bundledFonts, drawRegion, layoutInput, withLineEnds } from './office-layout';
 import type { LinkTarget, PageLink, PageSource, Size, TextRun } from './source';
@@ -8,10 +10,14 @@ import type { LinkTarget, PageLink, PageSource, Size, TextRun } from './source';
 const EMU_PER_POINT = 12_700;
 
 export async function layOutSlides(context: CallContext, file: DocumentFile): Promise<PptxPresentation> {
-  const { zip, options } = await layoutInput(context, file, 'pptx');
+  const source = await openOfficeZip(context, file);
+  const [{ fontResolver, PptxPresentation }, { zip, options }] = await Promise.all([
+    import('./slides-library'),
+    OfficePackage.open(source).then((office) => layoutInput(context, source, office, 'pptx')),
+  ]);
   try {
     const fonts = [fontResolver(bundledFonts(context.assets))];
-    return await PptxPresentation.load(zip, { ...options, fonts, signal: context.signal });
+    return await PptxPresentation.load(zip, { ...options, fonts });
   } catch (error) {
     throw withCode(error, 'fileCorrupt');
   }
@@ -19,6 +25,18 @@ export async function layOutSlides(context: CallContext, file: DocumentFile): Pr
 
 export function slideSize(deck: PptxPresentation): Size {
   return { width: deck.slideWidth / EMU_PER_POINT, height: deck.slideHeight / EMU_PER_POINT };
+}
+
+/** Fails for a damaged slide, in whose place the library would draw its error message. */
+export async function drawSlide(
+  deck: PptxPresentation,
+  index: number,
+  canvas: HTMLCanvasElement,
+  options: RenderSlideOptions,
+): Promise<void> {
+  const failure = deck.partFailures.find(({ slideIndex }) => slideIndex === index);
+  if (failure) throw new FolioError('fileCorrupt', failure.message);
+  await deck.renderSlide(canvas, index, options);
 }
 
 export function slideLinks(deck: PptxPresentation, index: number, runs: PptxTextRunInfo[]): PageLink[] {
@@ -36,7 +54,7 @@ export async function openSlidePages(context: CallContext, file: DocumentFile): 
     pageCount: deck.slideCount,
     size: () => Promise.resolve(size),
     draw: (index, region) =>
-      drawRegion(size, region, (canvas, options) => deck.renderSlide(canvas, index, options)),
+      drawRegion(size, region, (canvas, options) => drawSlide(deck, index, canvas, options)),
     text: async (index) => withLineEnds((await runsOf(index)).map(placeOnSlide)),
     links: async (index) => slideLinks(deck, index, await runsOf(index)),
     close: () => deck.destroy(),

@@ -30,7 +30,7 @@ export interface PageLink extends Rect {
   target: LinkTarget;
 }
 
-/** Pages that are still being laid out. */
+/** Pages that are still being laid out. Until all are, their breaks and their page numbers may change. */
 export interface GrowingLayout {
   finished: () => Promise<void>;
   onMorePages: (listener: () => void) => void;

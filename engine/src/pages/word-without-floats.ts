@@ -1,4 +1,3 @@
-import { OfficePackage } from '../ooxml/package';
 import {
   applySplices,
   childElements,
@@ -7,18 +6,17 @@ import {
   type Splice,
   type XmlElement,
 } from '../ooxml/xml';
-import { sourceOf, type Bytes } from '../page/context';
+import type { Bytes } from '../page/context';
+import type { WordDocument } from '../word/document';
 
 /** What places a picture, a table or a frame apart from the text. */
 const PLACEMENT =
   /^(simplePos|position[HV]|wrap(None|Square|Tight|Through|TopAndBottom)|sizeRel[HV]|tblpPr|framePr)$/;
 
 /** A Word file in which whatever text flowed around stands in the line instead. */
-export async function withoutFloats(zip: Bytes): Promise<Bytes> {
-  const office = await OfficePackage.open(sourceOf(zip));
-  const part = await office.mainPart();
-  const source = await office.readText(part);
-  return office.zipWith(new Map([[part, applySplices(source, splicesFor(parsePart(source)))]]));
+export function withoutFloats({ office, body }: WordDocument): Promise<Bytes> {
+  const { name, source } = body.part;
+  return office.zipWith(new Map([[name, applySplices(source, splicesFor(parsePart(source)))]]));
 }
 
 function splicesFor(element: XmlElement): Splice[] {

@@ -1,27 +1,10 @@
 import type { DocumentFile } from '@folio/contract/engine/files';
-import { withCode } from '@folio/contract/errors';
-import { DocxDocument, fontResolver, type DocxTextRunInfo, type LoadOptions } from '@silurus/ooxml/docx';
+import type { DocxDocument, DocxTextRunInfo } from '@silurus/ooxml/docx';
 import type { CallContext } from '../page/context';
-import { bundledFonts, drawRegion, layoutInput, withLineEnds } from './office-layout';
+import { openWordFile, type WordFile } from '../word/open';
+import { drawRegion, withLineEnds } from './office-layout';
 import type { GrowingLayout, LinkTarget, PageLink, PageSource, Rect, Size } from './source';
-
-function layOut(context: CallContext, zip: ArrayBuffer, options: LoadOptions): Promise<DocxDocument> {
-  const fonts = [fontResolver(bundledFonts(context.assets))];
-  return DocxDocument.load(zip, { ...options, fonts, signal: context.signal });
-}
-
-/** Showing the first pages early costs time, so work that needs all of them goes without. */
-export async function layOutWholeWord(context: CallContext, file: DocumentFile): Promise<DocxDocument> {
-  const { zip, options } = await layoutInput(context, file, 'docx');
-  try {
-    return await layOut(context, zip.slice(0), options);
-  } catch (error) {
-    // On rare files, floating objects push the text that anchors them from page to page without end.
-    if (!String(error).includes('NON_CONVERGENCE')) return failLayout(error);
-    const { withoutFloats } = await import('./word-without-floats');
-    return layOut(context, (await withoutFloats(new Uint8Array(zip))).buffer, options).catch(failLayout);
-  }
-}
+import { failLayout, layOutWholeWord, layOutWord } from './word-layout';
 
 export function wordPageSize(word: DocxDocument, index: number): Size {
   const { widthPt, heightPt } = word.pageSize(index);
@@ -35,25 +18,22 @@ export function wordLinks(word: DocxDocument, runs: DocxTextRunInfo[]): PageLink
   });
 }
 
-function failLayout(error: unknown): never {
-  throw withCode(error, 'layoutFailed');
-}
-
 /** Resolves once the first pages are laid out. The rest follow. */
-export async function openWordPages(context: CallContext, file: DocumentFile): Promise<PageSource> {
+export async function openGrowingWordPages(context: CallContext, file: WordFile): Promise<PageSource> {
   const listeners: (() => void)[] = [];
   const tell = (): void => listeners.forEach((listener) => listener());
-  const { zip, options } = await layoutInput(context, file, 'docx');
   const pacing = { progressiveLayout: true, onLayoutPartial: tell, onLayoutComplete: tell };
-  const word = await layOut(context, zip, { ...options, ...pacing }).catch(failLayout);
+  const word = await layOutWord(context, file, pacing);
+  if (word.layoutComplete) return pagesOf(word);
   return pagesOf(word, {
     finished: () => word.waitUntilLayoutComplete().catch(failLayout),
     onMorePages: (listener) => listeners.push(listener),
   });
 }
 
-export async function openAllWordPages(context: CallContext, file: DocumentFile): Promise<PageSource> {
-  return pagesOf(await layOutWholeWord(context, file));
+/** Showing the first pages early costs time, so work that needs all of them goes without. */
+export async function openWordPages(context: CallContext, file: DocumentFile): Promise<PageSource> {
+  return pagesOf(await layOutWholeWord(context, await openWordFile(context, file)));
 }
 
 function pagesOf(word: DocxDocument, layout?: GrowingLayout): PageSource {

@@ -23,8 +23,7 @@ function modeThatSuits({ file }: ViewRequest): ViewMode {
 }
 
 export async function openView(request: ViewRequest, mode?: ViewMode): Promise<DocumentView> {
-  if (formatOf(request.file) === 'docx')
-    return (await import('./reading/open-word')).openWordView(request, mode);
+  if (formatOf(request.file) === 'docx') return (await import('./open-word')).openWordView(request, mode);
   const load = VIEWS[mode ?? modeThatSuits(request)];
   return (await load())(request);
 }

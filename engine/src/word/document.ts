@@ -4,7 +4,6 @@ import type { OfficePackage } from '../ooxml/package';
 import { namespaceOf, type PackageEdits } from '../ooxml/package-edits';
 import { applySplices, attribute, parsePart, type Splice, type XmlElement } from '../ooxml/xml';
 import { parseStartTag, type Part } from './excerpt';
-import { pointsOf, readFormat } from './format';
 import type { Range } from './model';
 import { Numbering } from './numbering';
 import { outline, stretchesOf, type Outlined } from './outline';
@@ -87,7 +86,7 @@ export async function readRelated(
   return name === undefined ? undefined : parsePart(await office.readText(name));
 }
 
-async function readPart(office: OfficePackage, name: string): Promise<Part> {
+export async function readPart(office: OfficePackage, name: string): Promise<Part> {
   const [source, relationships] = await Promise.all([office.readText(name), office.relationships(name)]);
   return { name, source, relationships: new Map(relationships.map((link) => [link.id, link])) };
 }
@@ -100,7 +99,7 @@ export function rootOf({ name, source }: Source): Outlined {
   return root;
 }
 
-function startTagOf({ source }: Source, { start, contentStart }: Outlined): string {
+export function startTagOf({ source }: Source, { start, contentStart }: Outlined): string {
   return source.slice(start, contentStart);
 }
 
@@ -154,17 +153,4 @@ export function splicePart(
     });
   }
   edits.setPart(part.name, applySplices(part.source, changes));
-}
-
-const USUAL_TEXT_WIDTH_POINTS = 450;
-
-/** The width of a line in the last section, in points. */
-export function textWidthOf({ body: { part, element, stretches } }: WordDocument): number {
-  const [last] = outline(part.source, {
-    ...element,
-    contentStart: stretches.at(-1)?.end ?? element.contentStart,
-  }).filter(({ name }) => name === 'sectPr');
-  const { pgSz, pgMar } = readFormat(last && parsePart(part.source.slice(last.start, last.end)));
-  const width = (pointsOf(pgSz?.w) ?? 0) - (pointsOf(pgMar?.left) ?? 0) - (pointsOf(pgMar?.right) ?? 0);
-  return pgMar && width > 0 ? width : USUAL_TEXT_WIDTH_POINTS;
 }

@@ -65,10 +65,21 @@ export function stretchesOf(source: string, parent: Outlined): Range[] {
 }
 
 const PARAGRAPH_PROPERTIES = /<(?:\w+:)?p(?:\s[^<>]*)?>\s*<((?:\w+:)?pPr)>/g;
+const RUN_PROPERTIES = /<((?:\w+:)?rPr)>/g;
 
 /** The content of each paragraph's `w:pPr`. */
 export function paragraphPropertiesIn(xml: string): string[] {
-  return Array.from(xml.matchAll(PARAGRAPH_PROPERTIES), ({ 0: tags, 1: name = '', index }) => {
+  return contentsAfter(PARAGRAPH_PROPERTIES, xml);
+}
+
+/** The content of each `w:rPr`. */
+export function runPropertiesIn(xml: string): string[] {
+  return contentsAfter(RUN_PROPERTIES, xml);
+}
+
+/** `opening` ends with a start tag, and captures its name. */
+function contentsAfter(opening: RegExp, xml: string): string[] {
+  return Array.from(xml.matchAll(opening), ({ 0: tags, 1: name = '', index }) => {
     const start = index + tags.length;
     return xml.slice(start, xml.lastIndexOf('<', endOfElement(xml, name, start) - 1));
   });

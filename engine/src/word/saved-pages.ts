@@ -6,12 +6,13 @@ const CONTENT = /<\/(?:\w+:)?(?:t|drawing|pict|object)>/;
 const CELL_END = /<\/(?:\w+:)?tc>/;
 const ROW_END = /<\/(?:\w+:)?tr>/;
 const ON_SAME_PAGE = /val=["'](?:continuous|nextColumn)/;
+const CHARACTERS_PER_PAGE = 3000;
 
 export class SavedPages {
   /** Where in the source each page after the first begins. */
   private readonly starts: number[] = [];
 
-  constructor(source: string) {
+  constructor(private readonly source: string) {
     const breaks = [...source.matchAll(BREAKS)];
     const sections = breaks.filter(([, , section]) => section).map(({ index }) => index);
     for (const { 1: mark, 2: section, index } of breaks) {
@@ -26,6 +27,11 @@ export class SavedPages {
 
   get count(): number {
     return this.starts.length + 1;
+  }
+
+  /** Not every writer saves page marks, so this also goes by the length of the text. */
+  likelyCount(): number {
+    return Math.max(this.count, Math.ceil(this.source.replace(/<[^<>]*>/g, '').length / CHARACTERS_PER_PAGE));
   }
 
   /** From 1. */

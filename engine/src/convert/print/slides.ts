@@ -1,6 +1,6 @@
 import { FolioError } from '@folio/contract/errors';
 import type { PptxTextRunInfo } from '@silurus/ooxml/pptx';
-import { layOutSlides, slideLinks, slideSize } from '../../pages/slides';
+import { drawSlide, layOutSlides, slideLinks, slideSize } from '../../pages/slides';
 import { withBitmaps } from './bitmaps';
 import type { Print } from './printout';
 import { canvasThatDrawsOn } from './redirected-canvas';
@@ -23,7 +23,7 @@ export const printSlides: Print = (context, { file }, addPage) =>
           const runs: PptxTextRunInfo[] = [];
           const options = { width: page.size.width * PIXELS_PER_POINT, dpr: 1, skipMediaControls: true };
           await canvasThatDrawsOn(page, bitmaps, PIXELS_PER_POINT, ({ canvas }) =>
-            deck.renderSlide(canvas, index, { ...options, onTextRun: (run) => runs.push(run) }),
+            drawSlide(deck, index, canvas, { ...options, onTextRun: (run) => runs.push(run) }),
           );
           page.setTransform(1 / PIXELS_PER_POINT, 0, 0, 1 / PIXELS_PER_POINT, 0, 0);
           for (const { target, ...box } of slideLinks(deck, index, runs)) {

@@ -1,5 +1,9 @@
-import type { DocxTextRunInfo } from '@silurus/ooxml/docx';
-import { layOutWholeWord, wordLinks, wordPageSize } from '../../pages/word';
+import type { DocxDocument, DocxTextRunInfo } from '@silurus/ooxml/docx';
+import type { CallContext } from '../../page/context';
+import { wordLinks, wordPageSize } from '../../pages/word';
+import { layOutWholeWord } from '../../pages/word-layout';
+import { openWordFile, type WordFile } from '../../word/open';
+import { SavedPages } from '../../word/saved-pages';
 import { withBitmaps } from './bitmaps';
 import type { Print } from './printout';
 import { canvasThatDrawsOn } from './redirected-canvas';
@@ -7,12 +11,25 @@ import { canvasThatDrawsOn } from './redirected-canvas';
 /** The library rounds lines to whole pixels. At this scale, Word's quarter points are whole pixels. */
 const PIXELS_PER_POINT = 4;
 
+/** Laying the pages out takes about this share of the time, and painting them the rest. */
+const LAYOUT_SHARE = 0.8;
+
+function layOutWithProgress(context: CallContext, file: WordFile): Promise<DocxDocument> {
+  const expected = new SavedPages(file.looks.word.body.part.source).likelyCount();
+  let reported = 0;
+  return layOutWholeWord(context, file, (count) => {
+    if (count <= reported) return;
+    reported = count;
+    context.progress(LAYOUT_SHARE * count, Math.max(expected, count) + 1);
+  });
+}
+
 export const printWord: Print = (context, { file }, addPage) =>
   withBitmaps(async (bitmaps) => {
-    const word = await layOutWholeWord(context, file);
+    const word = await layOutWithProgress(context, await openWordFile(context, file));
     try {
       for (let index = 0; index < word.pageCount; index++) {
-        context.progress(index, word.pageCount);
+        context.progress(LAYOUT_SHARE + ((1 - LAYOUT_SHARE) * index) / word.pageCount, 1);
         await addPage(wordPageSize(word, index), async (page) => {
           const runs: DocxTextRunInfo[] = [];
           const options = { width: page.size.width * PIXELS_PER_POINT, dpr: 1 };

@@ -15,14 +15,14 @@ import { PageSearch } from './page-search';
 
 const THUMBNAIL_WIDTH_PX = 280;
 
-export async function openPagesView({
-  context,
-  root,
-  file,
-  appearance,
-  position,
-}: ViewRequest): Promise<DocumentView> {
-  const source = await openPages(context, file);
+export async function openPagesView(request: ViewRequest): Promise<DocumentView> {
+  return showPages(request, await openPages(request.context, request.file));
+}
+
+export async function showPages(
+  { context, root, appearance, position }: ViewRequest,
+  source: PageSource,
+): Promise<DocumentView> {
   if (position && position.page > source.pageCount) await source.layout?.finished();
 
   let search: PageSearch | undefined = undefined;
@@ -34,7 +34,10 @@ export async function openPagesView({
     onPageReady: () => search?.highlight(),
   });
   search = new PageSearch(source, list);
-  source.layout?.finished().catch(() => context.emit(layoutBrokeOff, null));
+  source.layout?.finished().then(
+    () => list.redraw(),
+    () => context.emit(layoutBrokeOff, null),
+  );
   document.addEventListener(
     'selectionchange',
     throttled(() => context.emit(selectionChanged, currentSelection())),

@@ -67,6 +67,13 @@ export class PageList {
     );
   }
 
+  /** Draws the shown pages anew, after their content has changed. */
+  async redraw(): Promise<void> {
+    while (this.painting) await this.painting;
+    for (const page of this.shown.values()) page.outdate();
+    this.update();
+  }
+
   /** The part of a page that is on the screen, in points. */
   visiblePartOf(index: number): Rect | undefined {
     const frame = this.column.frameOf(index);

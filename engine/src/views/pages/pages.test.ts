@@ -1,5 +1,7 @@
+import { sketchShown } from '@folio/contract/engine/surface';
 import { linkTapped, selectionChanged, viewerEngine, viewMoved } from '@folio/contract/engine/viewer';
 import { appearance, documentFile, surfacePage } from '@folio/test/engine/page';
+import { docxWith, field, pageBreak, paragraph } from '@folio/test/fixtures/docx';
 import { pageReference, pdf } from '@folio/test/fixtures/pdf';
 
 async function show(content: Uint8Array, position?: { page: number; offset: number }) {
@@ -101,4 +103,32 @@ test('a pinch zooms in far, and the part on the screen is still sharp', async ()
   await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 
   expect(await becomesSharpBeyond(tab, 2400)).toBe(true);
+});
+
+describe('a Word file', () => {
+  const footer = field('NUMPAGES', '?');
+  const file = documentFile(
+    'docx',
+    docxWith({ footer }, paragraph('Clause', pageBreak).repeat(17), paragraph('End')),
+  );
+
+  test('is sketched until its first page is there', async () => {
+    const page = await surfacePage();
+    const onSketch = jest.fn();
+    page.on(sketchShown, onSketch);
+
+    await page.call(viewerEngine, 'open', { file, appearance });
+
+    expect(onSketch).toHaveBeenCalled();
+    expect(await (await page.tab()).locator('.sketch').count()).toBe(0);
+  });
+
+  test('has the final count of pages on a page that was shown before the others were laid out', async () => {
+    const page = await surfacePage();
+
+    await page.call(viewerEngine, 'open', { file, appearance });
+
+    const firstPage = (await page.tab()).locator('[data-page="1"]');
+    expect(await firstPage.getByText('18').textContent()).toBe('18');
+  });
 });

@@ -8,7 +8,8 @@ const WHOLE_PAGE_PIXELS = 4_000_000;
 
 interface Picture {
   canvas: HTMLCanvasElement;
-  region: Region;
+  /** Nothing once the picture is out of date. */
+  region?: Region;
 }
 
 function place(element: HTMLElement, { x, y, width, height }: Rect, unit: 'px' | '%'): void {
@@ -75,6 +76,14 @@ export class ShownPage {
       place(element, link, 'px');
       element.addEventListener('click', () => onLink(link.target));
     }
+  }
+
+  /** Its pictures stay until they are painted over. Its text and links are to be added again. */
+  outdate(): void {
+    delete this.whole?.region;
+    delete this.detail?.region;
+    this.textLayer = undefined;
+    this.layers.replaceChildren();
   }
 
   remove(): void {

@@ -1,10 +1,11 @@
 import type { Story } from '../../word/document';
 import { isOn } from '../../word/format';
+import { listPlacesIn } from '../../word/list-places';
 import type { Looks } from '../../word/look/looks';
 import { cellAttributes, tableCss } from '../../word/look/table-look';
 import type { Visible } from '../../word/markers';
 import type { Block, Range, Table, WordParagraph, Wrapper } from '../../word/model';
-import type { ListCounter } from '../../word/numbering';
+import { ListCounter } from '../../word/numbering';
 import { readTextBoxes } from '../../word/read-blocks';
 import { roleOf } from '../../word/roles';
 import { span, type ItemPainter } from './item-painter';
@@ -39,13 +40,18 @@ export function tableFrame(): { frame: HTMLElement; table: HTMLTableElement } {
   return { frame, table: frame.appendChild(document.createElement('table')) };
 }
 
-/** Draws blocks of one story for reading. Its `p` elements come in the order of `paragraphsIn`. */
+/** Draws blocks of one stretch for reading. Its `p` elements come in the order of `paragraphsIn`. */
 export class BlockPainter {
+  private readonly counter = new ListCounter();
+
   constructor(
     private readonly items: ItemPainter,
     private readonly story: Story,
-    private readonly counter: ListCounter,
-  ) {}
+    stretch: Range,
+  ) {
+    for (const earlier of story.stretches.slice(0, story.stretches.indexOf(stretch)))
+      this.counter.skip(listPlacesIn(items.looks.word.numbering, story, earlier));
+  }
 
   draw(blocks: Block[], into: HTMLElement): void {
     for (const block of blocks) {

@@ -1,5 +1,7 @@
 import type { WordLabels } from '@folio/contract/engine/word-labels';
+import { attribute, parsePart } from '../../ooxml/xml';
 import type { Bytes } from '../../page/context';
+import type { Comments } from '../../word/comments';
 import type { Story } from '../../word/document';
 import type { Looks } from '../../word/look/looks';
 import { cssText, scaled } from '../../word/look/css';
@@ -14,15 +16,20 @@ export function span(className: string, label?: string): HTMLElement {
   return element;
 }
 
+interface Extras {
+  comments?: Comments;
+  /** Gives a picture that is not yet in the file. */
+  addedPicture?: (id: string) => Bytes | undefined;
+}
+
 /** Draws runs, and the things among them that are not plain text. */
 export class ItemPainter {
   readonly notes: NoteMarks;
 
-  /** `addedPicture` gives a picture that is not yet in the file. */
   constructor(
     readonly looks: Looks,
     readonly labels: WordLabels,
-    private readonly addedPicture?: (id: string) => Bytes | undefined,
+    private readonly extras: Extras = {},
   ) {
     this.notes = new NoteMarks(looks.word);
   }
@@ -58,6 +65,8 @@ export class ItemPainter {
         return this.noteMark(item, story);
       case 'deletion':
         return span('item deletion', textOfInlines(shown));
+      case 'comment':
+        return this.comment(item);
       case 'pageBreak':
       case 'columnBreak':
         return Object.assign(span('item break', this.labels[kind]), { textContent: text });
@@ -68,6 +77,13 @@ export class ItemPainter {
 
   private chip({ kind, text }: Item): HTMLElement {
     return Object.assign(span('item chip', this.labels[kind]), { textContent: text });
+  }
+
+  private comment({ xml }: Item): HTMLElement {
+    const { author, text = '' } = this.extras.comments?.get(attribute(parsePart(xml), 'id')) ?? {};
+    const element = span('item comment', author ? `${this.labels.comment} · ${author}` : this.labels.comment);
+    element.dataset.text = text;
+    return element;
   }
 
   private noteMark({ xml }: Item, story: Story): HTMLElement {
@@ -82,14 +98,14 @@ export class ItemPainter {
   private picture(item: Item, { part }: Story): HTMLElement {
     const picture = readPicture(item.xml);
     const { office } = this.looks.word;
-    const added = this.addedPicture?.(picture.relationshipId ?? '');
+    const added = this.extras.addedPicture?.(picture.relationshipId ?? '');
     const partName = part.relationships.get(picture.relationshipId ?? '')?.target ?? '';
     const canBeShown = added ?? (office.has(partName) && !/\.[ew]m[fz]$/i.test(partName));
     if (!canBeShown || picture.width <= 0 || item.text !== '') return this.chip(item);
 
     const frame = span('item picture');
     frame.style.cssText = cssText({
-      width: scaled(picture.width * PICTURE_SCALE),
+      '--width': scaled(picture.width),
       'aspect-ratio': `${picture.width}/${picture.height}`,
     });
     showImage(frame, picture, added ?? office.readBytes(partName)).catch(() => {
@@ -100,9 +116,6 @@ export class ItemPainter {
     return frame;
   }
 }
-
-/** At this scale a picture takes about the same share of a phone's width as of the page's. */
-const PICTURE_SCALE = 0.6;
 
 async function showImage(
   frame: HTMLElement,

@@ -1,10 +1,7 @@
-import type { ViewMode } from '@folio/contract/engine/viewer';
 import { WORD_LABELS } from '@folio/contract/engine/word-labels';
-import { hasCode } from '@folio/contract/errors';
-import { openOffice } from '../../ooxml/office-file';
-import { readWord, type WordDocument } from '../../word/document';
-import { Looks } from '../../word/look/looks';
-import { SavedPages } from '../../word/saved-pages';
+import { readComments } from '../../word/comments';
+import type { Looks } from '../../word/look/looks';
+import type { SavedPages } from '../../word/saved-pages';
 import type { DocumentView, ViewRequest } from '../view';
 import { installFontsOf, keepFontsInstalled } from './fonts-in-use';
 import { ItemPainter } from './item-painter';
@@ -12,49 +9,22 @@ import { Paper } from './paper';
 import { ReadingView } from './view';
 import { wordSource } from './word-source';
 
-/** Beyond any of these, laying out pages takes a phone several seconds. Not every writer saves page marks. */
-const LONG = { pages: 20, characters: 60_000, xmlLength: 600_000 };
-
-function isLong({ body: { part } }: WordDocument, pages: SavedPages): boolean {
-  return (
-    pages.count > LONG.pages ||
-    part.source.length > LONG.xmlLength ||
-    part.source.replace(/<[^<>]*>/g, '').length > LONG.characters
-  );
-}
-
-/** Shows pages, unless the reading view was asked for, the file is long, or its pages can't be laid out. */
-export async function openWordView(request: ViewRequest, mode: ViewMode | undefined): Promise<DocumentView> {
-  const asked = mode === 'pages' ? await pagesIfPossible(request) : undefined;
-  if (asked) return asked;
-
-  const word = await readWord(await openOffice(request.context, request.file));
-  const pages = new SavedPages(word.body.part.source);
-  const suited = mode === undefined && !isLong(word, pages) ? await pagesIfPossible(request) : undefined;
-  if (suited) return suited;
-
+export async function openWordReadingView(
+  request: ViewRequest,
+  looks: Looks,
+  pages: SavedPages,
+): Promise<DocumentView> {
   const { context, root, appearance, position } = request;
-  const looks = await Looks.of(word);
+  const comments = await readComments(looks.word);
+  const items = new ItemPainter(looks, WORD_LABELS[appearance.language], { comments });
   const paper = new Paper(root, 'word');
   paper.sheet.style.cssText = looks.documentCss();
-  const source = wordSource(new ItemPainter(looks, WORD_LABELS[appearance.language]), pages);
-  const start = mode === 'reading' ? position : position && { ...position, offset: 0 };
-  const view = new ReadingView({ ...request, position: start }, paper, source);
+  const view = new ReadingView(request, paper, wordSource(items, pages));
   keepFontsInstalled(context.assets, paper.sheet);
-  if (start) {
+  if (position) {
     // The fonts decide where lines break, and so where the place is.
     await installFontsOf(context.assets, paper.sheet);
-    view.goTo(start);
+    view.goTo(position);
   }
   return view;
-}
-
-async function pagesIfPossible(request: ViewRequest): Promise<DocumentView | undefined> {
-  try {
-    return await (await import('../pages/open')).openPagesView(request);
-  } catch (error) {
-    if (!hasCode(error, 'layoutFailed')) throw error;
-    request.root.replaceChildren();
-    return undefined;
-  }
 }

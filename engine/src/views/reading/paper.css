@@ -121,6 +121,7 @@
 }
 
 .chip,
+.comment,
 .break,
 .side-text::before,
 .text-box::before {
@@ -145,6 +146,25 @@
   font-weight: 600;
 }
 
+.comment {
+  display: inline-block;
+  box-sizing: border-box;
+  width: 100%;
+  margin: 4px 0;
+  padding: 4px 8px;
+  border-radius: 6px;
+  background: #fff4cc;
+  text-align: start;
+}
+
+.comment::after {
+  content: attr(data-text);
+  display: block;
+  color: black;
+  font-size: calc(10 * var(--pt));
+  unicode-bidi: plaintext;
+}
+
 .break {
   display: block;
   margin: 8px 0;
@@ -161,6 +181,8 @@
 .picture {
   position: relative;
   display: inline-block;
+  /* At this scale a picture takes about the same share of a phone's width as of the page's. */
+  width: calc(var(--width) * 0.6);
   max-width: min(100%, 100vw - 44px);
   overflow: hidden;
   vertical-align: bottom;

@@ -1,6 +1,6 @@
 import { linkTapped, selectionChanged, viewerEngine } from '@folio/contract/engine/viewer';
 import { appearance, documentFile, surfacePage } from '@folio/test/engine/page';
-import { docx, link, listItem, pageBreak, paragraph } from '@folio/test/fixtures/docx';
+import { commentMark, docx, docxWith, link, listItem, pageBreak, paragraph } from '@folio/test/fixtures/docx';
 import { textSource } from './text-source';
 
 const clauses = Array.from(
@@ -64,6 +64,13 @@ test('a link has no href, and a tap hands its address to the app', async () => {
 
   expect(await tapped).toEqual({ url: 'https://example.com/' });
   expect(await tab.locator('[href]').count()).toBe(0);
+});
+
+test('a comment can be read where it is anchored, with its author', async () => {
+  const file = docxWith({ comments: ['Too <short>'] }, paragraph('30 days', commentMark(1)));
+  const { tab } = await open(documentFile('docx', file), { mode: 'reading' });
+
+  expect(await tab.locator('p').ariaSnapshot()).toMatch(/30 days.*Comment · Ada.*Too <short>/);
 });
 
 test('markup in a text file stays text', async () => {

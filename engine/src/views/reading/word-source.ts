@@ -1,8 +1,6 @@
 import { escapeXml } from '../../ooxml/xml';
 import type { Story } from '../../word/document';
-import { listPlacesIn } from '../../word/list-places';
 import { textOfInlines, type Range } from '../../word/model';
-import { ListCounter } from '../../word/numbering';
 import { readStretch } from '../../word/read-blocks';
 import { firstWordsOf, type SavedPages } from '../../word/saved-pages';
 import { paragraphsIn } from '../../word/walk';
@@ -26,13 +24,9 @@ class WordPiece implements Piece {
 
   draw(into: HTMLElement): void {
     const { items, story, stretch } = this;
-    const earlier = story.stretches.slice(0, story.stretches.indexOf(stretch));
-    if (story.kind !== 'body' && earlier.length === 0)
+    if (story.kind !== 'body' && stretch === story.stretches[0])
       addBox(into, 'side-text').dataset.label = items.nameOf(story);
-
-    const counter = new ListCounter();
-    for (const skipped of earlier) counter.skip(listPlacesIn(items.looks.word.numbering, story, skipped));
-    new BlockPainter(items, story, counter).draw(readStretch(story.part, stretch), into);
+    new BlockPainter(items, story, stretch).draw(readStretch(story.part, stretch), into);
     // Word saves up to six headers and footers for a section, most of them empty.
     into.classList.toggle('blank', story.kind !== 'body' && !into.querySelector('.run, .item'));
   }

@@ -35,7 +35,9 @@ export class EditorSurface {
     appearance: Appearance,
   ) {
     const labels = WORD_LABELS[appearance.language];
-    const items = new ItemPainter(editor.looks, labels, (id) => editor.additions.pictures.get(id)?.bytes);
+    const items = new ItemPainter(editor.looks, labels, {
+      addedPicture: (id) => editor.additions.pictures.get(id)?.bytes,
+    });
     this.paper = new Paper(createSurface(appearance), 'word');
     this.paper.sheet.style.cssText = editor.looks.documentCss();
     this.paper.sheet.classList.add('editable');

@@ -1,7 +1,8 @@
 import { freshId, PackageEdits } from '../../ooxml/package-edits';
 import type { NewPicture } from '../../ooxml/prepare-picture';
 import type { Bytes } from '../../page/context';
-import { splicePart, textWidthOf, type WordDocument } from '../document';
+import { splicePart, type WordDocument } from '../document';
+import { textWidthOf } from '../page-setup';
 import { allParagraphs } from '../walk';
 import { drawingXml, paragraphXml } from './elements';
 

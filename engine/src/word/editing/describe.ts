@@ -6,9 +6,9 @@ import {
 } from '@folio/contract/engine/word-editor';
 import { redoDepth, undoDepth } from 'prosemirror-history';
 import { NodeSelection, type Selection } from 'prosemirror-state';
-import { textWidthOf } from '../document';
 import { isOn, parseFormat, pointsOf } from '../format';
 import { HALF_POINTS, highlightColor } from '../look/css';
+import { textWidthOf } from '../page-setup';
 import { readPicture } from '../picture';
 import type { Style } from '../styles';
 import type { WordEditor } from './editor';
