@@ -1,3 +1,4 @@
+import { concatBytes } from '@noble/hashes/utils.js';
 import type { Bytes } from './context';
 
 /** Sends bytes through the WebView's own zlib. Going by way of a `Blob` would involve another process. */
@@ -11,7 +12,10 @@ export async function passThrough(
       controller.close();
     },
   });
-  return new Uint8Array(await new Response(source.pipeThrough(stream)).arrayBuffer());
+  const reader = source.pipeThrough(stream).getReader();
+  const chunks: Uint8Array[] = [];
+  for (let next = await reader.read(); !next.done; next = await reader.read()) chunks.push(next.value);
+  return concatBytes(...chunks);
 }
 
 export function gunzip(bytes: Uint8Array): Promise<Bytes> {
