@@ -8,11 +8,16 @@ const ES_MODULE_PACKAGES = [
   '@scure',
   '@noble',
   '@zip.js',
+  'collapse-white-space',
+  'franc',
   'kdbush',
   'lodash-es',
+  'n-gram',
+  'n2words',
   'nanoid',
   'rbush',
   'quickselect',
+  'trigram-utils',
 ];
 
 /** React Native packages, which ship Flow, JSX or ES modules. */

@@ -16,8 +16,15 @@ export interface RuleFinding {
   quote: string;
 }
 
+export interface Rewording {
+  original: string;
+  proposed: string;
+}
+
 export interface CheckCalls {
   applyRules: Call<{ file: DocumentFile }, RuleFinding[]>;
+  /** Tells for each rewording whether it changes a number, its unit or a month. */
+  compareNumbers: Call<{ rewordings: Rewording[] }, boolean[]>;
 }
 
 export const checkEngine: Engine<CheckCalls> = { name: 'check', runsIn: 'page' };

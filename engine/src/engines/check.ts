@@ -5,4 +5,5 @@ import { openParagraphs } from '../paragraphs/open';
 
 export const calls: Handlers<CheckCalls> = {
   applyRules: async ({ file }, context) => applyRules((await openParagraphs(context, file)).paragraphs),
+  compareNumbers: async ({ rewordings }) => (await import('../numbers/rewordings')).changeNumbers(rewordings),
 };

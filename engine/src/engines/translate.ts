@@ -1,3 +1,4 @@
+import { textOf } from '@folio/contract/engine/paragraphs';
 import { translateMarkup, type TranslateCalls } from '@folio/contract/engine/translate';
 import { FolioError } from '@folio/contract/errors';
 import { isInRanges } from '@folio/contract/text/page-ranges';
@@ -14,7 +15,7 @@ export const calls: Handlers<TranslateCalls> = {
   detectLanguage: async ({ file, out }, context) => {
     const options = { out, sideBySide: false, maxPages: PAGES_THAT_TELL_THE_LANGUAGE };
     const { paragraphs } = await openForTranslation(context, file, options);
-    return (await import('../translate/detect-language')).languageOf(paragraphs) ?? null;
+    return (await import('../translate/detect-language')).languageOf(paragraphs.map(textOf)) ?? null;
   },
 
   listMarkup: async ({ file, ...options }, context) =>

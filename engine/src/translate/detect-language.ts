@@ -1,4 +1,3 @@
-import { textOf, type Paragraph } from '@folio/contract/engine/paragraphs';
 import { SOURCE_LANGUAGES, THREE_LETTER_CODES, type SourceLanguage } from '@folio/contract/text/languages';
 import { francAll } from 'franc';
 
@@ -9,10 +8,10 @@ const FEW_WORDS_CHARS = 300;
 const USUAL_CODES = ['eng', 'deu'];
 const ALMOST_AS_LIKELY = 0.85;
 
-export function languageOf(paragraphs: Paragraph[]): SourceLanguage | undefined {
+export function languageOf(paragraphs: string[]): SourceLanguage | undefined {
   // franc reads only the beginning of a text, and long paragraphs tell more than a letterhead.
   const text = paragraphs
-    .map((paragraph) => textOf(paragraph).replace(/\P{L}+/gu, ' '))
+    .map((paragraph) => paragraph.replace(/\P{L}+/gu, ' '))
     .sort((a, b) => b.length - a.length)
     .slice(0, PARAGRAPHS_TO_READ)
     .join(' ')

@@ -1,6 +1,6 @@
 import { textOf, type Span } from '@folio/contract/engine/paragraphs';
-import { haveSameFigures } from '@folio/contract/text/numbers';
 import fc from 'fast-check';
+import { findFigures } from '../numbers/figures';
 import { translateParagraphs } from './pipeline';
 
 /** Runs one paragraph through a pack that does `change` to each sentence. */
@@ -56,6 +56,14 @@ test('a billion does not go out as a German "Billion"', async () => {
   expect((await translated('It costs 2 billion', () => 'Es kostet 2 Billionen')).text).toBe(
     'It costs 2 billion',
   );
+});
+
+test('a unit that comes back changed is hidden with its number, and the sentence is tried again', async () => {
+  const { text } = await translated('It weighs 5 kg', (markup) =>
+    markup.replace('It weighs', 'Es wiegt').replace('kg', 'g'),
+  );
+
+  expect(text).toBe('Es wiegt 5 kg');
 });
 
 test('a name keeps the letters that a pack would drop', async () => {
@@ -117,6 +125,10 @@ test('whatever a pack does to a text, its figures go out unchanged', async () =>
     '05.03.2027',
     '-4',
   );
+  const figuresIn = (text: string) =>
+    findFigures(text)
+      .map((figure) => figure.text)
+      .sort();
   const sentence = fc.array(word).map((words) => words.join(' '));
 
   await fc.assert(
@@ -125,7 +137,7 @@ test('whatever a pack does to a text, its figures go out unchanged', async () =>
         source,
         (markup) => markup.slice(0, at) + slip + markup.slice(at + 1),
       );
-      expect(haveSameFigures(source, text)).toBe(true);
+      expect(figuresIn(text)).toEqual(figuresIn(source));
     }),
     { seed: 9, numRuns: 300 },
   );

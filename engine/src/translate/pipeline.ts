@@ -1,6 +1,7 @@
 import { OBJECT, textOf, type Paragraph, type Replacement } from '@folio/contract/engine/paragraphs';
 import type { MarkedUpText, ParagraphPair } from '@folio/contract/engine/translate';
 import type { LanguagePair } from '@folio/contract/text/languages';
+import { vocabularyOf } from '../numbers/vocabulary';
 import { isFaithful } from './faithful';
 import { markUp } from './markup';
 import type { Protection } from './protect';
@@ -40,6 +41,10 @@ export async function translateParagraphs(
   const cut = cutUp(paragraphs, (text) =>
     translator.kind === 'pack' ? sentencesIn(text, languages.source) : passagesIn(text),
   );
+  const [from, into] = await Promise.all([vocabularyOf(languages.source), vocabularyOf(languages.target)]);
+  const mayGoOut = (source: StyledText, translation: StyledText): boolean =>
+    isFaithful({ text: source.text, vocabulary: from }, { text: translation.text, vocabulary: into });
+
   let waiting = cut.flatMap(({ sentences }) => sentences);
   for (const [attempt, protection] of ATTEMPTS[translator.kind].entries()) {
     if (waiting.length === 0) break;
@@ -52,8 +57,7 @@ export async function translateParagraphs(
     const translations = new Map(texts.map((text, index) => [text, results[index]]));
     for (const { sentence, markup, restore } of marked) {
       const restored = restore(translations.get(markup) ?? '');
-      if (restored && isFaithful(sentence.source.text, restored.text, languages))
-        sentence.translation = restored;
+      if (restored && mayGoOut(sentence.source, restored)) sentence.translation = restored;
     }
     waiting = waiting.filter(({ translation }) => !translation);
   }

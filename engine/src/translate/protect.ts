@@ -1,13 +1,14 @@
 // A translator never gets to see what it might change: that is taken out, and something sturdier stands in for it.
 import { OBJECT } from '@folio/contract/engine/paragraphs';
-import { findFigures, type Figure } from '@folio/contract/text/numbers';
+import { findFigures, type Figure } from '../numbers/figures';
+import { LEADING_UNIT_SYMBOL } from '../numbers/units';
 import type { Range } from './sentences';
 import type { StyledText } from './styled-text';
 
 /**
  * - `lookalikes`: a plain number stands for an amount, a plain date for a date, and a code like "X1" for the rest.
  *   Small whole numbers stay, since grammar depends on them.
- * - `numbers` and `codes`: one of these stands for every figure, together with its currency.
+ * - `numbers` and `codes`: one of these stands for every figure, together with its currency or its unit's symbol.
  * - `tags`: a tag like `<x1/>` stands for all but small whole numbers.
  */
 export type Protection = 'lookalikes' | 'numbers' | 'codes' | 'tags';
@@ -41,7 +42,8 @@ export function hiddenIn(sentence: StyledText, protection: Protection, language:
       let standIn;
       do standIn = standInFor(kind, protection, ++count);
       while (sentence.text.includes(standIn));
-      return { start, end, standIn };
+      const symbol = hidesAll && kind !== 'mark' && LEADING_UNIT_SYMBOL.exec(sentence.text.slice(end))?.[0];
+      return { start, end: end + (symbol || '').length, standIn };
     });
 }
 

@@ -1,4 +1,4 @@
-import { findFigures } from '@folio/contract/text/numbers';
+import { findFigures } from '../numbers/figures';
 
 export interface Range {
   start: number;

@@ -6,16 +6,17 @@ import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { radius, space, useTheme } from '../../ui/theme';
 import { wordDiff } from './rewording';
-import { changesNumber, type PolishSuggestion } from './suggestions';
+import type { PolishSuggestion } from './suggestions';
 
 const THIN_SPACE = '\u2009';
 
 interface SuggestionCardProps {
   suggestion: PolishSuggestion;
+  changesNumber: boolean;
   onDecide: (decision: PolishSuggestion['decision']) => void;
 }
 
-export function SuggestionCard({ suggestion, onDecide }: SuggestionCardProps): ReactNode {
+export function SuggestionCard({ suggestion, changesNumber, onDecide }: SuggestionCardProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { original, proposed, decision } = suggestion;
@@ -38,7 +39,7 @@ export function SuggestionCard({ suggestion, onDecide }: SuggestionCardProps): R
           ),
         )}
       </Text>
-      {changesNumber(suggestion) && <Notice kind="warning" message={t('polish.changesNumber')} />}
+      {changesNumber && <Notice kind="warning" message={t('polish.changesNumber')} />}
       <Segments
         label={t('polish.decision')}
         options={[

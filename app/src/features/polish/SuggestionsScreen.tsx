@@ -13,10 +13,11 @@ import { Button } from '../../ui/Button';
 import { ButtonPair } from '../../ui/ButtonPair';
 import { Notice } from '../../ui/Notice';
 import { ActionBar, Screen } from '../../ui/Screen';
-import { Empty } from '../../ui/States';
+import { Busy, Empty, Failed } from '../../ui/States';
 import { space } from '../../ui/theme';
 import { SuggestionCard } from './SuggestionCard';
 import { isLeftForAcceptAll, KEPT_SUGGESTIONS, withAllAccepted, type PolishSuggestion } from './suggestions';
+import { useNumberChanges } from './use-number-changes';
 
 export function SuggestionsScreen({ route }: ScreenProps<'PolishSuggestions'>): ReactNode {
   const { t } = useTranslation();
@@ -24,6 +25,7 @@ export function SuggestionsScreen({ route }: ScreenProps<'PolishSuggestions'>): 
   const runJob = useJob();
   const document = useDocument(route.params.documentId);
   const { result: suggestions = [], keep } = useKeptResult(KEPT_SUGGESTIONS, document);
+  const { data: changesNumber, error, refetch } = useNumberChanges(suggestions);
   const accepted = suggestions.filter(({ decision }) => decision === 'accepted');
 
   async function saveCopy(): Promise<void> {
@@ -50,14 +52,21 @@ export function SuggestionsScreen({ route }: ScreenProps<'PolishSuggestions'>): 
       </Screen>
     );
   }
+  if (!changesNumber) {
+    return (
+      <Screen title={t('polish.suggestions')}>
+        {error ? <Failed error={error} onRetry={() => void refetch()} /> : <Busy label={t('opening')} />}
+      </Screen>
+    );
+  }
   const buttons = (
     <ActionBar>
       <ButtonPair>
-        {suggestions.some(isLeftForAcceptAll) && (
+        {suggestions.some((each) => isLeftForAcceptAll(each, changesNumber)) && (
           <Button
             kind="secondary"
             label={t('polish.acceptAll')}
-            onPress={() => attempt(() => keep(withAllAccepted(suggestions)))}
+            onPress={() => attempt(() => keep(withAllAccepted(suggestions, changesNumber)))}
           />
         )}
         <Button
@@ -75,7 +84,11 @@ export function SuggestionsScreen({ route }: ScreenProps<'PolishSuggestions'>): 
         contentContainerStyle={styles.list}
         ListHeaderComponent={<Notice message={t('aiGate.suggestion')} />}
         renderItem={({ item }) => (
-          <SuggestionCard suggestion={item} onDecide={(decision) => decide(item, decision)} />
+          <SuggestionCard
+            suggestion={item}
+            changesNumber={changesNumber(item)}
+            onDecide={(decision) => decide(item, decision)}
+          />
         )}
       />
     </Screen>

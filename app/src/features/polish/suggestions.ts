@@ -1,12 +1,7 @@
 import { textOf, withoutObjects, type Paragraph } from '@folio/contract/engine/paragraphs';
-import { haveSameFigures } from '@folio/contract/text/numbers';
 import * as v from 'valibot';
 import type { ResultKind } from '../../ai/kept-result';
 import { reword } from './rewording';
-
-/** Numbers and months that are spelled out, in English and German. "One" and "ein" are mostly no numbers. */
-const SPELLED_OUT =
-  /(?<!\p{L})(?:two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|\p{L}+teen|(?:twen|thir|for|fif|six|seven|eigh|nine)ty|hundred|thousand|zwei|drei|vier|fünf|sechs|sieben|acht|neun|elf|zwölf|\p{L}*(?:zehn|zwanzig|dreißig|hundert|tausend)|[mb]illi(?:on|ard)\p{L}*|(?:jan|febr)uary?|march|märz|april|ju[nl][eiy]|august|(?:septem|o[ck]to|novem|de[cz]em)ber)(?!\p{L})/giu;
 
 const suggestionSchema = v.object({
   paragraphIndex: v.number(),
@@ -37,20 +32,17 @@ export function suggestionsFrom(paragraphs: Paragraph[], rewritten: Map<number, 
   });
 }
 
-export function changesNumber({
-  original,
-  proposed,
-}: Pick<PolishSuggestion, 'original' | 'proposed'>): boolean {
-  const spelledOut = (text: string): string => (text.toLowerCase().match(SPELLED_OUT) ?? []).sort().join();
-  return !haveSameFigures(original, proposed) || spelledOut(original) !== spelledOut(proposed);
-}
+export type ChangesNumber = (suggestion: PolishSuggestion) => boolean;
 
-export function isLeftForAcceptAll(suggestion: PolishSuggestion): boolean {
+export function isLeftForAcceptAll(suggestion: PolishSuggestion, changesNumber: ChangesNumber): boolean {
   return suggestion.decision === 'pending' && !changesNumber(suggestion);
 }
 
-export function withAllAccepted(suggestions: PolishSuggestion[]): PolishSuggestion[] {
+export function withAllAccepted(
+  suggestions: PolishSuggestion[],
+  changesNumber: ChangesNumber,
+): PolishSuggestion[] {
   return suggestions.map((suggestion) =>
-    isLeftForAcceptAll(suggestion) ? { ...suggestion, decision: 'accepted' } : suggestion,
+    isLeftForAcceptAll(suggestion, changesNumber) ? { ...suggestion, decision: 'accepted' } : suggestion,
   );
 }

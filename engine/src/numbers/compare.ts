@@ -1,0 +1,144 @@
+// Whether a translation or a rewording states the numbers of its source. Digits must always match. Words are
+// known less surely, so in most languages they count only where one number has plainly become another.
+import { groupBy } from '../group-by';
+import { read, type Quantity, type Reading } from './quantities';
+import type { Vocabulary } from './vocabulary';
+
+export interface Wording {
+  text: string;
+  vocabulary: Vocabulary;
+}
+
+/** For each quantity of the source, the one that states it in the result. */
+type Partners = Map<Quantity, Quantity>;
+
+/** Two quantities in the source, and their partners in the order that they have in the result. */
+interface Reversal {
+  before: [Quantity, Quantity];
+  after: [Quantity, Quantity];
+}
+
+const MILLION = 1e6;
+const SAYS_TWO = /^(?:both|twice|double|beide|doppel)/;
+const DATE = /^\d+([./-])\d+\1\d+$/;
+const YEAR = /^(?:19|20)\d\d$/;
+
+export function keepsNumbers(before: Wording, after: Wording): boolean {
+  const source = read(before.text, before.vocabulary);
+  const result = read(after.text, after.vocabulary);
+  const partners = pairUp(source.quantities, result.quantities);
+  const paired = new Set(partners.values());
+  const lost = source.quantities.filter((quantity) => !partners.has(quantity));
+  const gained = result.quantities.filter((quantity) => !paired.has(quantity));
+  return (
+    source.otherFigures.toSorted().join('\n') === result.otherFigures.toSorted().join('\n') &&
+    ![...lost, ...gained].some(({ digits }) => digits) &&
+    !lost.some((one) => isMissing(one, source, result)) &&
+    !lost.some((one) => gained.some((other) => hasBecome(one, other, source, result))) &&
+    !haveChangedPlaces(partners, source, result) &&
+    keepsMonths(source, result)
+  );
+}
+
+const shareUnit = (a: Quantity, b: Quantity): boolean => a.units.some((unit) => b.units.includes(unit));
+
+function agree(a: Quantity, b: Quantity): boolean {
+  const scalesAgree = a.scale === undefined || b.scale === undefined || a.scale === b.scale;
+  return scalesAgree && (a.units.length === 0 || b.units.length === 0 || shareUnit(a, b));
+}
+
+/** Digits pair with the same digits, and words with the same value in words or digits. */
+function pairUp(source: Quantity[], result: Quantity[]): Partners {
+  const byDigits = groupBy(result, ({ digits }) => digits);
+  const byValue = groupBy(result, ({ value }) => value);
+  const partners: Partners = new Map();
+  const taken = new Set<Quantity>();
+
+  function pair(quantities: Quantity[], fits: typeof agree): void {
+    for (const one of quantities.filter((each) => !partners.has(each))) {
+      const candidates = one.digits ? byDigits.get(one.digits) : byValue.get(one.value);
+      const partner = candidates?.find((other) => !taken.has(other) && fits(one, other));
+      if (!partner) continue;
+      partners.set(one, partner);
+      taken.add(partner);
+    }
+  }
+
+  for (const quantities of [source.filter(({ digits }) => digits), source]) {
+    pair(quantities, (one, other) => agree(one, other) && shareUnit(one, other));
+    pair(quantities, agree);
+  }
+  return partners;
+}
+
+/** A number in words may have become part of a longer word, as in "dreitägig". */
+function isMissing(
+  { value }: Quantity,
+  source: Reading,
+  { words, vocabulary: { numbers } }: Reading,
+): boolean {
+  if (value === 1 || !source.vocabulary.numbers.knowsEveryForm || !numbers.knowsEveryForm) return false;
+  return !words.some(
+    (word) => numbers.leadingValueOf(word) === value || (value === 2 && SAYS_TWO.test(word)),
+  );
+}
+
+/** Whether a number in words that only the result has stands for one that only the source has. */
+function hasBecome(lost: Quantity, gained: Quantity, source: Reading, result: Reading): boolean {
+  const [was, is] = [lost.value ?? 0, gained.value ?? 0];
+  if (was === 1 && is === 1) return !namesUnitOf(lost, result) && !namesUnitOf(gained, source);
+  if (was === 1 || is === 1) return shareUnit(lost, gained);
+  // They would have been paired if their units agreed.
+  if (was === is) return true;
+  if (Math.min(was, is) >= MILLION && Math.max(was, is) >= 1000 * Math.min(was, is)) return true;
+  return !result.vocabulary.numbers.mayBeReadInPart(was) && !source.vocabulary.numbers.mayBeReadInPart(is);
+}
+
+function namesUnitOf({ units }: Quantity, { words, vocabulary }: Reading): boolean {
+  return words.some((word) => vocabulary.units.meaningsOf(word).some((unit) => units.includes(unit)));
+}
+
+/** Grammar moves numbers about, but hardly two of one kind, or two that stand side by side as in "5 to 10". */
+function haveChangedPlaces(partners: Partners, source: Reading, result: Reading): boolean {
+  if (source.vocabulary.putsDetailsFirst !== result.vocabulary.putsDetailsFirst) return false;
+  // Of two equal numbers, there is no telling which went where. "A day" often stands for "each day".
+  const equals = groupBy(source.quantities, ({ digits, value }) => value ?? digits);
+  const distinct = [...equals.values()]
+    .flatMap((same) => (same.length === 1 ? same : []))
+    .filter(({ digits, value }) => digits ?? value !== 1);
+
+  const reversedIn = (row: Quantity[]): Reversal[] =>
+    row.flatMap((first, index) => {
+      const second = row[index + 1];
+      const [nowSecond, nowFirst] = [partners.get(first), second && partners.get(second)];
+      const isReversed = second && nowFirst && nowSecond && nowFirst.first < nowSecond.first;
+      return isReversed ? { before: [first, second], after: [nowFirst, nowSecond] } : [];
+    });
+
+  return (
+    [...groupBy(distinct, kindOf)].some(([kind, alike]) => kind && reversedIn(alike).length > 0) ||
+    reversedIn(distinct).some(({ before, after }) => areSideBySide(...before) && areSideBySide(...after))
+  );
+}
+
+function kindOf({ digits = '', units }: Quantity): string | undefined {
+  return DATE.test(digits) ? 'date' : units[0];
+}
+
+/** Not so a day and a year, or a count and a price. */
+function areSideBySide(first: Quantity, second: Quantity): boolean {
+  const isYear = ({ digits = '' }: Quantity): boolean => YEAR.test(digits);
+  const hasOneWordBetween = second.first === first.last + 2;
+  return hasOneWordBetween && kindOf(first) === undefined && isYear(first) === isYear(second);
+}
+
+/** A month in a date must stay. Elsewhere its name may be a person's, so it only must not become another month. */
+function keepsMonths(source: Reading, result: Reading): boolean {
+  const absentFrom = ({ text, vocabulary }: Reading, months: number[]): number[] =>
+    months.filter((month) => !vocabulary.months.mayBeIn(text, month));
+  const lostFromDates = absentFrom(result, source.vocabulary.months.datedIn(source.text));
+  const lost = absentFrom(result, source.vocabulary.months.namedIn(source.text));
+  const gained = absentFrom(source, result.vocabulary.months.namedIn(result.text));
+  const isRewording = source.vocabulary === result.vocabulary;
+  return lostFromDates.length === 0 && (lost.length === 0 || (gained.length === 0 && !isRewording));
+}
