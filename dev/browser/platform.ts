@@ -67,7 +67,7 @@ export function devPlatform(): Promise<DevPlatform> {
       keyValues: AsyncStorage,
       openDatabase: openBrowserDatabase,
       outbox: browserOutbox(files),
-      textRecognizer: browserTextRecognizer(files),
+      textRecognizer: browserTextRecognizer(),
       WebView: webViewHost ? isolatedWebView(webViewHost) : IframeWebView,
     },
   });

@@ -60,8 +60,7 @@ export class EngineCommand {
 
   /** Like a job in the app, every verb may have text recognised. */
   private readonly call: CallEngine = (engine, method, params, options) => {
-    const textRecognizer = this.tesseract.recognizer((file) => path.resolve(file));
-    const recognition = answerRecognition({ textRecognizer, files: this.files });
+    const recognition = answerRecognition({ textRecognizer: this.tesseract });
     const answers = [...(options?.answers ?? []), recognition];
     return this.jobPage.call(engine, method, params, { ...options, answers });
   };

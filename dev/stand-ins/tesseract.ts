@@ -2,9 +2,7 @@ import type { TextRecognizer } from '@folio/app/src/services/text-recognizer';
 import type { RecognizedLine } from '@folio/contract/engine/recognition';
 import { createWorker, OEM, PSM, type Line, type Worker, type WorkerOptions } from 'tesseract.js';
 
-export interface Tesseract {
-  /** `locate` turns a path into what tesseract.js can load here: a file's name in Node, an address in a browser. */
-  recognizer: (locate: (path: string) => string | Promise<string>) => TextRecognizer;
+export interface Tesseract extends TextRecognizer {
   stop: () => Promise<void>;
 }
 
@@ -23,14 +21,16 @@ export function tesseract(paths: () => Partial<WorkerOptions>): Tesseract {
   }
 
   return {
-    recognizer: (locate) => ({
-      async recognize(path) {
-        const started = await (worker ??= start());
-        const { data } = await started.recognize(await locate(path), {}, { blocks: true, text: false });
-        const paragraphs = (data.blocks ?? []).flatMap((block) => block.paragraphs);
-        return paragraphs.flatMap((paragraph) => paragraph.lines).map(recognizedLine);
-      },
-    }),
+    async recognize(jpeg) {
+      const started = await (worker ??= start());
+      const { data } = await started.recognize(
+        `data:image/jpeg;base64,${jpeg}`,
+        {},
+        { blocks: true, text: false },
+      );
+      const paragraphs = (data.blocks ?? []).flatMap((block) => block.paragraphs);
+      return paragraphs.flatMap((paragraph) => paragraph.lines).map(recognizedLine);
+    },
     stop: async () => void (await (await worker)?.terminate()),
   };
 }

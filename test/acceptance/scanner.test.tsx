@@ -1,13 +1,11 @@
 import { ID_WATERMARK_LOOK } from '@folio/contract/engine/scan-id';
 import { screen } from '@testing-library/react-native';
-import { writeFileSync } from 'node:fs';
 import { goBack, launch, tap, type } from '../app/launch';
 import { testPhone, type TestPhone } from '../app/phone';
 import { jpegsByPage, levelledWatermark } from '../engine/pictures';
 
-async function textIn(picture: Uint8Array, { root, services }: TestPhone) {
-  writeFileSync(`${root}/picture`, picture);
-  const lines = await services.textRecognizer.recognize('picture');
+async function textIn(picture: Uint8Array, { services }: TestPhone) {
+  const lines = await services.textRecognizer.recognize(Buffer.from(picture).toString('base64'));
   return lines.flatMap(({ words }) => words.map(({ text }) => text)).join(' ');
 }
 

@@ -63,7 +63,7 @@ export async function testPhone({ locale = 'en-US', ...relay }: { locale?: strin
     keyValues: memoryKeyValues(),
     openDatabase: nodeDatabases(tempFolder()),
     outbox: { share: jest.fn(), printPdf: jest.fn(), openLink: jest.fn() },
-    textRecognizer: tesseract.recognizer((path) => `${root}/${path}`),
+    textRecognizer: { recognize: tesseract.recognize },
     WebView: chromiumWebViewComponent(await browser(), webViews),
   };
 

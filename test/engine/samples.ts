@@ -1,7 +1,6 @@
 import type { CallEngine } from '@folio/app/src/engine/calls';
 import { answerRecognition } from '@folio/app/src/engine/recognition';
 import { inputFile, outputFolder } from '@folio/contract/engine/files';
-import { nodeFiles } from '@folio/dev/node/files';
 import type { Samples } from '@folio/dev/self-test/engine-steps';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
@@ -19,7 +18,6 @@ export const samples = Object.fromEntries(
 
 /** Recognition has its own tests. Here it only has to answer. */
 const recognition = answerRecognition({
-  files: nodeFiles(FOLDER),
   textRecognizer: {
     recognize: async () => [{ words: [{ text: 'BAUMARKT', box: { x: 50, y: 50, width: 200, height: 30 } }] }],
   },

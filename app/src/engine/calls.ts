@@ -1,15 +1,14 @@
 import type { Engine, ParamsOf, Progress, Question, ResultOf } from '@folio/contract/engine/define';
-import type { Grant } from './access';
 
 /** What the app does when an engine asks it something. */
 export interface Answer {
   question: string;
-  give: (params: never, grants: Grant[]) => Promise<unknown>;
+  give: (params: never) => Promise<unknown>;
 }
 
 export function answer<Params, Result>(
   question: Question<Params, Result>,
-  give: (params: Params, grants: Grant[]) => Promise<NoInfer<Result>>,
+  give: (params: Params) => Promise<NoInfer<Result>>,
 ): Answer {
   return { question: question.name, give };
 }

@@ -64,7 +64,7 @@ export async function serveRequest(
         .get(request.callId)
         ?.answers.find(({ question }) => question === request.question);
       if (!answer) throw denied(request.question);
-      return answer.give(request.params as never, grantsOf(request.callId));
+      return answer.give(request.params as never);
     }
   }
 }

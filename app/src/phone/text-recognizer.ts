@@ -1,11 +1,11 @@
 import { recognizeText } from 'expo-mlkit-ocr';
 import type { TextRecognizer } from '../services/text-recognizer';
-import { fileUri } from './files';
 
 /** Apple's Vision on iOS, with the languages that our patch sets, and the bundled ML Kit on Android. */
 export const phoneTextRecognizer: TextRecognizer = {
-  async recognize(path) {
-    const { blocks } = await recognizeText(fileUri(path));
+  async recognize(jpeg) {
+    // Our patch lets the module take a data URI.
+    const { blocks } = await recognizeText(`data:image/jpeg;base64,${jpeg}`);
     return blocks
       .flatMap((block) => block.lines)
       .map((line) => ({

@@ -19,6 +19,7 @@ export interface Inbox {
 /** The ways in which things leave the app, each at the user's tap. */
 export interface Outbox {
   share: (file: { path: string; fileName: string; mimeType: string }) => Promise<void>;
+  /** Resolves when the print dialog has closed, and keeps no copy. */
   printPdf: (path: string) => Promise<void>;
   openLink: (url: string) => Promise<void>;
 }

@@ -20,6 +20,9 @@ export interface DocumentFile extends InputFile {
   password?: string;
 }
 
+/** A picture to put into a document. One that shows text of a protected file is never written to the disk. */
+export type PictureSource = InputFile | { dataUri: string };
+
 /** What the Library needs to know of a file. */
 export interface FileFacts {
   extension: Extension;

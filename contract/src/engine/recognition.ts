@@ -17,5 +17,5 @@ export interface RecognizedLine {
   words: RecognizedWord[];
 }
 
-/** Asks the platform to read an upright JPEG or PNG that the call has written to its output folder, and removes it. */
-export const recognizeText: Question<{ path: string }, RecognizedLine[]> = { name: 'recognizeText' };
+/** Asks the platform to read an upright JPEG. It travels in base64, since it may show a page of a protected file. */
+export const recognizeText: Question<{ jpeg: string }, RecognizedLine[]> = { name: 'recognizeText' };

@@ -33,7 +33,7 @@ export interface MarkedUpText {
   markup: string;
 }
 
-/** Scans and photos are recognised by each of these calls, in `out`. */
+/** Scans and photos are recognised by each of these calls. A photo first becomes a PDF in `out`. */
 export interface TranslateCalls {
   /** Gives `null` if the beginning of the document doesn't tell. */
   detectLanguage: Call<{ file: DocumentFile; out: OutputFolder }, SourceLanguage | null>;

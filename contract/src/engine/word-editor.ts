@@ -1,6 +1,6 @@
 import type { Call, Engine, EngineEvent, NoParams } from './define';
 import type { EditorCalls } from './editor';
-import type { InputFile } from './files';
+import type { PictureSource } from './files';
 import type { FindState, Passage } from './viewer';
 
 export const TEXT_SWITCHES = ['bold', 'italic', 'underline', 'strike', 'superscript', 'subscript'] as const;
@@ -117,7 +117,12 @@ export interface WordEditorCalls extends EditorCalls {
   setTyping: Call<{ isTyping: boolean }>;
   choices: Call<NoParams, WordChoices>;
   /** Puts a picture at the cursor, or with `below` into a paragraph of its own after the selected one. */
-  insertPicture: Call<{ picture: InputFile; below?: boolean; description?: string; aiGenerated?: boolean }>;
+  insertPicture: Call<{
+    picture: PictureSource;
+    below?: boolean;
+    description?: string;
+    aiGenerated?: boolean;
+  }>;
   /** The selected text, or else that of the paragraph with the cursor. */
   selectedText: Call<NoParams, string>;
   reveal: Call<Passage>;

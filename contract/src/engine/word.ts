@@ -1,5 +1,5 @@
 import type { Call, Engine } from './define';
-import type { DocumentFile, InputFile, OutputFolder, WrittenDocument } from './files';
+import type { DocumentFile, OutputFolder, PictureSource, WrittenDocument } from './files';
 
 export interface WordCalls {
   /** The locale sets the paper's size and the language that spelling is checked in. */
@@ -8,7 +8,7 @@ export interface WordCalls {
   insertPicture: Call<
     {
       file: DocumentFile;
-      picture: InputFile;
+      picture: PictureSource;
       afterParagraph: number;
       description?: string;
       out: OutputFolder;

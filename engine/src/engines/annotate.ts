@@ -1,9 +1,9 @@
 import type { AnnotateCalls } from '@folio/contract/engine/annotate';
 import { writeDraftFile } from '../drafts/draft-file';
+import { decodeDataUri } from '../page/base64';
 import type { Handlers } from '../page/context';
 import { decodeImage } from '../pages/image';
 import { applyEdits } from '../pdf/annotate/apply';
-import { pictureBytes } from '../pdf/annotate/shapes';
 import { savePdf } from '../pdf/file/save';
 import { SIGNATURE_SIZE, signatureInk } from '../views/annotate/placing';
 import { AnnotateSession } from '../views/annotate/session';
@@ -50,7 +50,7 @@ export const calls: Handlers<AnnotateCalls> = {
     session().run((editor) => editor.placeInView(signatureInk(svgPath, color), () => SIGNATURE_SIZE)),
 
   placePicture: async ({ dataUri, aiGenerated }) => {
-    const bitmap = await decodeImage(pictureBytes(dataUri));
+    const bitmap = await decodeImage(decodeDataUri(dataUri));
     const box = { x: 0, y: 0, width: bitmap.width, height: bitmap.height };
     bitmap.close();
     await session().run((editor) =>

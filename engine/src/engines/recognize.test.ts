@@ -8,7 +8,7 @@ import { scanEngine } from '@folio/contract/engine/scan';
 import { photoJpeg } from '@folio/test/fixtures/photos';
 import { documentFile, emptyOutput, jobPage } from '@folio/test/engine/page';
 import { pdf } from '@folio/test/fixtures/pdf';
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 
 const word = (text: string, x: number, y: number) => ({ text, box: { x, y, width: 120, height: 40 } });
 
@@ -31,6 +31,22 @@ test('a picture becomes a PDF with its words, umlauts and all', async () => {
   ]);
 
   expect(text).toEqual(['Größe ändern']);
+});
+
+test('no picture of a page lies on the disk while it is read', async () => {
+  const out = emptyOutput();
+  let filesWhileReading;
+  const give = async () => {
+    filesWhileReading = readdirSync(out.path);
+    return [{ words: [word('Rent', 245, 1400)] }];
+  };
+
+  const params = { file: documentFile('pdf', pdf([''])), out };
+  await (
+    await jobPage()
+  ).call(recognizeEngine, 'makeSearchable', params, { answers: [{ question: recognizeText.name, give }] });
+
+  expect(filesWhileReading).toEqual([]);
 });
 
 test('words that a scanned page already holds as text are not added again', async () => {

@@ -46,7 +46,7 @@ const writePdf: WriteWithText = async (context, file, linesByPage, out) => {
 
 export const calls: Handlers<RecognizeCalls> = {
   makeSearchable: async ({ file, out }, context) => {
-    const linesByPage = await withPages(context, file, (pages) => recognizeMissingText(context, pages, out));
+    const linesByPage = await withPages(context, file, (pages) => recognizeMissingText(context, pages));
     const write = formatOf(file) === 'image' ? writePicture : writePdf;
     return write(context, file, linesByPage, out);
   },

@@ -8,7 +8,7 @@ export const calls: Handlers<SlidesCalls> = {
   build: async ({ logo, out, ...deck }, context) => {
     const zip = await buildDeck(context.assets, {
       ...deck,
-      logo: logo && (await preparePicture(await context.read(logo))),
+      logo: logo && (await preparePicture(context, logo)),
     });
     return writeOffice(context, out, {
       zip,

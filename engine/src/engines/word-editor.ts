@@ -61,7 +61,7 @@ export const calls: Handlers<WordEditorCalls> = {
   choices: () => describeChoices(current().editor),
   selectedText: () => selectedText(current().editor),
   insertPicture: async ({ picture, below, description, aiGenerated }, context) => {
-    const prepared = await preparePicture(await context.read(picture), description);
+    const prepared = await preparePicture(context, picture, description);
     current().editor.edit(insertPicture({ ...prepared, aiGenerated }, below));
   },
   reveal: (passage) => {

@@ -18,7 +18,7 @@ export const calls: Handlers<WordCalls> = {
     const zip = await withPictureAfter(
       word,
       afterParagraph,
-      await preparePicture(await context.read(picture), description),
+      await preparePicture(context, picture, description),
     );
     return writeOffice(context, out, { zip, extension: file.extension, password: file.password });
   },

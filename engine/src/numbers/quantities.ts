@@ -48,7 +48,8 @@ export function read(text: string, vocabulary: Vocabulary): Reading {
   const tokens = tokensIn(text);
   const quantities: Quantity[] = [];
   for (let first = 0; first < tokens.length; first++) {
-    const number = digitsAt(tokens, first, vocabulary) ?? wordsAt(tokens, first, vocabulary);
+    const number: Found | undefined =
+      digitsAt(tokens, first, vocabulary) ?? wordsAt(tokens, first, vocabulary);
     if (!number) continue;
     const units = unitsBeside(tokens, first, number.last, vocabulary);
     // "One", "a" and "ein" are mostly no numbers, unless they count a unit.

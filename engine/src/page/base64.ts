@@ -22,3 +22,8 @@ export function encodeBase64(bytes: Uint8Array): string {
   }
   return btoa(binary);
 }
+
+/** The bytes of a data URI that is in base64. */
+export function decodeDataUri(dataUri: string): Bytes {
+  return decodeBase64(dataUri.slice(dataUri.indexOf(',') + 1));
+}

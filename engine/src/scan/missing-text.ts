@@ -1,4 +1,3 @@
-import type { OutputFolder } from '@folio/contract/engine/files';
 import type { Box, RecognizedLine } from '@folio/contract/engine/recognition';
 import { FolioError } from '@folio/contract/errors';
 import type { CallContext } from '../page/context';
@@ -12,7 +11,6 @@ const CHARACTERS_OF_A_TEXT_PAGE = 300;
 export async function recognizeMissingText(
   context: CallContext,
   pages: PageSource,
-  out: OutputFolder,
 ): Promise<RecognizedLine[][]> {
   const linesByPage: RecognizedLine[][] = [];
   let hasText = false;
@@ -20,8 +18,7 @@ export async function recognizeMissingText(
     context.progress(index, pages.pageCount);
     const runs = ((await pages.text?.(index)) ?? []).filter(({ text }) => text.trim() !== '');
     const characters = runs.reduce((sum, { text }) => sum + text.length, 0);
-    const lines =
-      characters < CHARACTERS_OF_A_TEXT_PAGE ? await recognizePage(context, pages, index, out) : [];
+    const lines = characters < CHARACTERS_OF_A_TEXT_PAGE ? await recognizePage(context, pages, index) : [];
     linesByPage.push(withoutWordsOf(runs, lines));
     hasText ||= characters > 0;
     await pages.release?.(index);

@@ -1,5 +1,5 @@
-import type { OutputFolder } from '@folio/contract/engine/files';
 import { recognizeText, type RecognizedLine } from '@folio/contract/engine/recognition';
+import { encodeBase64 } from '../page/base64';
 import type { Bytes, CallContext } from '../page/context';
 import { drawWholePage, encodeCanvas } from '../pages/canvas';
 import type { PageSource } from '../pages/source';
@@ -15,12 +15,11 @@ export async function recognizePage(
   context: CallContext,
   pages: PageSource,
   index: number,
-  out: OutputFolder,
 ): Promise<RecognizedLine[]> {
   const { width, height } = await pages.size(index);
   const canvas = await drawWholePage(pages, index, Math.sqrt((PIXELS_TO_READ * width) / height));
   const unitsPerPixel = width / canvas.width;
-  return recognizeJpeg(context, await encodeCanvas(canvas, 'image/jpeg', 0.9), unitsPerPixel, out);
+  return recognizeJpeg(context, await encodeCanvas(canvas, 'image/jpeg', 0.9), unitsPerPixel);
 }
 
 /** Has the platform read an upright JPEG, and scales the boxes. Every line has words, and no word is blank. */
@@ -28,9 +27,8 @@ export async function recognizeJpeg(
   context: CallContext,
   jpeg: Bytes,
   scale: number,
-  out: OutputFolder,
 ): Promise<RecognizedLine[]> {
-  const lines = await context.ask(recognizeText, { path: await context.write(out, 'to-read.jpg', jpeg) });
+  const lines = await context.ask(recognizeText, { jpeg: encodeBase64(jpeg) });
   return lines
     .map(({ words }) => ({
       words: words

@@ -1,5 +1,4 @@
 import { clamp } from '@folio/contract/clamp';
-import type { OutputFolder } from '@folio/contract/engine/files';
 import type { RecognizedLine } from '@folio/contract/engine/recognition';
 import type { ScanCalls } from '@folio/contract/engine/scan';
 import { hasCode } from '@folio/contract/errors';
@@ -27,7 +26,7 @@ export const writeScanPdf: Handlers<ScanCalls>['writePdf'] = async ({ pages, ocr
       context.progress(index, pages.length);
       const page = await straightenPage(context, photographed, pixelsFor);
       applyFilter(page.pixels, photographed.filter);
-      const lines = ocr ? await tryToRead(context, page, out) : [];
+      const lines = ocr ? await tryToRead(context, page) : [];
       if (!lines) unreadPages++;
       const layers = await layersOf(page, photographed.filter);
       await addPage(page.size, (canvas) => {
@@ -43,14 +42,12 @@ export const writeScanPdf: Handlers<ScanCalls>['writePdf'] = async ({ pages, ocr
 async function tryToRead(
   context: CallContext,
   { pixels, size }: StraightPage,
-  out: OutputFolder,
 ): Promise<RecognizedLine[] | undefined> {
   try {
     return await recognizeJpeg(
       context,
       await encodeJpeg(pixels, { quality: 0.85 }),
       size.width / pixels.width,
-      out,
     );
   } catch (error) {
     if (hasCode(error, 'recognitionFailed')) return undefined;

@@ -8,7 +8,7 @@ import { openParagraphs } from '../paragraphs/open';
 interface Options {
   /** Whether the copy holds the source beside the new text. */
   sideBySide: boolean;
-  /** For the pictures that are recognised. */
+  /** For the PDF that a photo becomes. */
   out: OutputFolder;
   /** Spares reading the rest of a PDF. */
   maxPages?: number;

@@ -1,4 +1,4 @@
-import type { DocumentFile, OutputFolder } from '@folio/contract/engine/files';
+import type { DocumentFile } from '@folio/contract/engine/files';
 import type { CallContext } from '../page/context';
 import type { ParagraphDocument } from '../paragraphs/document';
 import { openForLayout, readAllMarks } from '../pdf/layout/read/open';
@@ -11,7 +11,7 @@ import { addFacingPage } from './side-by-side/pdf';
 export async function openPdfForTranslation(
   context: CallContext,
   file: DocumentFile,
-  { sideBySide, out, maxPages }: { sideBySide: boolean; out: OutputFolder; maxPages?: number },
+  { sideBySide, maxPages }: { sideBySide: boolean; maxPages?: number },
 ): Promise<ParagraphDocument> {
   const pdf = await openForLayout(context, file, { withPictures: true });
   const pages = pdfPages(pdf);
@@ -20,7 +20,7 @@ export async function openPdfForTranslation(
       maxPages,
       withAnnotations: false,
     });
-    const marks = await withScansRead(context, pages, drawn, out);
+    const marks = await withScansRead(context, pages, drawn);
     return rewritablePdf(context, file, marks, sideBySide ? addFacingPage : undefined);
   } finally {
     await pages.close();

@@ -1,6 +1,5 @@
 import { diagramEngine } from '@folio/contract/engine/diagram';
 import { documentEngine } from '@folio/contract/engine/document';
-import { inputFile } from '@folio/contract/engine/files';
 import { wordEngine } from '@folio/contract/engine/word';
 import type { Document } from '../../documents/document';
 import { runJob } from '../../jobs/run-job';
@@ -50,7 +49,7 @@ export function useDiagramUses({
           await call(documentEngine, 'listParagraphs', { file }),
           selectionIn(document),
         );
-        const picture = inputFile((await call(diagramEngine, 'writePng', { ...labelled, out })).path);
+        const picture = { dataUri: await call(diagramEngine, 'toDataUri', labelled) };
         const copy = await call(wordEngine, 'insertPicture', {
           file,
           picture,

@@ -1,5 +1,4 @@
 import { diagramEngine, type LabelledDiagram } from '@folio/contract/engine/diagram';
-import { inputFile, outputFolder } from '@folio/contract/engine/files';
 import { wordEditorEngine } from '@folio/contract/engine/word-editor';
 import { useEffect } from 'react';
 import type { EnginePage } from '../../engine/engine-page';
@@ -12,26 +11,20 @@ export function useDiagramInsertion(
   documentId: string,
   diagram: LabelledDiagram | undefined,
 ): () => void {
-  const { attempt, storage, jobPage } = useFolio();
+  const { attempt, jobPage } = useFolio();
   const navigation = useAppNavigation();
 
   useEffect(() => {
     if (!diagram) return;
-    attempt(() =>
-      storage.inScratch(async (folder) => {
-        const { path } = await jobPage.call(diagramEngine, 'writePng', {
-          ...diagram,
-          out: outputFolder(folder),
-        });
-        await page.call(wordEditorEngine, 'insertPicture', {
-          picture: inputFile(path),
-          below: true,
-          description: diagram.label,
-          aiGenerated: true,
-        });
-      }),
-    );
-  }, [diagram, page, attempt, storage, jobPage]);
+    attempt(async () => {
+      await page.call(wordEditorEngine, 'insertPicture', {
+        picture: { dataUri: await jobPage.call(diagramEngine, 'toDataUri', diagram) },
+        below: true,
+        description: diagram.label,
+        aiGenerated: true,
+      });
+    });
+  }, [diagram, page, attempt, jobPage]);
 
   return () =>
     attempt(async () => {

@@ -49,7 +49,7 @@ export const convert = strings({
       preparing: 'Preparing to print…',
       unprotectedTitle: 'Print without the password?',
       unprotectedMessage:
-        'The print service needs an unprotected copy. Folio deletes it the next time it starts.',
+        'The print service needs an unprotected copy. Folio deletes it when the print dialog closes.',
     },
   },
   de: {
@@ -101,7 +101,7 @@ export const convert = strings({
       preparing: 'Druck wird vorbereitet …',
       unprotectedTitle: 'Ohne Passwort drucken?',
       unprotectedMessage:
-        'Der Druckdienst braucht eine ungeschützte Kopie. Folio löscht sie beim nächsten Start.',
+        'Der Druckdienst braucht eine ungeschützte Kopie. Folio löscht sie, sobald der Druckdialog geschlossen ist.',
     },
   },
 });

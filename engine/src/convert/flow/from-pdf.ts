@@ -15,13 +15,13 @@ import type { ReadFlow } from './model';
 
 const FIGURE_PIXELS_PER_POINT = 200 / 72;
 
-export const flowOfPdf: ReadFlow = async (context, { file, to, out }) => {
+export const flowOfPdf: ReadFlow = async (context, { file, to }) => {
   const pdf = await openForLayout(context, file, { withPictures: true });
   const pages = pdfPages(pdf);
   try {
     requireConvertibleLength(pdf.numPages);
     const marks = (await readAllMarks(pdf, context.progress)).map(withDrawnSigns);
-    const layout = analyseLayout(await withScansRead(context, pages, marks, out));
+    const layout = analyseLayout(await withScansRead(context, pages, marks));
     return flowOfLayout(layout, to === 'docx' ? await drawFigures(context, pages, layout) : undefined);
   } finally {
     await pages.close();

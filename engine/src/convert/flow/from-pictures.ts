@@ -1,4 +1,4 @@
-import type { DocumentFile, OutputFolder } from '@folio/contract/engine/files';
+import type { DocumentFile } from '@folio/contract/engine/files';
 import { FolioError } from '@folio/contract/errors';
 import type { CallContext } from '../../page/context';
 import { withPages } from '../../pages/open';
@@ -13,29 +13,29 @@ import { straightenPage } from '../../scan/straighten';
 import { flowOfLayout } from './layout/sections';
 import type { ReadFlow } from './model';
 
-export const flowOfPictures: ReadFlow = async (context, { files, out }) => {
+export const flowOfPictures: ReadFlow = async (context, { files }) => {
   const marks: PageMarks[] = [];
   for (const file of files) {
     context.progress(marks.length, files.length);
-    marks.push(await readPicture(context, file, out));
+    marks.push(await readPicture(context, file));
   }
   if (marks.every(({ words }) => words.length === 0)) throw new FolioError('nothingRecognized');
   return flowOfLayout(analyseLayout(marks));
 };
 
 /** A photographed sheet is straightened as the scanner does it. Other formats than JPEG are screenshots and the like, and are read whole. */
-async function readPicture(context: CallContext, photo: DocumentFile, out: OutputFolder): Promise<PageMarks> {
+async function readPicture(context: CallContext, photo: DocumentFile): Promise<PageMarks> {
   const crop = photo.extension === 'jpg' && (await findPageIn(await context.read(photo))).crop;
   if (crop) {
     const { pixels, size } = await straightenPage(context, { photo, crop, rotation: 0 }, (own) =>
       Math.min(PIXELS_TO_READ, 4 * own),
     );
     const jpeg = await encodeJpeg(pixels, { quality: 0.9 });
-    return recognizedMarks(await recognizeJpeg(context, jpeg, size.width / pixels.width, out), size);
+    return recognizedMarks(await recognizeJpeg(context, jpeg, size.width / pixels.width), size);
   }
   return withPages(context, photo, async (picture) => {
     const { width, height } = await picture.size(0);
     const size = fitIntoA4(width / height);
-    return recognizedMarks(await recognizePage(context, picture, 0, out), size, size.width / width);
+    return recognizedMarks(await recognizePage(context, picture, 0), size, size.width / width);
   });
 }

@@ -1,5 +1,5 @@
 import type { Stroke } from '@folio/contract/ink';
-import { decodeBase64 } from '../../page/base64';
+import { decodeDataUri } from '../../page/base64';
 import type { Rect } from '../../pages/source';
 import type { PdfCanvas } from '../drawing/canvas';
 import type { Embedder } from '../drawing/embedder';
@@ -29,16 +29,12 @@ export async function drawShapes(canvas: PdfCanvas, shapes: Shape[]): Promise<vo
       canvas.font = shape.font;
       canvas.fillText(shape.text, shape.x, shape.y);
     } else if (shape.kind === 'picture') {
-      const picture = await filePicture(pictureBytes(shape.dataUri));
+      const picture = await filePicture(decodeDataUri(shape.dataUri));
       canvas.drawImage(picture, shape.box.x, shape.box.y, shape.box.width, shape.box.height);
     } else {
       canvas.fillRect(shape.box.x, shape.box.y, shape.box.width, shape.box.height);
     }
   }
-}
-
-export function pictureBytes(dataUri: string): Uint8Array<ArrayBuffer> {
-  return decodeBase64(dataUri.slice(dataUri.indexOf(',') + 1));
 }
 
 function drawStrokes(canvas: PdfCanvas, strokes: Stroke[], width: number): void {

@@ -1,22 +1,23 @@
+import type { RecognizedLine } from '@folio/contract/engine/recognition';
 import { scanEngine } from '@folio/contract/engine/scan';
 import type { Document } from '../../../documents/document';
 import { runJob } from '../../../jobs/run-job';
 import type { Folio } from '../../../shell/folio';
-import { photographed } from '../scan-session';
+import { photographed, type ScanPage } from '../scan-session';
 import { scanOf } from '../use-scan';
 import { datedName, firstHeading } from './suggested-name';
 
+async function linesOn(folio: Folio, page: ScanPage): Promise<RecognizedLine[]> {
+  const { files, textRecognizer } = folio.services;
+  const { path } = await scanOf(folio).previewOf(page);
+  return textRecognizer.recognize(await files.readBase64(path, 0, (await files.sizeOf(path)) ?? 0));
+}
+
 /** The first heading and the date. Without a heading, or with "Recognise text" off, it is "Scan" and the date. */
 export async function suggestName(folio: Folio): Promise<string> {
-  const scan = scanOf(folio);
-  const {
-    pages: [firstPage],
-    ocr,
-  } = scan.session.getState();
-  const reading =
-    firstPage && ocr
-      ? scan.previewOf(firstPage).then(({ path }) => folio.services.textRecognizer.recognize(path))
-      : [];
+  const { pages, ocr } = scanOf(folio).session.getState();
+  const [firstPage] = pages;
+  const reading = firstPage && ocr ? linesOn(folio, firstPage) : [];
   // A recognition that fails is reported once, when the scan has been saved.
   const [lines] = await Promise.allSettled([reading]);
   const heading = lines.status === 'fulfilled' ? firstHeading(lines.value) : undefined;

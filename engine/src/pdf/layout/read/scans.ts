@@ -1,4 +1,3 @@
-import type { OutputFolder } from '@folio/contract/engine/files';
 import type { CallContext } from '../../../page/context';
 import type { PageSource } from '../../../pages/source';
 import { recognizePage } from '../../../scan/recognize';
@@ -28,13 +27,12 @@ export async function withScansRead(
   context: CallContext,
   pages: PageSource,
   marks: PageMarks[],
-  out: OutputFolder,
 ): Promise<PageMarks[]> {
   const read = [...marks];
   for (const [index, page] of marks.entries()) {
     if (!page.isGarbled && !looksScanned(page)) continue;
     context.progress(index, marks.length);
-    const recognized = recognizedMarks(await recognizePage(context, pages, index, out), page.size);
+    const recognized = recognizedMarks(await recognizePage(context, pages, index), page.size);
     const realWords = recognized.words.filter(({ text }) => /[\p{L}\d]{3}/u.test(text));
     if (realWords.length >= (page.isGarbled ? 0 : 2 * page.words.length) + MIN_WORDS_GAINED)
       read[index] = recognized;
