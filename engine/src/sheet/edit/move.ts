@@ -3,14 +3,17 @@ import { areaOfRange, redirectReferences } from '../formulas/references';
 import {
   addressesIn,
   areaAt,
+  bounds,
   contains,
   cornerOf,
   covers,
   heightOf,
+  intersection,
   moved,
   overlaps,
   widthOf,
   type Address,
+  type Area,
 } from '../model/address';
 import { newCell, ownFormula } from '../model/cell';
 import { putCell } from '../model/changes';
@@ -95,6 +98,11 @@ function followingMove(source: Cells, target: Cells): TextRewrite {
         };
       }
       if (meansSheet(sheetNames, sheet, target.sheet) && covers(target.area, area)) return null;
+      const grown =
+        !changesSheet &&
+        meansSheet(sheetNames, sheet, source.sheet) &&
+        stretched(area, source.area, target.area);
+      if (grown) return { area: grown };
       const leavesItBehind =
         changesSheet &&
         sheetNames.length === 0 &&
@@ -102,4 +110,22 @@ function followingMove(source: Cells, target: Cells): TextRewrite {
         contains(source.area, cell);
       return leavesItBehind ? { area, sheetName: source.sheet.name } : undefined;
     });
+}
+
+/** As in Excel, a range grows when one of its ends is moved straight outward. So a sum keeps a line that is moved down. */
+function stretched(range: Area, source: Area, target: Area): Area | undefined {
+  const end = intersection(range, source);
+  if (!end) return undefined;
+  const [down, across] = [target.top - source.top, target.left - source.left];
+  const followsRows =
+    across === 0 &&
+    widthOf(end) === widthOf(range) &&
+    (down > 0 ? end.bottom === range.bottom : end.top === range.top);
+  const followsColumns =
+    down === 0 &&
+    heightOf(end) === heightOf(range) &&
+    (across > 0 ? end.right === range.right : end.left === range.left);
+  return followsRows || followsColumns
+    ? bounds(range, moved(end, cornerOf(source), cornerOf(target)))
+    : undefined;
 }

@@ -48,3 +48,25 @@ test('a formula that moves to another sheet keeps its cells', async () => {
 
   expect(book.input('Sheet2!A1')).toBe('=Sheet1!A1*Sheet1!$A$3');
 });
+
+test.each([
+  { cut: 'C4', to: 'C6', range: 'C2:C6', sum: 6 },
+  { cut: 'B3:D4', to: 'B4', range: 'C2:C5', sum: 6 },
+  { cut: 'C2', to: 'C1', range: 'C1:C4', sum: 6 },
+  { cut: 'C3', to: 'C6', range: 'C2:C4', sum: 4 },
+  { cut: 'C4', to: 'D6', range: 'C2:C4', sum: 3 },
+])('moving $cut to $to makes a sum of C2:C4 one of $range', async ({ cut, to, range, sum }) => {
+  const book = await editing(xlsx({ cells: { C2: 1, C3: 2, C4: 3, C9: formula('SUM(C2:C4)', 6) } }));
+
+  await book.move(cut, to);
+
+  expect([book.input('C9'), book.value('C9')]).toEqual([`=SUM(${range})`, sum]);
+});
+
+test('a sum that stretches after a moved cell takes in the cells on the way', async () => {
+  const book = await editing(xlsx({ cells: { A1: 1, A2: 2, A3: 10, B1: formula('SUM(A1:A2)', 3) } }));
+
+  await book.move('A2', 'A4');
+
+  expect(book.value('B1')).toBe(13);
+});
