@@ -68,3 +68,21 @@ test('merging is refused where it would hide a value', async () => {
 
   await expect(book.edit('A1:B1', { kind: 'merge' })).rejects.toMatchObject({ code: 'mergeHidesValues' });
 });
+
+test('formatting a whole row leaves its empty cells the format of their column', async () => {
+  const book = await editing(xlsx({}));
+  await book.edit('B:B', { kind: 'format', change: { numberStyle: 'percent' } });
+
+  await book.edit('2:2', { kind: 'format', change: { bold: true } });
+
+  expect(book.state('B2').cell.format).toMatchObject({ bold: true, numberStyle: 'percent' });
+});
+
+test('formatting a whole column reaches the empty cells of a formatted row', async () => {
+  const book = await editing(xlsx({}));
+  await book.edit('2:2', { kind: 'format', change: { bold: true } });
+
+  await book.edit('B:B', { kind: 'format', change: { numberStyle: 'percent' } });
+
+  expect(book.state('B2').cell.format).toMatchObject({ bold: true, numberStyle: 'percent' });
+});

@@ -1,6 +1,7 @@
 import type { BorderStyle, FormatChange } from '@folio/contract/engine/sheet-editor';
 import {
   addressesIn,
+  bounds,
   cornerOf,
   intersection,
   isWholeColumns,
@@ -47,12 +48,31 @@ async function restyle(target: Target, changeAt: (at: Address) => StyleChange): 
     for (const at of addressesIn(area)) restyleAt(at);
     return;
   }
+  storeCrossings(target);
   forEachCell(sheet, (_, row, column) => restyleAt({ row, column }), area);
   if (isWholeColumns(area))
     return changeColumns(target, ({ style }) => ({ style: restyled(Number(style ?? 0), changeAt(INSIDE)) }));
   for (let index = area.top; index <= area.bottom; index++) {
     const row = changeRow(workbook, sheet, index);
     workbook.journal.set(row, 'style', restyled(row.style ?? 0, changeAt({ ...INSIDE, row: index })));
+  }
+}
+
+/** A cell that is not stored has its row's style or its column's. Where both will have one, it needs its own. */
+function storeCrossings({ workbook, sheet, area }: Target): void {
+  const styledRows = sheet.rows.flatMap((row, index) =>
+    row?.style === undefined ? [] : { ...WHOLE_SHEET, top: index, bottom: index },
+  );
+  const styledColumns = sheet.setup.columns.flatMap(({ style, first, last }) =>
+    style ? { ...WHOLE_SHEET, left: first, right: last } : [],
+  );
+  const crossings = (isWholeRows(area) ? styledColumns : styledRows)
+    .flatMap((lines) => intersection(lines, area) ?? [])
+    // Those that reach the sheet's edge would be thousands of cells for each line.
+    .filter(({ bottom, right }) => bottom < WHOLE_SHEET.bottom && right < WHOLE_SHEET.right);
+  if (crossings.length > 0) requireModestSize(crossings.reduce(bounds));
+  for (const at of crossings.flatMap((crossing) => [...addressesIn(crossing)])) {
+    if (!cellAt(sheet, at)) putCell(workbook, sheet, at, newCell(null, styleIndexAt(sheet, at)));
   }
 }
 
