@@ -95,3 +95,13 @@ test('text that is too long for its field is made smaller, not cut off', async (
 test('a choice shows its label, not its value', async () => {
   expect(await shapesOfField('Country', 'PL')).toMatchObject([{ text: 'Poland' }]);
 });
+
+test('a radio button that is on stays on, though its group names no value', async () => {
+  const form = await parsePdf(formPdf({ formEntries: '/NeedAppearances true' }));
+  const [, second] = readFields(form).find(({ facts }) => facts.name === 'Size').widgets;
+  second.annotation.set('AS', 'groß');
+
+  await applyEdits(assets, form, { marks: [], values: [['Name', ['Ada']]] }, false);
+
+  expect(second.annotation.name('AS')).toBe('groß');
+});

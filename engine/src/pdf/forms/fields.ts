@@ -85,7 +85,7 @@ export function readFields({ catalog, pages }: Pdf): Field[] {
       };
       field.holders.add(named[0] ?? annotation);
       field.widgets.push(widget);
-      if (isToggle(field.facts)) addOption(field.facts, widget);
+      if (isToggle(field.facts)) addButton(field.facts, widget);
       fields.set(name, field);
     }
   }
@@ -111,14 +111,13 @@ function kindOf(inherited: Dict): FormField['kind'] | undefined {
 }
 
 function factsOf(name: string, kind: FormField['kind'], inherited: Dict): FormField {
-  const state = inherited.name('V') ?? inherited.name('AS') ?? OFF;
   const ownName = decodedText(inherited.get('T'));
   const texts = inherited.list('V').map((item) => decodedText(item).replace(/\r\n?/g, '\n'));
   return {
     name,
     label: decodedText(inherited.get('TU')) || (/[[_\d]/.test(ownName) ? '' : ownName),
     kind,
-    value: isToggle({ kind }) ? [state].filter((each) => each !== OFF) : texts.filter(Boolean),
+    value: isToggle({ kind }) ? [] : texts.filter(Boolean),
     options: kind === 'choice' ? inherited.list('Opt').map(optionOf) : [],
     takesText: kind === 'text' || (kind === 'choice' && hasFlag(inherited, 'editable')),
     takesSeveral: kind === 'choice' && hasFlag(inherited, 'several'),
@@ -133,8 +132,11 @@ function optionOf(option: PdfValue): FormField['options'][number] {
   return { value: decodedText(value), label: decodedText(label) };
 }
 
-function addOption({ options }: FormField, { onValue, inherited }: Widget): void {
-  if (options.some(({ value }) => value === onValue)) return;
+/** Where a group names no value, the button that shows as on has it. */
+function addButton({ options, value }: FormField, { onValue, inherited }: Widget): void {
+  const state = inherited.name('V') ?? inherited.name('AS') ?? OFF;
+  if (value.length === 0 && state !== OFF) value.push(state);
+  if (options.some((option) => option.value === onValue)) return;
   // Where the states are only numbered, Opt has their names.
   options.push({
     value: onValue,
