@@ -40,6 +40,7 @@ export type ErrorCode =
   | 'tooManyCells'
   | 'cellTextTooLong'
   | 'ambiguousNumber'
+  | 'ambiguousThousands'
   | 'formulaInvalid'
   | 'wrongArgumentCount'
   | 'noSuchSheet'

@@ -47,6 +47,8 @@ export const errors = strings<Record<ErrorCode, string>>({
     cellTextTooLong: 'A cell holds at most 32,767 characters.',
     ambiguousNumber:
       '“{{text}}” could be a number or a date. Type {{number}} for the number, a date with its year, or an apostrophe first for text.',
+    ambiguousThousands:
+      'In a formula, “{{text}}” could be two different numbers. Type {{whole}} or {{decimal}}.',
     formulaInvalid: 'There is a mistake in this formula. Check its brackets, quotes and separators.',
     wrongArgumentCount: 'A function in this formula has too few or too many arguments.',
     noSuchSheet: 'This workbook has no sheet named “{{name}}”.',
@@ -167,6 +169,8 @@ export const errors = strings<Record<ErrorCode, string>>({
     cellTextTooLong: 'Eine Zelle fasst höchstens 32.767 Zeichen.',
     ambiguousNumber:
       '„{{text}}“ kann eine Zahl oder ein Datum sein. Schreiben Sie {{number}} für die Zahl, ein Datum mit Jahr oder für Text ein Apostroph davor.',
+    ambiguousThousands:
+      '„{{text}}“ ist in einer Formel nicht eindeutig. Schreiben Sie {{whole}} oder {{decimal}}.',
     formulaInvalid:
       'Diese Formel enthält einen Fehler. Prüfen Sie Klammern, Anführungszeichen und Trennzeichen.',
     wrongArgumentCount: 'Eine Funktion in dieser Formel hat zu wenige oder zu viele Argumente.',

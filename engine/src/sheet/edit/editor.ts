@@ -3,7 +3,8 @@ import { FolioError } from '@folio/contract/errors';
 import { Calculator } from '../calculation/calculator';
 import { cellsAsText } from '../clipboard-text';
 import { loadFunctionsOf } from '../formulas/load-functions';
-import { conventionsFor } from '../locale/locale';
+import { ambiguousNumberIn } from '../locale/formula-text';
+import { conventionsFor, type Conventions } from '../locale/locale';
 import { cornerOf, covers, WHOLE_SHEET } from '../model/address';
 import { reverse, type Change } from '../model/journal';
 import type { OpenWorkbook } from '../model/workbook';
@@ -77,6 +78,7 @@ export class WorkbookEditor {
   }
 
   async edit(range: CellRange, given: SheetEdit): Promise<EditOutcome> {
+    if (given.kind === 'enter') requireClearNumbers(given.text, this.open.conventions);
     const { copied } = this;
     const isOwnCopy =
       given.kind === 'paste' && copied && this.textOf(copied.range) === given.text.replaceAll('\r\n', '\n');
@@ -170,6 +172,14 @@ export class WorkbookEditor {
         return { clear, fillDown, merge, unmerge }[edit.kind](target);
     }
   }
+}
+
+/** This is no part of a step, because a stored draft with such a formula must still be replayed. */
+function requireClearNumbers(typed: string, conventions: Conventions): void {
+  const text = ambiguousNumberIn(typed, conventions);
+  if (!text) return;
+  const details = { text, whole: text.replace('.', ''), decimal: text.replace('.', ',') };
+  throw new FolioError('ambiguousThousands', undefined, details);
 }
 
 /** Copied cells can still be pasted after rows or columns have moved them. Cut ones are pasted once. */

@@ -31,6 +31,19 @@ test.each([
   expect([book.cell('C3').formula.text, book.input('C3')]).toEqual([stored, typed]);
 });
 
+test.each([
+  ['=1.234,50*2', 2469],
+  ['=SUMME(1.000.000;1)', 1_000_001],
+  ['=0.125+1.25', 1.375],
+  ['="1.200"&"1.234,50"', '1.2001.234,50'],
+])('%s in German gives %p', async (text, value) => {
+  const book = await empty('de-DE');
+
+  await book.type('A1', text);
+
+  expect(book.value('A1')).toBe(value);
+});
+
 test('small letters, curled quotes and an open bracket are put right', async () => {
   const book = await empty('de-DE');
 
@@ -44,6 +57,7 @@ test.each([
   ['=RUNDEN(1)', 'wrongArgumentCount'],
   ['=Preise!A1', 'noSuchSheet'],
   ['12.50', 'ambiguousNumber'],
+  ['=1.200*0,19', 'ambiguousThousands'],
 ])('%s in German is refused with %s, and changes nothing', async (text, code) => {
   const book = await editing(xlsx({ cells: { A1: 5 } }), 'de-DE');
 

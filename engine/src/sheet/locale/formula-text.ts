@@ -21,6 +21,10 @@ const SECTIONS = {
 /** Text, a quoted sheet name, or the innermost brackets of a table reference. */
 const QUOTED = /("[^"]*"?|'(?:[^']|'')*'(?=!)|\[(?:'.|[^[\]])*\])/;
 
+/** A number with dots between its thousands. Text, names and arrays, where a dot means something else, are passed over. */
+const GROUPED_NUMBER =
+  /"[^"]*"|'[^']*'!|\[[^\]]*\]|\{[^}]*\}|(?<![\p{L}\d$_.,])([1-9]\d{0,2}(?:\.\d{3})+(?:,\d+)?)(?![\p{L}\d.])/gu;
+
 /** What stands between a function's arguments. */
 export function listSeparator({ locale }: Conventions): string {
   return localeData(locale).decimal === ',' ? ';' : ',';
@@ -31,6 +35,14 @@ function outsideQuotes(text: string, change: (plain: string) => string): string 
     .split(QUOTED)
     .map((part, index) => (index % 2 === 0 ? change(part) : part))
     .join('');
+}
+
+/** Where the decimal sign is a comma, a formula's 1.19 is taken as 1,19. So 1.200 could mean 1,2 as well as 1200. */
+export function ambiguousNumberIn(typed: string, conventions: Conventions): string | undefined {
+  if (!typed.startsWith('=') || listSeparator(conventions) === ',') return undefined;
+  return Array.from(withStraightQuotes(typed).matchAll(GROUPED_NUMBER), ([, number = '']) => number).find(
+    (number) => /^\d+\.\d+$/.test(number),
+  );
 }
 
 /** With "=", in the user's language and separators. */
@@ -81,8 +93,12 @@ function withStraightQuotes(text: string): string {
 }
 
 function withEnglishSeparators(text: string): string {
+  const ungrouped = text.replace(
+    GROUPED_NUMBER,
+    (part, number?: string) => number?.replaceAll('.', '') ?? part,
+  );
   let isInArray = false;
-  return outsideQuotes(text, (part) =>
+  return outsideQuotes(ungrouped, (part) =>
     // A comma after a cell, as in SUM(A1,2), can only be meant to separate.
     part.replace(/[{};.]|(?<![\p{L}$_]\d*),(?=\d)/gu, (sign) => {
       if (sign === '{' || sign === '}') isInArray = sign === '{';
