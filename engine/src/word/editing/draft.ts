@@ -18,13 +18,13 @@ interface Draft {
   pictures: [id: string, Omit<NewPicture, 'bytes'> & { base64: string }][];
 }
 
-export function draftOf({ state, folding, additions }: WordEditor): Draft {
-  const { tr } = state;
-  folding.fold(tr, folding.foldable(tr, { evenPinned: true }));
+export function draftOf(editor: WordEditor): Draft {
+  const { additions } = editor;
+  const { doc, selection } = editor.foldedUp();
   return {
     version: VERSION,
-    doc: tr.doc.toJSON(),
-    cursor: tr.selection.from,
+    doc: doc.toJSON(),
+    cursor: selection.from,
     lists: additions.lists,
     pictures: Array.from(additions.pictures, ([id, { bytes, ...picture }]) => [
       id,

@@ -52,6 +52,13 @@ export class WordEditor {
     return this.restored !== undefined || undoDepth(this.state) > 0;
   }
 
+  /** A transaction, not to be applied, whose document has all that is unchanged folded. */
+  foldedUp(): Transaction {
+    const { tr } = this.state;
+    this.folding.fold(tr, this.folding.foldable(tr, { evenPinned: true }));
+    return tr;
+  }
+
   storyOf(node: Node): Story {
     return this.word.stories[storyIndexOf(node)] ?? this.word.body;
   }

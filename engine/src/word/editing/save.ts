@@ -15,9 +15,9 @@ const CONTENT_RELATIONSHIPS = ['image', 'hyperlink', 'chart', 'oleObject', 'pack
 
 /** The edited file. Parts and paragraphs that were not changed keep their bytes. */
 export async function save(editor: WordEditor): Promise<Bytes> {
-  const { word, state, additions } = editor;
+  const { word, additions } = editor;
   const edits = new PackageEdits(word.office);
-  const written = state.doc.children.map((node) => {
+  const written = editor.foldedUp().doc.children.map((node) => {
     const story = editor.storyOf(node);
     return { story, xml: new StoryWriter(story.part, node, referencesIn(editor, edits, story.part)).write() };
   });

@@ -1,3 +1,4 @@
+import { remembering } from '../../remembering';
 import { readRelated, type WordDocument } from '../document';
 import { cascade, parseFormat, type Format } from '../format';
 import { markProperties } from '../properties';
@@ -49,7 +50,7 @@ export class Looks {
     return cssText({ ...textCss(this.theme, this.defaultText), ...flowCss(this.defaultParagraph) });
   }
 
-  paragraphCss(properties: string): string {
+  readonly paragraphCss = remembering((properties) => {
     const place = this.word.numbering.placeOf(properties);
     const label =
       place && textCss(this.theme, cascade(this.runFormat(markProperties(properties)), place.level.run));
@@ -61,9 +62,7 @@ export class Looks {
       '--label-ink': label?.['--ink'],
       '--label-font': label?.['font-family'],
     });
-  }
+  });
 
-  runCss(properties: string): string {
-    return cssText(runCss(this.theme, this.runFormat(properties)));
-  }
+  readonly runCss = remembering((properties) => cssText(runCss(this.theme, this.runFormat(properties))));
 }
