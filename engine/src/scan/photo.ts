@@ -24,16 +24,28 @@ export function pixelsOf(photo: ImageBitmap, part: Rect, scale: number): Pixels 
   return pixels;
 }
 
-export async function encodeJpeg(
+export function encodeJpeg(
   { data, width, height }: Pixels,
   { quality, scale = 1 }: { quality: number; scale?: number },
 ): Promise<Bytes> {
   const whole = offscreenContext(width, height);
   whole.putImageData(new ImageData(data, width, height), 0, 0);
-  const scaled = scale < 1 ? drawScaled(whole.canvas, { x: 0, y: 0, width, height }, scale) : whole;
-  const jpeg = await scaled.canvas.convertToBlob({ type: 'image/jpeg', quality });
+  if (scale >= 1) return takeJpeg(whole, quality);
+  const scaled = drawScaled(whole.canvas, { x: 0, y: 0, width, height }, scale);
   release(whole);
-  release(scaled);
+  return takeJpeg(scaled, quality);
+}
+
+/** Its size is `wholePixels(photo, scale)`. The photo is closed, so that its memory is free while encoding. */
+export function scaledJpegOf(photo: ImageBitmap, scale: number, quality: number): Promise<Bytes> {
+  const scaled = drawScaled(photo, { x: 0, y: 0, width: photo.width, height: photo.height }, scale);
+  photo.close();
+  return takeJpeg(scaled, quality);
+}
+
+async function takeJpeg(pen: OffscreenCanvasRenderingContext2D, quality: number): Promise<Bytes> {
+  const jpeg = await pen.canvas.convertToBlob({ type: 'image/jpeg', quality });
+  release(pen);
   return new Uint8Array(await jpeg.arrayBuffer());
 }
 

@@ -1,6 +1,7 @@
 import type { Assets } from '../../page/context';
 import { scaleThatFits } from '../../pages/canvas';
-import { offscreenContext } from '../drawing/pictures';
+import { wholePixels } from '../../scan/page-size';
+import { scaledJpegOf } from '../../scan/photo';
 import { deflate } from '../file/deflate';
 import { Stream } from '../file/objects';
 import type { Quality } from './best-quality';
@@ -51,27 +52,19 @@ export class ShrinkableImage {
     const wanted = (quality.dotsPerInch * this.pixelSizePoints) / POINTS_PER_INCH;
     const least = FEWEST_PIXELS_ACROSS / Math.max(bitmap.width, bitmap.height);
     const scale = scaleThatFits(bitmap, Math.min(1, Math.max(wanted, least)));
-    const [width, height] = [Math.ceil(bitmap.width * scale), Math.ceil(bitmap.height * scale)];
-
-    const context = offscreenContext(width, height);
-    context.imageSmoothingQuality = 'medium';
-    context.drawImage(bitmap, 0, 0, width, height);
-    bitmap.close();
-    const jpeg = await context.canvas.convertToBlob({ type: 'image/jpeg', quality: quality.jpeg });
-    context.canvas.width = 0;
-    if (jpeg.size >= original.data.length) return original;
+    const { width, height } = wholePixels(bitmap, scale);
+    const jpeg = await scaledJpegOf(bitmap, scale, quality.jpeg);
+    if (jpeg.length >= original.data.length) return original;
 
     const hasSameColors = isPlainJpeg(original) && componentsOf(original) === 3;
-    return new Stream(new Uint8Array(await jpeg.arrayBuffer()), {
+    return new Stream(jpeg, {
       ...Object.fromEntries(original.entries),
-      ...{
-        Width: width,
-        Height: height,
-        BitsPerComponent: 8,
-        Filter: 'DCTDecode',
-        DecodeParms: undefined,
-        Decode: undefined,
-      },
+      Width: width,
+      Height: height,
+      BitsPerComponent: 8,
+      Filter: 'DCTDecode',
+      DecodeParms: undefined,
+      Decode: undefined,
       ColorSpace: hasSameColors ? original.get('ColorSpace') : 'DeviceRGB',
     });
   }
