@@ -10,6 +10,7 @@ export type ErrorCode =
   | 'unknownEncryption'
   | 'textNotUtf8'
   | 'inflatesTooFar'
+  | 'nestedTooDeeply'
   // The relay and AI
   | 'offline'
   | 'noRelay'
@@ -124,9 +125,17 @@ export function hasCode(error: unknown, code: ErrorCode): boolean {
   return isFolioError(error) && error.code === code;
 }
 
+/** How V8 and JavaScriptCore end a reader that follows thousands of tables, tags or brackets into one another. */
+const STACK_OVERFLOW = 'RangeError: Maximum call stack size exceeded';
+
 export function toFailure(error: unknown): Failure {
   if (isFolioError(error)) return { code: error.code, message: error.message, details: error.details };
-  return { code: 'unexpected', message: String(error), details: {} };
+  const message = String(error);
+  return {
+    code: message.startsWith(STACK_OVERFLOW) ? 'nestedTooDeeply' : 'unexpected',
+    message,
+    details: {},
+  };
 }
 
 /** Keeps an error that already has a code, and gives `code` to any other. */

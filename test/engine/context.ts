@@ -1,4 +1,6 @@
 // A call's context without a browser, for testing engine code directly in Node.
+import { inputFile, outputFolder } from '@folio/contract/engine/files';
+import type { Extension } from '@folio/contract/formats';
 import { builtEngineAssets } from '@folio/dev/node/files';
 import { appendFile, readFile, writeFile } from 'node:fs/promises';
 import { gunzipSync } from 'node:zlib';
@@ -30,5 +32,21 @@ export function nodeContext(changes: Partial<CallContext> = {}): CallContext {
     emit: () => {},
     ask: ({ name }) => Promise.reject(new Error(`The test has no answer to ${name}.`)),
     ...changes,
+  };
+}
+
+/** A file that is on no disk, with a context that reads it and drops whatever is written. */
+export function heldInMemory(extension: Extension, content: Uint8Array | string) {
+  const bytes = new Uint8Array(Buffer.from(content));
+  const drop = async () => 'dropped';
+  return {
+    file: { ...inputFile('held'), extension },
+    out: outputFolder('nowhere'),
+    context: nodeContext({
+      open: async () => sourceOf(bytes),
+      read: async () => bytes.slice(),
+      write: drop,
+      append: drop,
+    }),
   };
 }

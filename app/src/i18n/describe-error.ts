@@ -11,6 +11,7 @@ const REASONS_FOR_NOT_OPENING: ErrorCode[] = [
   'unknownEncryption',
   'textNotUtf8',
   'inflatesTooFar',
+  'nestedTooDeeply',
 ];
 
 const PASSING_TROUBLES: ErrorCode[] = [

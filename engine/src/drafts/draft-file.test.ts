@@ -1,5 +1,6 @@
 import { inputFile, outputFolder } from '@folio/contract/engine/files';
-import { nodeContext } from '@folio/test/engine/context';
+import { heldInMemory, nodeContext } from '@folio/test/engine/context';
+import { byteMutations } from '@folio/test/fixtures/mutations';
 import { tempFolder } from '@folio/test/temp-folder';
 import { readFileSync } from 'node:fs';
 import { readDraftFile, writeDraftFile } from './draft-file';
@@ -14,4 +15,22 @@ test.each([undefined, 'secret1'])('a draft comes back under the password %s', as
 
 test('the draft of a protected file is not on the disk in the clear', async () => {
   expect(readFileSync(await write('secret1')).includes('Salary')).toBe(false);
+});
+
+function read(content: Uint8Array | string) {
+  const { context, file } = heldInMemory('txt', content);
+  return readDraftFile(context, file, undefined);
+}
+
+test('a draft without a checksum, as the first release wrote it, comes back', async () => {
+  expect(await read(JSON.stringify(draft))).toEqual(draft);
+});
+
+test('a draft with damaged bytes is refused, and never comes back as another', async () => {
+  const { original, withSeed } = byteMutations(readFileSync(await write()));
+  const damaged = Array.from({ length: 100 }, (_, seed) => withSeed(seed).input).filter(
+    (bytes) => Buffer.compare(bytes, original) !== 0,
+  );
+
+  for (const bytes of damaged) await expect(read(bytes)).rejects.toMatchObject({ code: 'draftDamaged' });
 });

@@ -1,8 +1,12 @@
 import type { InputFile, OutputFolder } from '@folio/contract/engine/files';
 import { withCode } from '@folio/contract/errors';
+import { concatBytes } from '@noble/hashes/utils.js';
+import { encodeBase64 } from '../page/base64';
 import type { Bytes, CallContext } from '../page/context';
 
-// A draft is JSON. That of a protected file is stored as salt, nonce and AES-GCM cipher text.
+// A draft is JSON after a line with its checksum, which the first release did not write yet.
+// That of a protected file is stored as salt, nonce and AES-GCM cipher text, which checks itself.
+const CHECKSUM_MARK = '#';
 const SALT_BYTES = 16;
 const NONCE_BYTES = 12;
 const PBKDF2_ITERATIONS = 600_000;
@@ -29,13 +33,29 @@ async function seal(plain: Bytes, password: string): Promise<Bytes> {
   const { salt, key } = sealing;
   const iv = crypto.getRandomValues(new Uint8Array(NONCE_BYTES));
   const cipherText = await crypto.subtle.encrypt({ name: 'AES-GCM', iv }, await key, plain);
-  return new Uint8Array(await new Blob([salt, iv, cipherText]).arrayBuffer());
+  return concatBytes(salt, iv, new Uint8Array(cipherText));
 }
 
 async function unseal(sealed: Bytes, password: string): Promise<ArrayBuffer> {
   const key = await deriveKey(password, sealed.subarray(0, SALT_BYTES));
   const iv = sealed.subarray(SALT_BYTES, SALT_BYTES + NONCE_BYTES);
   return crypto.subtle.decrypt({ name: 'AES-GCM', iv }, key, sealed.subarray(SALT_BYTES + NONCE_BYTES));
+}
+
+async function checksumLineOf(json: Bytes): Promise<string> {
+  return `${CHECKSUM_MARK}${encodeBase64(new Uint8Array(await crypto.subtle.digest('SHA-256', json)))}\n`;
+}
+
+async function withChecksum(json: Bytes): Promise<Bytes> {
+  return concatBytes(new TextEncoder().encode(await checksumLineOf(json)), json);
+}
+
+async function withoutChecksum(stored: Bytes): Promise<Bytes> {
+  if (stored[0] !== CHECKSUM_MARK.charCodeAt(0)) return stored;
+  const jsonStart = stored.indexOf('\n'.charCodeAt(0)) + 1;
+  const [line, json] = [new TextDecoder().decode(stored.subarray(0, jsonStart)), stored.subarray(jsonStart)];
+  if (line !== (await checksumLineOf(json))) throw new Error('The draft does not match its checksum.');
+  return json;
 }
 
 /** `password` is that of the document being edited. */
@@ -46,7 +66,7 @@ export async function writeDraftFile(
   password: string | undefined,
 ): Promise<string> {
   const json = new TextEncoder().encode(JSON.stringify(draft));
-  return context.write(out, 'draft', password ? await seal(json, password) : json);
+  return context.write(out, 'draft', password ? await seal(json, password) : await withChecksum(json));
 }
 
 export async function readDraftFile(
@@ -56,7 +76,8 @@ export async function readDraftFile(
 ): Promise<unknown> {
   const stored = await context.read(file);
   try {
-    return JSON.parse(new TextDecoder().decode(password ? await unseal(stored, password) : stored));
+    const json = password ? await unseal(stored, password) : await withoutChecksum(stored);
+    return JSON.parse(new TextDecoder().decode(json));
   } catch (error) {
     throw withCode(error, 'draftDamaged');
   }

@@ -1,71 +1,65 @@
-import { isFolioError } from '@folio/contract/errors';
-import { nodeContext } from '@folio/test/engine/context';
+import { heldInMemory } from '@folio/test/engine/context';
 import { samples } from '@folio/test/engine/samples';
-import { partsOf, zip } from '@folio/test/fixtures/zip';
-import fc from 'fast-check';
+import { unclearFailures } from '@folio/test/engine/unclear-failures';
+import { byteMutations, officeMutations, textMutations, xmlMutations } from '@folio/test/fixtures/mutations';
+import { DOCX_OF_ALL_KINDS, XLSX_OF_ALL_KINDS } from '@folio/test/fixtures/office-of-all-kinds';
 import { readFileSync } from 'node:fs';
 import { applyRules } from '../check/rules';
-import { sourceOf } from '../page/context';
+import { identify } from '../identify/identify';
+import { openForTranslation } from '../translate/open';
+import { translateParagraphs } from '../translate/pipeline';
 import { openParagraphs } from './open';
 
-const CHANGES = [
-  (xml: string, at: number) => xml.slice(0, at % xml.length),
-  ...['', '-1', '99999999999', 'NaN', '../../x', '__proto__', 'ZZZZ0'].map(
-    (value) => (xml: string, at: number) => replaceOne(xml, /(?<==")[^"]*(?=")/g, at, value),
-  ),
-  (xml: string, at: number) => replaceOne(xml, /<[\w:]+[^<>]*\/>/g, at, ''),
-  (xml: string, at: number) => replaceOne(xml, /<([\w:]+)[^<>]*>[^<>]*<\/\1>/g, at, ''),
-  (xml: string, at: number) => replaceOne(xml, /<\/[\w:]+>/g, at, ''),
-  (xml: string, at: number) => replaceOne(xml, /(?<=>)[^<>]+(?=<)/g, at, '1e999'),
-];
-
-function replaceOne(xml: string, pattern: RegExp, at: number, text: string) {
-  const matches = [...xml.matchAll(pattern)];
-  const match = matches[at % matches.length];
-  return match ? xml.slice(0, match.index) + text + xml.slice(match.index + match[0].length) : xml;
+async function translate(extension: string, content: Uint8Array | string, sideBySide: boolean) {
+  const { context, file, out } = heldInMemory(extension, content);
+  const { paragraphs, writeCopy } = await openForTranslation(context, file, { sideBySide, out });
+  const pack = { kind: 'pack', translate: async (texts) => texts.map((text) => `Neu ${text}`) };
+  const { replacements } = await translateParagraphs(
+    paragraphs,
+    pack,
+    { source: 'en', target: 'de' },
+    () => {},
+  );
+  await writeCopy(replacements, out);
 }
 
-/** "ok", or the code of a failure that users are told of in words. Any other failure is thrown. */
-async function outcomeOfReading(extension: string, bytes: Uint8Array) {
-  const context = nodeContext({ open: async () => sourceOf(bytes), read: async () => bytes });
-  try {
-    applyRules((await openParagraphs(context, { access: 'read', path: '', extension })).paragraphs);
-    return 'ok';
-  } catch (error) {
-    if (!isFolioError(error)) throw error;
-    return error.code;
+describe.each([
+  ['docx', DOCX_OF_ALL_KINDS, /^word\//],
+  ['xlsx', XLSX_OF_ALL_KINDS, /^xl\//],
+  ['pptx', new Uint8Array(readFileSync(samples.pptx.path)), /presentation|slides\//],
+])('a changed %s file gives a result or a clear error', (extension, original, contentParts) => {
+  const changedXml = officeMutations(original, contentParts);
+
+  async function importAndCheck(content: Uint8Array) {
+    const { context, file } = heldInMemory(extension, content);
+    await identify({ file, name: '' }, context);
+    applyRules((await openParagraphs(context, file)).paragraphs);
   }
-}
 
-const CLEAR_OUTCOMES = ['ok', 'fileCorrupt', 'unknownFormat', 'inflatesTooFar'];
-const anywhere = fc.noBias(fc.nat());
+  test('when its zip is damaged', async () => {
+    expect(await unclearFailures(byteMutations(original), importAndCheck, 10)).toEqual([]);
+  });
 
-describe.each(['docx', 'xlsx', 'pptx'])('a %s file', (extension) => {
-  const original = new Uint8Array(readFileSync(samples[extension].path));
-  const parts = Object.entries(partsOf(original)).filter(([name]) => !/docProps|slideLayout/.test(name));
+  test('when it is imported and checked', async () => {
+    expect(await unclearFailures(officeMutations(original), importAndCheck, 10)).toEqual([]);
+  });
 
-  test('with one thing changed in its XML gives its text or a clear error', async () => {
-    const isClear = fc.asyncProperty(
-      fc.constantFrom(...parts),
-      fc.constantFrom(...CHANGES),
-      anywhere,
-      async ([name, part], change, at) => {
-        const mutated = zip({
-          ...Object.fromEntries(parts),
-          [name]: change(Buffer.from(part).toString(), at),
-        });
-        expect(CLEAR_OUTCOMES).toContain(await outcomeOfReading(extension, mutated));
-      },
+  test.each([false, true])('when it is translated (side by side: %s)', async (sideBySide) => {
+    expect(await unclearFailures(changedXml, (file) => translate(extension, file, sideBySide), 10)).toEqual(
+      [],
     );
-    await fc.assert(isClear, { seed: 1, numRuns: Number(process.env.MUTATIONS ?? 30), endOnFailure: true });
   });
+});
 
-  test('with one byte changed gives its text or a clear error', async () => {
-    const isClear = fc.asyncProperty(anywhere, fc.nat(255), async (at, byte) => {
-      expect(CLEAR_OUTCOMES).toContain(
-        await outcomeOfReading(extension, original.with(at % original.length, byte)),
-      );
-    });
-    await fc.assert(isClear, { seed: 1, numRuns: 15, endOnFailure: true });
-  });
+test.each([
+  [
+    'txt',
+    textMutations(
+      '1. Pay €1,250.50 (net) by 5 March to a.b@example.com,\r\nsee www.example.com.\n\tName ____ 3',
+    ),
+  ],
+  ['csv', textMutations('Item;Price\r\n"Oak; ""light""";12,50\r\n')],
+  ['xml', xmlMutations('<offer id="1"><item><name>Oak</name><new/></item></offer>')],
+])('a changed %s file is translated, or gives a clear error', async (extension, mutations) => {
+  expect(await unclearFailures(mutations, (text) => translate(extension, text, false))).toEqual([]);
 });

@@ -54,7 +54,9 @@ export async function openPdfSource(
     verbosity: VerbosityLevel.ERRORS,
   });
   try {
-    return await Promise.race([task.promise, range.failure.promise]);
+    const pdf = await Promise.race([task.promise, range.failure.promise]);
+    if (pdf.numPages < 1) throw new FolioError('fileCorrupt', 'The PDF has no pages.');
+    return pdf;
   } catch (error) {
     await task.destroy();
     if (!(error instanceof Error && error.name === 'PasswordException')) throw withCode(error, 'fileCorrupt');

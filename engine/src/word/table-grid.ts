@@ -1,3 +1,4 @@
+import { clamp } from '@folio/contract/clamp';
 import { attribute, child, childElements } from '../ooxml/xml';
 import { parseFragment } from './excerpt';
 import { parseFormat, pointsOf } from './format';
@@ -16,15 +17,23 @@ export interface CellPlace {
   rowSpan: number;
 }
 
+/** A row has at most 63 cells, but rows of different widths cut the grid finer. */
+const MAX_GRID_COLUMNS = 1000;
+
+/** A number of grid columns, as far as it can be believed. */
+export function columnCountOf(stated: string | undefined): number {
+  return clamp(Math.floor(Number(stated)) || 0, 0, MAX_GRID_COLUMNS);
+}
+
 export function placeCells(rows: RowShape[]): CellPlace[][] {
   let merging = new Map<number, CellPlace>();
   return rows.map(({ propertiesElement, cells }, row) => {
     const above = merging;
     merging = new Map();
-    let column = Number(parseFormat(propertiesElement).gridBefore?.val) || 0;
+    let column = columnCountOf(parseFormat(propertiesElement).gridBefore?.val);
     return cells.map((cell) => {
       const { gridSpan, vMerge } = parseFormat(cell.propertiesElement);
-      const columnSpan = Math.max(1, Number(gridSpan?.val) || 1);
+      const columnSpan = Math.max(1, columnCountOf(gridSpan?.val));
       const candidate = vMerge && vMerge.val !== 'restart' ? above.get(column) : undefined;
       const top = candidate?.columnSpan === columnSpan ? candidate : undefined;
       const place = { row, column, columnSpan, rowSpan: top ? 0 : 1 };

@@ -16,6 +16,7 @@ export const errors = strings<Record<ErrorCode, string>>({
     textNotUtf8:
       'Its text is not saved as UTF-8, so letters like ä and € would come out wrong. Save it as UTF-8 first.',
     inflatesTooFar: 'Unpacked, it would take more than {{limit}} MB.',
+    nestedTooDeeply: 'Its parts are nested too deeply. Simplify it on a computer, or ask for another copy.',
     offline: 'You are offline. Connect to the internet, then try again.',
     noRelay:
       'This build of Folio has no secure server address, so AI, subscriptions and downloads are not available.',
@@ -127,6 +128,8 @@ export const errors = strings<Record<ErrorCode, string>>({
     textNotUtf8:
       'Ihr Text ist nicht als UTF-8 gespeichert, Zeichen wie ä und € kämen falsch heraus. Speichern Sie sie zuerst als UTF-8.',
     inflatesTooFar: 'Entpackt wäre sie größer als {{limit}} MB.',
+    nestedTooDeeply:
+      'Ihre Bestandteile sind zu tief verschachtelt. Vereinfachen Sie sie am Computer oder bitten Sie um eine andere Fassung.',
     offline: 'Sie sind offline. Stellen Sie eine Verbindung her und versuchen Sie es erneut.',
     noRelay:
       'Diese Version von Folio hat keine sichere Serveradresse. KI, Abos und Downloads sind daher nicht verfügbar.',

@@ -2,7 +2,15 @@ import { clamp } from '@folio/contract/clamp';
 import { A4, sideways } from '../../pages/paper';
 import { sum } from '../../pdf/layout/statistics';
 import { shownText } from '../../sheet/locale/display';
-import { areaAt, cornerOf, intersection, type Address, type Area } from '../../sheet/model/address';
+import {
+  areaAt,
+  cornerOf,
+  heightOf,
+  intersection,
+  widthOf,
+  type Address,
+  type Area,
+} from '../../sheet/model/address';
 import { hasContent } from '../../sheet/model/cell';
 import { cellAt } from '../../sheet/model/sheet';
 import { SIDES, type Font } from '../../sheet/model/style';
@@ -29,6 +37,8 @@ import {
 const MIN_SCALE = 0.65;
 const HEADING_SIZE = 14;
 const CELLS_PER_PAGE = 150;
+/** The empty places between cells cost time too, and one cell in the far corner brings billions. */
+const PLACES_PER_PAGE = 10_000;
 /** The width of an average letter, in font sizes. */
 const LETTER_WIDTH = 0.5;
 
@@ -53,6 +63,7 @@ export const flowOfWorkbook: ReadFlow = async (context, { file, sheets, locale }
 function sectionOf(scene: Scene, isNamed: boolean): Section {
   const { sheet, layout } = scene;
   const whole = layout.contentArea();
+  requireConvertibleLength(Math.ceil((heightOf(whole) * widthOf(whole)) / PLACES_PER_PAGE));
   const { width } = layout.rectOf(whole);
   const size = 0.85 * width > A4.width - 2 * PLAIN_MARGIN ? sideways(A4) : A4;
   const room = size.width - 2 * PLAIN_MARGIN;
@@ -98,7 +109,9 @@ function rowsOf(scene: Scene, area: Area, scale: number): Row[] {
     .shown(area.top, area.bottom)
     .filter((row, index, all) => isFilled(row) || isFilled(all[index - 1]));
 
-  return rows.map((row) => {
+  requireConvertibleLength(Math.ceil(rows.length / CELLS_PER_PAGE));
+
+  return rows.map((row, rowIndex) => {
     const merges = mergesIn(row);
     const mergeAt = (column: number): Area | undefined =>
       merges.find(({ left, right }) => left <= column && column <= right);
@@ -109,9 +122,10 @@ function rowsOf(scene: Scene, area: Area, scale: number): Row[] {
       const merge = mergeAt(column);
       const covered =
         merge ?? runOver(scene, { row, column }, (next) => next <= area.right && !mergeAt(next));
-      const coveredRows = merge ? rows.filter((each) => each >= merge.top && each <= merge.bottom) : [row];
       reached = covered.right;
-      if (coveredRows[0] !== row) continue;
+      const beganAbove = (rows[rowIndex - 1] ?? -1) >= covered.top;
+      if (beganAbove) continue;
+      const coveredRows = merge ? rows.filter((each) => each >= merge.top && each <= merge.bottom) : [row];
       const columnSpan = columns.findLastIndex((each) => each <= covered.right) - index + 1;
       cells.push({
         column: index,

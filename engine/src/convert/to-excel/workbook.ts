@@ -1,5 +1,6 @@
 import type { WrittenDocument } from '@folio/contract/engine/files';
 import { FolioError } from '@folio/contract/errors';
+import { groupBy } from '../../group-by';
 import { writeOffice } from '../../ooxml/office-file';
 import type { CallContext } from '../../page/context';
 import { areaAt } from '../../sheet/model/address';
@@ -42,7 +43,7 @@ function sheetsOf(flow: Flow, title: string): NewSheet[] {
 const cellsOf = ({ rows }: Table): Cell[] => rows.flatMap(({ cells }) => cells);
 
 function sheetOf(table: Table, convention: Convention): Omit<NewSheet, 'name'> {
-  const byColumn = Map.groupBy(cellsOf(table), ({ column }) => column);
+  const byColumn = groupBy(cellsOf(table), ({ column }) => column);
   const columns = Array.from(
     { length: Math.max(...byColumn.keys()) + 1 },
     (_, column) => byColumn.get(column) ?? [],

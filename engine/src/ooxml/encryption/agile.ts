@@ -12,8 +12,9 @@ import { hashPassword, uint32 } from './password-hash';
 
 export const AES_BLOCK_BYTES = 16;
 const SEGMENT_BYTES = 4096;
-const SPIN_COUNT = 100_000;
-const MAX_SPIN_COUNT = 10_000_000;
+/** Ten times what Office uses. Every import tries a password, and more would hold a phone up for minutes. */
+const MAX_SPIN_COUNT = 1_000_000;
+const AES_KEY_BITS = [128, 192, 256];
 const HASHES: Record<string, CHash> = { SHA1: sha1, SHA256: sha256, SHA384: sha384, SHA512: sha512 };
 const PASSWORD_ENCRYPTOR = 'http://schemas.microsoft.com/office/2006/keyEncryptor/password';
 
@@ -65,12 +66,16 @@ export function decryptAgile(descriptor: string, encrypted: Uint8Array, password
 }
 
 /** Encrypts with AES-256 and SHA-512. `stream` is the whole EncryptedPackage stream, with its length in front. */
-export function encryptAgile(zip: Uint8Array, password: string): { descriptor: string; stream: Uint8Array } {
+export function encryptAgile(
+  zip: Uint8Array,
+  password: string,
+  spinCount: number,
+): { descriptor: string; stream: Uint8Array } {
   const [secretKey, verifier, hmacKey] = [randomBytes(32), randomBytes(16), randomBytes(64)];
   const dataSettings = { hash: sha512, salt: randomBytes(16), keyBytes: 32 };
   const passwordSettings = { ...dataSettings, salt: randomBytes(16) };
   const forData = dataCipher(dataSettings, secretKey);
-  const forKeys = passwordCipher(passwordSettings, password, SPIN_COUNT);
+  const forKeys = passwordCipher(passwordSettings, password, spinCount);
 
   const padded = fitted(zip, Math.ceil(zip.length / AES_BLOCK_BYTES) * AES_BLOCK_BYTES);
   const stream = concatBytes(uint32(zip.length, 0), inSegments(padded, forData, 'encrypt'));
@@ -84,7 +89,7 @@ export function encryptAgile(zip: Uint8Array, password: string): { descriptor: s
     `<dataIntegrity encryptedHmacKey="${lock(forData, 'hmacKey', hmacKey)}"`,
     ` encryptedHmacValue="${lock(forData, 'hmacValue', hmac(sha512, hmacKey, stream))}"/>`,
     `<keyEncryptors><keyEncryptor uri="${PASSWORD_ENCRYPTOR}">`,
-    `<p:encryptedKey spinCount="${SPIN_COUNT}" ${settingsAttributes(passwordSettings.salt)}`,
+    `<p:encryptedKey spinCount="${spinCount}" ${settingsAttributes(passwordSettings.salt)}`,
     ` encryptedVerifierHashInput="${lock(forKeys, 'verifierInput', verifier)}"`,
     ` encryptedVerifierHashValue="${lock(forKeys, 'verifierHash', sha512(verifier))}"`,
     ` encryptedKeyValue="${lock(forKeys, 'secretKey', secretKey)}"/>`,
@@ -103,9 +108,11 @@ function settingsAttributes(salt: Uint8Array): string {
 function readSettings(element: XmlElement | undefined): KeySettings {
   const hash = HASHES[attribute(element, 'hashAlgorithm')?.replace('-', '') ?? ''];
   const cipher = `${attribute(element, 'cipherAlgorithm')} ${attribute(element, 'cipherChaining')}`;
-  if (!hash || cipher !== 'AES ChainingModeCBC') throw new FolioError('unknownEncryption');
+  const keyBits = Number(attribute(element, 'keyBits'));
+  if (!hash || cipher !== 'AES ChainingModeCBC' || !AES_KEY_BITS.includes(keyBits))
+    throw new FolioError('unknownEncryption');
   const salt = decodeBase64(attribute(element, 'saltValue') ?? '');
-  return { hash, salt, keyBytes: Number(attribute(element, 'keyBits')) / 8 };
+  return { hash, salt, keyBytes: keyBits / 8 };
 }
 
 /** Guards the secret key: the block key goes into the cipher's key. */

@@ -12,6 +12,8 @@ const AGILE_HEADER = uint32(0x0004_0004, 0x40);
 const AGILE_MINOR_VERSION = 4;
 const STANDARD_MINOR_VERSION = 2;
 const LENGTH_FIELD_BYTES = 8;
+/** How often Office hashes a password. */
+const SPIN_COUNT = 100_000;
 
 /** Excel encrypts a workbook with this when only its structure is protected, and opens it without asking. */
 const EXCEL_DEFAULT_PASSWORD = 'VelvetSweatshop';
@@ -25,8 +27,8 @@ export function decryptOffice(file: Bytes, password: string | undefined): Bytes 
   }
 }
 
-export function encryptOffice(zip: Bytes, password: string): Bytes {
-  const { descriptor, stream } = encryptAgile(zip, password);
+export function encryptOffice(zip: Bytes, password: string, { spinCount = SPIN_COUNT } = {}): Bytes {
+  const { descriptor, stream } = encryptAgile(zip, password, spinCount);
   const streams = {
     ...DATA_SPACE_STREAMS,
     EncryptionInfo: concatBytes(AGILE_HEADER, new TextEncoder().encode(descriptor)),

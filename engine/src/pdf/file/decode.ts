@@ -1,3 +1,4 @@
+import { withCode } from '@folio/contract/errors';
 import {
   PdfArray,
   PdfBool,
@@ -17,7 +18,11 @@ export function decodedData(stream: Stream): Uint8Array {
     Filter: forLibrary(stream.list('Filter')),
     DecodeParms: forLibrary(stream.list('DecodeParms')),
   };
-  return PdfStream.fromDict(filters, stream.data).getDecodedData();
+  try {
+    return PdfStream.fromDict(filters, stream.data).getDecodedData();
+  } catch (error) {
+    throw withCode(error, 'fileCorrupt');
+  }
 }
 
 /** The text of a string or a stream that people read. Any other value has none. */

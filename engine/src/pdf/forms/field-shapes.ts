@@ -14,6 +14,7 @@ const PADDING = 2;
 const AUTOMATIC_SIZE = 12;
 const SMALLEST_SIZE = 2;
 const SHRINKING_STEP = 0.95;
+const MOST_COMB_CELLS = 1000;
 
 /** How a widget looks with a value, in its own upright box. */
 export async function fieldShapes(
@@ -32,7 +33,7 @@ export async function fieldShapes(
   const text = shownText(field, widget, value);
   await loadFont(assets, style.font(1), text);
   const cells = field.kind === 'text' && hasFlag(widget.inherited, 'comb') ? field.maxLength : undefined;
-  if (cells && [...text].length <= cells)
+  if (cells && cells <= MOST_COMB_CELLS && [...text].length <= cells)
     return [...frame(box, style, cells), ...combed(text, cells, box, style)];
   const wraps = field.isMultiline || (field.kind === 'choice' && !hasFlag(widget.inherited, 'dropDown'));
   const padded = grown(box, -PADDING - (style.border?.width ?? 0));

@@ -1,3 +1,4 @@
+import { FolioError } from '@folio/contract/errors';
 import { matrixOf, multiply, type Matrix } from '../drawing/matrix';
 import { appearanceOf } from '../forms/shown-appearance';
 import { pageSpace } from '../drawing/page-space';
@@ -8,10 +9,14 @@ import { latin1Text, type Dict, type Stream } from '../file/objects';
 /** Photos are often put on pages of a point for each pixel. Nobody reads those larger than A3. */
 const LARGEST_PAGE_POINTS = 1191;
 
+/** A few forms that each draw the next one several times add up to billions. */
+const MAX_FORMS_PER_PAGE = 50_000;
+
 /** The images that the pages draw, each with the largest size in points at which one of its pixels shows. */
 export function placedImages(pages: Dict[]): Map<Stream, number> {
   const pixelSizes = new Map<Stream, number>();
   const openForms = new Set<Stream>();
+  let formsOnPage = 0;
 
   function place(object: Stream, matrix: Matrix, outerResources: Dict | undefined): void {
     if (object.name('Subtype') === 'Image') {
@@ -22,6 +27,7 @@ export function placedImages(pages: Dict[]): Map<Stream, number> {
     } else if (!openForms.has(object)) {
       const resources = object.dict('Resources') ?? outerResources;
       if (!resources?.get('XObject')) return;
+      if (++formsOnPage > MAX_FORMS_PER_PAGE) throw new FolioError('pdfTooComplex');
       openForms.add(object);
       follow(decodedData(object), multiply(matrix, matrixOf(object.numbers('Matrix'))), resources);
       openForms.delete(object);
@@ -46,6 +52,7 @@ export function placedImages(pages: Dict[]): Map<Stream, number> {
   }
 
   for (const page of pages) {
+    formsOnPage = 0;
     const { width, height } = pageSpace(page);
     const scale = (page.number('UserUnit') ?? 1) * Math.min(1, LARGEST_PAGE_POINTS / Math.max(width, height));
     const toPoints: Matrix = [scale, 0, 0, scale, 0, 0];

@@ -1,5 +1,5 @@
 import { FolioError } from '@folio/contract/errors';
-import { areaAt, COLUMN_COUNT, columnOf, parseArea, ROW_COUNT } from '../model/address';
+import { areaAt, COLUMN_COUNT, columnOf, heightOf, parseArea, ROW_COUNT, widthOf } from '../model/address';
 import type { Cell, Formula } from '../model/cell';
 import { cellAt, forEachCell, type Row, type Sheet } from '../model/sheet';
 import { CellError, DAYS_FROM_1900_TO_1904, type CellValue } from '../model/values';
@@ -9,6 +9,8 @@ import { readCellText, unescapeText, type CellText } from './strings';
 
 const MS_PER_DAY = 86_400_000;
 const SERIAL_OF_1970 = 25_569;
+/** A few bytes can claim a whole sheet for one formula's results. */
+const MAX_ARRAY_RESULTS = 3_000_000;
 
 /** A number, a shared string or nothing, as nearly every program spells it. One match is quicker than four tags. */
 const USUAL_CELL = /<c r="([A-Z]+)\d+"(?: s="(\d+)")?(?: t="([ns])")?(?:\/>|><v>([\dE.+-]+)<\/v><\/c>)/y;
@@ -151,6 +153,8 @@ export class RowReader {
     const kind = kindOf(type, spills);
     const home = first?.home ?? { row, column };
     const results = kind === 'plain' ? undefined : (parseArea(scanner.attribute('ref')) ?? areaAt(home));
+    if (results && heightOf(results) * widthOf(results) > MAX_ARRAY_RESULTS)
+      throw new FolioError('fileCorrupt', 'An array formula claims millions of cells.');
     const formula: Formula = {
       sheet,
       row,

@@ -4,7 +4,7 @@ import type { Transaction } from 'prosemirror-state';
 import { gridXml } from '../build/elements';
 import { parseFormat, twips } from '../format';
 import { unlessEmpty, withFrameProperties, withProperties, type PropertyChanges } from '../properties';
-import { columnWidths, placeCells, sum, type CellPlace } from '../table-grid';
+import { columnCountOf, columnWidths, placeCells, sum, type CellPlace } from '../table-grid';
 import { putCursor } from './clear';
 import type { Edit } from './editor';
 import { around, childrenOf, frameOf, paragraphOf, runOf, shapeOf, types, type Located } from './schema';
@@ -194,7 +194,7 @@ class TableSurgery {
 /** The grid's columns that a row leaves out before its cells, where those end, and the columns left out after them. */
 function gapsOf({ node, cells }: PlacedRow): { before: number; end: number; after: number } {
   const last = cells.at(-1);
-  const after = Number(parseFormat(frameOf(node).propertiesElement).gridAfter?.val) || 0;
+  const after = columnCountOf(parseFormat(frameOf(node).propertiesElement).gridAfter?.val);
   return { before: cells[0]?.column ?? 0, end: last ? columnAfter(last) : 0, after };
 }
 

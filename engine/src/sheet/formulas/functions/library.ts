@@ -39,6 +39,8 @@ const SIZE_ARGUMENTS: Record<string, number[]> = {
   RANDARRAY: [0, 1],
   MUNIT: [0, 0],
   EXPAND: [1, 2],
+  // It gives one number, but takes a step for each item chosen.
+  PERMUT: [1],
 };
 
 /** Cells, for the functions that treat them differently from an array. */
