@@ -146,6 +146,15 @@ describe('from PDF', () => {
     expect(bodyOf(word.bytes).match(/<w:numPr>/g)).toHaveLength(2);
   });
 
+  test('ink beside the words of a scan, like a signature, stays as a picture in Word', async () => {
+    const oneDarkPatch = `BI /W 9 /H 9 /BPC 8 /CS /G /F /AHx ID ${'ff'.repeat(40)}00${'ff'.repeat(40)}> EI`;
+    const content = `q 595 0 0 842 0 0 cm ${oneDarkPatch} Q BT 3 Tr /F1 12 Tf 72 600 Td (Kind regards) Tj ET`;
+
+    const [word] = await convert(documentFile('pdf', pdf([{ content }])), 'docx');
+
+    expect(bodyOf(word.bytes).match(/Kind regards|<w:drawing>/g)).toEqual(['Kind regards', '<w:drawing>']);
+  });
+
   test('text that looks like markup stays text in Word', async () => {
     const [word] = await convert(documentFile('pdf', pdf(['</w:t> & <b>'])), 'docx');
     expect(await textsIn(word)).toEqual(['</w:t> & <b>']);

@@ -12,6 +12,7 @@ import { requireConvertibleLength } from '../task';
 import { flowOfLayout } from './layout/sections';
 import type { FigureImages } from './layout/blocks';
 import type { ReadFlow } from './model';
+import { withUnreadInk } from './unread-ink';
 
 const FIGURE_PIXELS_PER_POINT = 200 / 72;
 
@@ -20,9 +21,11 @@ export const flowOfPdf: ReadFlow = async (context, { file, to }) => {
   const pages = pdfPages(pdf);
   try {
     requireConvertibleLength(pdf.numPages);
-    const marks = (await readAllMarks(pdf, context.progress)).map(withDrawnSigns);
-    const layout = analyseLayout(await withScansRead(context, pages, marks));
-    return flowOfLayout(layout, to === 'docx' ? await drawFigures(context, pages, layout) : undefined);
+    const drawn = (await readAllMarks(pdf, context.progress)).map(withDrawnSigns);
+    const marks = await withScansRead(context, pages, drawn);
+    if (to !== 'docx') return flowOfLayout(analyseLayout(marks));
+    const layout = analyseLayout(await withUnreadInk(context, pages, marks));
+    return flowOfLayout(layout, await drawFigures(context, pages, layout));
   } finally {
     await pages.close();
   }
