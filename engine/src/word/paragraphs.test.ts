@@ -65,6 +65,17 @@ describe('listing', () => {
     expect(paragraphs.map(({ label }) => label)).toEqual(['1.', '1.1', '(a)', '2.', '2.1', '1.']);
   });
 
+  test('a list item that is tracked as deleted is not counted', async () => {
+    const deleted = listItem('').replace(
+      '</w:pPr>',
+      '<w:rPr><w:del w:id="1" w:author="Ada"/></w:rPr></w:pPr>',
+    );
+
+    const paragraphs = await list(listItem('Rent'), deleted, listItem('Deposit'));
+
+    expect(paragraphs.map(({ label }) => label)).toEqual(['1.', undefined, '2.']);
+  });
+
   test('a cell after a merged one has its column on the grid', async () => {
     const [, last] = await list(table([cell('Wide', '<w:gridSpan w:val="2"/>'), 'Last']));
 
