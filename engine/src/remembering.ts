@@ -12,3 +12,18 @@ export function remembering<Result>(compute: (text: string) => Result): (text: s
     return result;
   };
 }
+
+/** Makes `load` run once for each name. One that failed, as on a full disk, is tried again when it is next asked for. */
+export function loadingOnce<Loaded>(): (name: string, load: () => Promise<Loaded>) => Promise<Loaded> {
+  const loads = new Map<string, Promise<Loaded>>();
+  return (name, load) => {
+    const loading =
+      loads.get(name) ??
+      load().catch((error: unknown) => {
+        loads.delete(name);
+        throw error;
+      });
+    loads.set(name, loading);
+    return loading;
+  };
+}

@@ -1,23 +1,19 @@
 import type { Assets, Bytes } from '../page/context';
+import { loadingOnce } from '../remembering';
 import { faceAssetName, type Face } from './catalogue';
 
-const files = new Map<string, Promise<Bytes>>();
-const installed = new Map<string, Promise<void>>();
+const readOnce = loadingOnce<Bytes>();
+const installOnce = loadingOnce<void>();
 
 /** A bundled face's TrueType file. Callers share the bytes, so they must not change or transfer them. */
 export function fontBytes(assets: Assets, face: Face): Promise<Bytes> {
   const name = faceAssetName(face);
-  const bytes = files.get(name) ?? assets.read(name);
-  files.set(name, bytes);
-  return bytes;
+  return readOnce(name, () => assets.read(name));
 }
 
 /** Makes a bundled face usable in the page's CSS and canvases, under its family's name. */
 export function installFont(assets: Assets, face: Face): Promise<void> {
-  const name = faceAssetName(face);
-  const done = installed.get(name) ?? addToPage(assets, face);
-  installed.set(name, done);
-  return done;
+  return installOnce(faceAssetName(face), () => addToPage(assets, face));
 }
 
 export function descriptorsOf({ bold, italic }: Face): { weight: string; style: string } {

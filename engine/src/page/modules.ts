@@ -1,3 +1,4 @@
+import { loadingOnce } from '../remembering';
 import { MODULE_FILE, MODULE_ORIGIN, type ModulePlaces } from './module-file';
 import { gunzip } from './streams';
 import { ChunkReader, type Request } from './transfer';
@@ -17,13 +18,8 @@ export function scriptUrl(...parts: BlobPart[]): string {
 export function installModuleLoader(request: Request): ImportModule {
   const sizeBytes = Object.values(MODULE_PLACES).reduce((sum, [, length]) => sum + length, 0);
   const file = new ChunkReader(request, { asset: MODULE_FILE }, sizeBytes);
-  const urls = new Map<string, Promise<string>>();
-
-  function urlOf(name: string): Promise<string> {
-    const url = urls.get(name) ?? link(name);
-    urls.set(name, url);
-    return url;
-  }
+  const linkOnce = loadingOnce<string>();
+  const urlOf = (name: string): Promise<string> => linkOnce(name, () => link(name));
 
   /** The page may load only blobs, so each address that a module imports is replaced with a blob's. */
   async function link(name: string): Promise<string> {

@@ -6,6 +6,7 @@ import { descriptorsOf, fontBytes } from '../fonts/load';
 import { CONTENT_TYPES_PART, type OfficePackage } from '../ooxml/package';
 import type { Assets, ByteSource, CallContext } from '../page/context';
 import { scriptUrl } from '../page/modules';
+import { loadingOnce } from '../remembering';
 import { createCanvas, cutOut, discardCanvas, scaleThatFits } from './canvas';
 import type { Region, Size, TextRun } from './source';
 
@@ -20,27 +21,27 @@ interface LayoutInput {
 /** Fonts whose characters the phone's own fonts draw better than a Latin substitute would. */
 const LEFT_TO_THE_SYSTEM = /wingdings|webdings|symbol|emoji|math|^noto (?!sans$)/i;
 
-const parserUrls = new Map<string, string>();
-let mathJax: Promise<MathRenderer> | undefined;
+const parserOnce = loadingOnce<string>();
+const mathJaxOnce = loadingOnce<MathRenderer>();
 
-async function parserUrl(assets: Assets, format: 'docx' | 'pptx' | 'xlsx'): Promise<string> {
-  const known = parserUrls.get(format);
-  if (known) return known;
-  const wasm = await assets.read(`ooxml/${format}_parser_bg.wasm`);
-  const url = URL.createObjectURL(new Blob([wasm], { type: 'application/wasm' }));
-  parserUrls.set(format, url);
-  return url;
+function parserUrl(assets: Assets, format: 'docx' | 'pptx' | 'xlsx'): Promise<string> {
+  return parserOnce(format, async () => {
+    const wasm = await assets.read(`ooxml/${format}_parser_bg.wasm`);
+    return URL.createObjectURL(new Blob([wasm], { type: 'application/wasm' }));
+  });
 }
 
 /** The library would fetch its copy of MathJax from the network, unless that has already run on the page. */
 function equationRenderer(assets: Assets): MathRenderer {
-  const start = async (): Promise<MathRenderer> => {
-    await import(scriptUrl(await assets.read('ooxml/mathjax-stix2.js')));
-    return (await import('@silurus/ooxml/math')).math;
-  };
+  const script = 'ooxml/mathjax-stix2.js';
+  const started = (): Promise<MathRenderer> =>
+    mathJaxOnce(script, async () => {
+      await import(scriptUrl(await assets.read(script)));
+      return (await import('@silurus/ooxml/math')).math;
+    });
   return {
-    loadMathJax: async () => (await (mathJax ??= start())).loadMathJax(),
-    mathMLToSvg: async (mathml) => (await (mathJax ??= start())).mathMLToSvg(mathml),
+    loadMathJax: async () => (await started()).loadMathJax(),
+    mathMLToSvg: async (mathml) => (await started()).mathMLToSvg(mathml),
   };
 }
 
