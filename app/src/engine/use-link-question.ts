@@ -1,17 +1,15 @@
 import { linkTapped } from '@folio/contract/engine/viewer';
+import { isSafeLink } from '@folio/contract/links';
 import { useFolio } from '../shell/folio-context';
 import type { EnginePage } from './engine-page';
 import { useEngineEvent } from './use-engine-event';
-
-/** Any other scheme could start an app or open a file. */
-const SAFE_LINK = /^(https?|mailto|tel):/i;
 
 /** Shows the address of a link that was tapped in a document, and opens it only if the user agrees. */
 export function useLinkQuestion(page: EnginePage): void {
   const { services, attempt, t } = useFolio();
   useEngineEvent(page, linkTapped, ({ url }) =>
     attempt(async () => {
-      const isSafe = SAFE_LINK.test(url);
+      const isSafe = isSafeLink(url);
       const choice = await services.dialogs.ask<string>({
         title: t(isSafe ? 'viewer.linkTitle' : 'viewer.unsafeLinkTitle'),
         message: url,

@@ -3,11 +3,10 @@ import { FolioError, withCode } from '@folio/contract/errors';
 import type { PptxPresentation, PptxTextRunInfo, RenderSlideOptions } from '@silurus/ooxml/pptx';
 import { openOfficeZip } from '../ooxml/office-file';
 import { OfficePackage } from '../ooxml/package';
+import { EMU_PER_POINT } from '../ooxml/units';
 import type { CallContext } from '../page/context';
 import { bundledFonts, drawRegion, layoutInput, withLineEnds } from './office-layout';
 import type { LinkTarget, PageLink, PageSource, Size, TextRun } from './source';
-
-const EMU_PER_POINT = 12_700;
 
 export async function layOutSlides(context: CallContext, file: DocumentFile): Promise<PptxPresentation> {
   const source = await openOfficeZip(context, file);

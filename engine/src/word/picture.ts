@@ -1,8 +1,7 @@
+import { EMU_PER_POINT } from '../ooxml/units';
 import { attribute, descendant, type XmlElement } from '../ooxml/xml';
 import { parseFragment } from './excerpt';
 import { pointsOf } from './format';
-
-export const EMU_PER_POINT = 12_700;
 
 export interface Picture {
   relationshipId: string | undefined;

@@ -1,3 +1,4 @@
+import { isSafeLink } from '@folio/contract/links';
 import { colord } from 'colord';
 import { escapeXml } from '../../ooxml/xml';
 import { isRightToLeft } from '../../pdf/layout/letters';
@@ -21,8 +22,6 @@ export interface Surroundings {
 }
 
 const ALIGNMENTS = { left: undefined, center: 'center', right: 'right', justify: 'both' };
-/** A PDF's link may name any scheme, and Word would hand it to the system. */
-const SAFE_LINK = /^(https?|mailto|tel):/i;
 
 export const EMPTY_LINE: Paragraph = { kind: 'paragraph', runs: [], lineHeight: 1 };
 
@@ -145,7 +144,7 @@ function runXml(run: Run, { headingLevel = 0, fill }: Paragraph, { styles, linkT
       .join(''),
   );
   if (run.isPageNumber) return w('fldSimple', { instr: 'PAGE' }, xml);
-  if (!run.link || !SAFE_LINK.test(run.link)) return xml;
+  if (!run.link || !isSafeLink(run.link)) return xml;
   return `<w:hyperlink ${relationshipAttribute('id', linkTo(run.link), false)}>${xml}</w:hyperlink>`;
 }
 

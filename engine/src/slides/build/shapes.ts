@@ -1,12 +1,13 @@
 // The pieces of XML that masters, layouts and slides share.
 import type { ColorRole, Frame, Ornament } from '@folio/contract/slides/themes';
 import { namespaceOf, XML_DECLARATION } from '../../ooxml/package-edits';
+import { EMU_PER_POINT } from '../../ooxml/units';
 import { escapeXml } from '../../ooxml/xml';
 
 /** A shape's XML, once it is given its id on the slide. */
 export type Shape = (id: number) => string;
 
-export const emu = (points: number): number => Math.round(points * 12_700);
+export const emu = (points: number): number => Math.round(points * EMU_PER_POINT);
 
 export const fill = (color: ColorRole | 'phClr'): string =>
   `<a:solidFill><a:schemeClr val="${color}"/></a:solidFill>`;

@@ -1,8 +1,8 @@
 // Builders for new Word XML. `properties` is always the content of the element's `w:rPr` or `w:pPr`.
 import { freshId, namespaceOf } from '../../ooxml/package-edits';
+import { EMU_PER_POINT } from '../../ooxml/units';
 import { escapeXml } from '../../ooxml/xml';
 import { twips } from '../format';
-import { EMU_PER_POINT } from '../picture';
 import { propertyXml, unlessEmpty } from '../properties';
 
 export function paragraphXml(content = '', properties = ''): string {
