@@ -1,5 +1,3 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Lock from 'lucide-react-native/icons/lock';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
@@ -11,6 +9,7 @@ import { Icon, type IconShape } from '../ui/Icon';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 import { space } from '../ui/theme';
+import { Tick } from '../ui/Tick';
 import type { Document } from './document';
 import { Thumbnail } from './Thumbnail';
 
@@ -45,9 +44,7 @@ export function DocumentRow({
         aria-checked={isSelected}
         style={styles.main}
       >
-        {isChoosing && (
-          <Icon shape={isSelected ? CircleCheck : Circle} color={isSelected ? 'accent' : 'mutedText'} />
-        )}
+        {isChoosing && <Tick isOn={isSelected} />}
         <Thumbnail document={document} />
         <View style={styles.texts}>
           <Text numberOfLines={2}>{document.name}</Text>

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SurfaceView } from '../engine/SurfaceView';
-import { TextButton } from '../ui/Button';
 import { ProgressBar } from '../ui/ProgressBar';
+import { SaveButton } from '../ui/SaveButton';
 import { Screen } from '../ui/Screen';
 import { Sheet } from '../ui/Sheet';
 import type { Editor } from './use-editor';
@@ -34,7 +34,7 @@ export function EditorScreen({
       headerActions={
         <>
           {isShown && headerActions}
-          <TextButton label={t('save')} disabled={!isShown || !editor.hasChanges} onPress={editor.save} />
+          <SaveButton disabled={!isShown || !editor.hasChanges} onPress={editor.save} />
         </>
       }
       bottom={isShown && children}

@@ -3,6 +3,7 @@ import type { ComponentType, PropsWithChildren } from 'react';
 import type { Document } from '../documents/document';
 import type { Translate } from '../i18n/i18n';
 import type { IconShape } from '../ui/Icon';
+import type { ColorName } from '../ui/theme';
 import type { Folio } from './folio';
 import type { Navigation, Routes, ScreenProps } from './routes';
 
@@ -13,6 +14,8 @@ interface ActionContext {
 
 export interface Action<Subject> {
   icon: IconShape;
+  /** The icon's colour in a sheet, if it is a format's. */
+  color?: ColorName;
   label: (t: Translate) => string;
   /** A line under the label, where the action stands in a sheet. */
   detail?: (t: Translate) => string;

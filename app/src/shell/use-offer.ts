@@ -9,8 +9,9 @@ export function useOffer(): <Subject>(action: Action<Subject>, subject: NoInfer<
   const folio = useFolio();
   const navigation = useAppNavigation();
   const { t } = useTranslation();
-  return ({ icon, label, detail, run }, subject) => ({
+  return ({ icon, color = 'accent', label, detail, run }, subject) => ({
     icon,
+    badge: detail ? color : undefined,
     label: label(t),
     detail: detail?.(t),
     onPress: () => folio.attempt(() => run({ folio, navigation, ...subject })),

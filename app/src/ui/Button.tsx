@@ -4,7 +4,7 @@ import type { Command } from './command';
 import { Icon, type IconShape } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-import { radius, space, useTheme } from './theme';
+import { MAX_BAR_TEXT_SCALE, radius, space, useTheme } from './theme';
 
 const LOOKS = {
   primary: { ground: 'accent', ink: 'onAccent' },
@@ -46,7 +46,7 @@ export function Button({ kind = 'primary', icon, label, isBusy, disabled, onPres
 export function TextButton({ label, ...props }: LabelledProps): ReactNode {
   return (
     <Tappable {...props} style={[styles.centred, styles.textButton]}>
-      <Text variant="heading" color="accent" maxFontSizeMultiplier={1.3}>
+      <Text variant="heading" color="accent" maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE} style={styles.label}>
         {label}
       </Text>
     </Tappable>

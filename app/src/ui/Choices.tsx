@@ -1,8 +1,8 @@
-import { useRef, type ReactNode } from 'react';
+import { Fragment, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-import { radius, space, useTheme } from './theme';
+import { MAX_BAR_TEXT_SCALE, radius, space, useTheme } from './theme';
 
 interface ChoicesProps<Value> {
   /** What is being chosen, for screen readers. */
@@ -15,20 +15,37 @@ interface ChoicesProps<Value> {
 /** Two to four options that share the screen's width. */
 export function Segments<Value>({ label, options, value, onChange }: ChoicesProps<Value>): ReactNode {
   const { colors } = useTheme();
+  const hasChoice = options.some((option) => option.value === value);
   return (
-    <View role="radiogroup" aria-label={label} style={styles.segments}>
-      {options.map((option) => {
+    <View role="radiogroup" aria-label={label} style={[styles.segments, { backgroundColor: colors.fill }]}>
+      {options.map((option, index) => {
         const isChosen = option.value === value;
         return (
-          <Tappable
-            key={option.label}
-            role="radio"
-            aria-checked={isChosen}
-            onPress={() => onChange(option.value)}
-            style={[styles.segment, { backgroundColor: isChosen ? colors.accent : colors.fill }]}
-          >
-            <OptionLabel label={option.label} isChosen={isChosen} />
-          </Tappable>
+          <Fragment key={option.label}>
+            {index > 0 && !hasChoice && (
+              <View style={[styles.divider, { backgroundColor: colors.mutedText }]} />
+            )}
+            <Tappable
+              role="radio"
+              aria-checked={isChosen}
+              onPress={() => onChange(option.value)}
+              style={[
+                styles.segment,
+                isChosen && { backgroundColor: colors.surface, borderColor: colors.accent },
+              ]}
+            >
+              <Text
+                variant="detail"
+                color={isChosen ? 'accent' : 'text'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+                style={styles.label}
+              >
+                {option.label}
+              </Text>
+            </Tappable>
+          </Fragment>
         );
       })}
     </View>
@@ -65,7 +82,14 @@ export function Chips<Value>({ label, options, value, onChange }: ChoicesProps<V
               style={styles.chipTarget}
             >
               <View style={[styles.chip, { backgroundColor: isChosen ? colors.accent : colors.fill }]}>
-                <OptionLabel label={option.label} isChosen={isChosen} />
+                <Text
+                  variant="detail"
+                  color={isChosen ? 'onAccent' : 'text'}
+                  maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+                  style={styles.label}
+                >
+                  {option.label}
+                </Text>
               </View>
             </Tappable>
           );
@@ -75,17 +99,17 @@ export function Chips<Value>({ label, options, value, onChange }: ChoicesProps<V
   );
 }
 
-function OptionLabel({ label, isChosen }: { label: string; isChosen: boolean }): ReactNode {
-  return (
-    <Text variant="detail" color={isChosen ? 'onAccent' : 'text'} style={styles.label}>
-      {label}
-    </Text>
-  );
-}
-
 const styles = StyleSheet.create({
-  segments: { flexDirection: 'row', gap: 2, borderRadius: radius.control, overflow: 'hidden' },
-  segment: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', padding: space.s },
+  segments: { flexDirection: 'row', borderRadius: radius.control },
+  segment: {
+    flex: 1,
+    justifyContent: 'center',
+    padding: space.xs,
+    borderWidth: 1.5,
+    borderColor: 'transparent',
+    borderRadius: radius.control,
+  },
+  divider: { width: StyleSheet.hairlineWidth, marginVertical: space.m, opacity: 0.5 },
   line: { flexGrow: 0, flexShrink: 0 },
   chips: { flexDirection: 'row', gap: space.s, paddingHorizontal: space.l },
   chipTarget: { justifyContent: 'center' },

@@ -8,7 +8,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { IconButton } from './Button';
 import { SearchField } from './SearchField';
 import { Text } from './Text';
-import { space } from './theme';
+import { MAX_BAR_TEXT_SCALE, space } from './theme';
 
 interface FindBarProps {
   query: string;
@@ -23,7 +23,7 @@ export function FindBar({ query, found, onChangeQuery, onStep, onClose }: FindBa
   const { t } = useTranslation();
   const disabled = !found?.total;
   const count = found && (
-    <Text variant="caption" color="mutedText" aria-live="polite" maxFontSizeMultiplier={1.3}>
+    <Text variant="caption" color="mutedText" aria-live="polite" maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}>
       {found.total > 0 ? t('find.count', { ...found }) : t('find.none')}
     </Text>
   );
@@ -36,7 +36,7 @@ export function FindBar({ query, found, onChangeQuery, onStep, onClose }: FindBa
         onChangeText={onChangeQuery}
         onSubmitEditing={() => onStep(1)}
         submitBehavior="submit"
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
         trailing={<View style={styles.count}>{count ?? <ActivityIndicator />}</View>}
         style={styles.field}
       />

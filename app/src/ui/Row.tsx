@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 import type { Command } from './command';
-import { Icon } from './Icon';
+import { Icon, IconBadge } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { radius, space, useTheme } from './theme';
@@ -14,16 +14,19 @@ interface RowProps extends Partial<Command> {
   value?: string;
   /** Shows that a tap leads to another screen or sheet. */
   leadsOn?: boolean;
+  leading?: ReactNode;
   trailing?: ReactNode;
 }
 
 /** A line of a list or a section. With `onPress` it is a button. */
 export function Row({
   icon,
+  badge,
   label,
   detail,
   value,
   leadsOn,
+  leading,
   trailing,
   isOn,
   isDestructive,
@@ -31,7 +34,9 @@ export function Row({
 }: RowProps): ReactNode {
   const content = (
     <>
-      {icon && <Icon shape={icon} color={isDestructive ? 'danger' : 'accent'} />}
+      {leading}
+      {icon && badge && <IconBadge shape={icon} color={badge} />}
+      {icon && !badge && <Icon shape={icon} color={isDestructive ? 'danger' : 'accent'} />}
       <View style={styles.labelAndValue}>
         <View style={styles.texts}>
           <Text color={isDestructive ? 'danger' : 'text'}>{label}</Text>

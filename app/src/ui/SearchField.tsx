@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   input: {
-    ...typography.body,
+    fontSize: typography.body.fontSize,
     flex: 1,
     minWidth: 0,
     minHeight: TOUCH_TARGET,

@@ -12,17 +12,18 @@ interface EmptyProps {
   icon: IconShape;
   title: string;
   message: string;
+  isTrouble?: boolean;
   /** Buttons for what to do next. */
   children?: ReactNode;
 }
 
 /** Fills a screen that has nothing else to show. */
-export function Empty({ icon, title, message, children }: EmptyProps): ReactNode {
+export function Empty({ icon, title, message, isTrouble, children }: EmptyProps): ReactNode {
   const { colors } = useTheme();
   return (
     <ScrollView contentContainerStyle={styles.centre} keyboardShouldPersistTaps="handled">
-      <View style={[styles.badge, { backgroundColor: colors.accentFill }]}>
-        <Icon shape={icon} size={34} />
+      <View style={[styles.badge, { backgroundColor: isTrouble ? colors.warningFill : colors.accentFill }]}>
+        <Icon shape={icon} color={isTrouble ? 'warning' : 'accent'} size={34} />
       </View>
       <Text variant="title" role="heading" style={styles.text}>
         {title}
@@ -39,7 +40,9 @@ export function Busy({ label }: { label: string }): ReactNode {
   return (
     <View style={styles.centre}>
       <ActivityIndicator size="large" color={useTheme().colors.accent} />
-      <Text color="mutedText">{label}</Text>
+      <Text color="mutedText" style={styles.text}>
+        {label}
+      </Text>
     </View>
   );
 }
@@ -47,7 +50,7 @@ export function Busy({ label }: { label: string }): ReactNode {
 export function Failed({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Empty icon={TriangleAlert} {...describeError(t, error)}>
+    <Empty icon={TriangleAlert} isTrouble {...describeError(t, error)}>
       <Button kind="secondary" label={t('tryAgain')} onPress={onRetry} />
     </Empty>
   );

@@ -21,27 +21,36 @@ export function StepperRow({ label, steps, value, valueText, onChange }: Stepper
   return (
     <View style={styles.row}>
       <Text style={styles.label}>{label}</Text>
-      <IconButton
-        icon={Minus}
-        label={`${label} −`}
-        disabled={lower === undefined}
-        onPress={() => onChange(lower ?? value)}
-      />
-      <Text aria-live="polite" style={styles.value}>
-        {valueText}
-      </Text>
-      <IconButton
-        icon={Plus}
-        label={`${label} +`}
-        disabled={higher === undefined}
-        onPress={() => onChange(higher ?? value)}
-      />
+      <View style={styles.stepper}>
+        <IconButton
+          icon={Minus}
+          label={`${label} −`}
+          disabled={lower === undefined}
+          onPress={() => onChange(lower ?? value)}
+        />
+        <Text aria-live="polite" style={styles.value}>
+          {valueText}
+        </Text>
+        <IconButton
+          icon={Plus}
+          label={`${label} +`}
+          disabled={higher === undefined}
+          onPress={() => onChange(higher ?? value)}
+        />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.l, paddingRight: space.xs },
-  label: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingLeft: space.l,
+    paddingRight: space.xs,
+  },
+  label: { maxWidth: '100%' },
+  stepper: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
   value: { minWidth: 64, textAlign: 'center' },
 });

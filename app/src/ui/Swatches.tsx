@@ -1,5 +1,7 @@
+import Ban from 'lucide-react-native/icons/ban';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { space, TOUCH_TARGET, useTheme } from './theme';
@@ -11,7 +13,8 @@ const DOT_MARGIN = (TOUCH_TARGET - DOT_SIZE) / 2;
 interface SwatchesProps<Value> {
   /** What is being chosen, for screen readers. */
   label: string;
-  options: { value: Value; label: string; color: string; size?: number }[];
+  /** One without a `color` is struck through. */
+  options: { value: Value; label: string; color: string | null; size?: number }[];
   value: Value | undefined;
   onChange: (value: Value) => void;
 }
@@ -33,12 +36,16 @@ export function Swatches<Value>({ label, options, value, onChange }: SwatchesPro
           <View
             style={[styles.centred, styles.ring, option.value === value && { borderColor: colors.accent }]}
           >
-            <View
-              style={[
-                styles.dot,
-                { width: size, height: size, backgroundColor: option.color, borderColor: colors.mutedText },
-              ]}
-            />
+            {option.color === null ? (
+              <Icon shape={Ban} color="mutedText" size={size} />
+            ) : (
+              <View
+                style={[
+                  styles.dot,
+                  { width: size, height: size, backgroundColor: option.color, borderColor: colors.mutedText },
+                ]}
+              />
+            )}
           </View>
         </Tappable>
       ))}

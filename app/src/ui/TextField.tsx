@@ -69,7 +69,7 @@ export function FormTextField<Values extends FieldValues, Output>({
 const styles = StyleSheet.create({
   field: { gap: space.xs },
   input: {
-    ...typography.body,
+    fontSize: typography.body.fontSize,
     minHeight: 48,
     padding: space.m,
     borderWidth: 1,

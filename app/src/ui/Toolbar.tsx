@@ -4,7 +4,7 @@ import type { Command } from './command';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-import { radius, space, useTheme } from './theme';
+import { MAX_BAR_TEXT_SCALE, radius, space, useTheme } from './theme';
 
 /** Up to five commands with icon and label, for a screen's `bottom`. */
 export function Toolbar({ commands }: { commands: Command[] }): ReactNode {
@@ -27,7 +27,7 @@ export function Toolbar({ commands }: { commands: Command[] }): ReactNode {
               color={color}
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
             >
               {label}
             </Text>
@@ -46,6 +46,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
+    paddingHorizontal: 2,
     paddingVertical: space.xs,
     borderRadius: radius.control,
   },

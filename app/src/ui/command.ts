@@ -1,8 +1,11 @@
 import type { IconShape } from './Icon';
+import type { ColorName } from './theme';
 
 /** Something that the user can do, as a toolbar, a sheet or a header offers it. */
 export interface Command {
   icon: IconShape;
+  /** In a row, the icon then stands on a tile of this colour. */
+  badge?: ColorName;
   label: string;
   detail?: string;
   onPress: () => void;

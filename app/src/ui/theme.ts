@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 
 const LIGHT = {
   background: '#F2F3F6',
@@ -61,15 +61,26 @@ export const TOUCH_TARGET = 44;
 /** On a tablet, forms and sheets stop growing here. */
 export const MAX_CONTENT_WIDTH = 640;
 
+/** Text in bars and headers stops growing here, as the system's own does. */
+export const MAX_BAR_TEXT_SCALE = 1.3;
+
 export const typography = {
-  title: { fontSize: 22, fontWeight: '700' },
-  heading: { fontSize: 17, fontWeight: '600' },
-  body: { fontSize: 17 },
-  detail: { fontSize: 14 },
+  title: { fontSize: 22, lineHeight: 28, fontWeight: '700' },
+  heading: { fontSize: 17, lineHeight: 22, fontWeight: '600' },
+  body: { fontSize: 17, lineHeight: 22 },
+  detail: { fontSize: 14, lineHeight: 19 },
   caption: { fontSize: 12 },
 } as const;
 
 export function useTheme(): { isDark: boolean; colors: Record<ColorName, string> } {
   const isDark = useColorScheme() === 'dark';
   return { isDark, colors: isDark ? DARK : LIGHT };
+}
+
+const NARROWEST_USUAL_PHONE = 360;
+
+/** Whether a narrow phone or large text leaves a bar too little room for words. */
+export function useIsCramped(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / Math.min(fontScale, MAX_BAR_TEXT_SCALE) < NARROWEST_USUAL_PHONE;
 }

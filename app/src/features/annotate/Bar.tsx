@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Swatches } from '../../ui/Swatches';
 import { Text } from '../../ui/Text';
 import { TextField, type TextFieldProps } from '../../ui/TextField';
-import { space, TOUCH_TARGET } from '../../ui/theme';
+import { MAX_BAR_TEXT_SCALE, space, TOUCH_TARGET } from '../../ui/theme';
 import type { INKS, MARKERS } from './kit';
 
 /** A row of controls above the toolbar. All are equally high, so that the page doesn't jump between them. */
@@ -24,7 +24,7 @@ export function Spacer(): ReactNode {
 /** Takes the room that the controls of a bar leave. */
 export function Hint({ children }: { children: string }): ReactNode {
   return (
-    <Text variant="detail" color="mutedText" maxFontSizeMultiplier={1.3} style={styles.hint}>
+    <Text variant="detail" color="mutedText" maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE} style={styles.hint}>
       {children}
     </Text>
   );

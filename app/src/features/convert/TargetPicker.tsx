@@ -10,14 +10,14 @@ import { useTranslation } from 'react-i18next';
 import type { Translate } from '../../i18n/i18n';
 import { Row, Section } from '../../ui/Row';
 
-const ICONS = {
-  pdf: FileText,
-  docx: FilePen,
-  xlsx: FileSpreadsheet,
-  jpg: FileImage,
-  png: FileImage,
-  txt: FileType,
-};
+const LOOKS = {
+  pdf: { icon: FileText, badge: 'pdf' },
+  docx: { icon: FilePen, badge: 'docx' },
+  xlsx: { icon: FileSpreadsheet, badge: 'xlsx' },
+  jpg: { icon: FileImage, badge: 'image' },
+  png: { icon: FileImage, badge: 'image' },
+  txt: { icon: FileType, badge: 'txt' },
+} as const;
 
 function whatIsKept(t: Translate, from: Format, to: Target): string {
   if (to === 'pdf' && (from === 'image' || from === 'xlsx' || from === 'txt'))
@@ -42,7 +42,7 @@ export function TargetPicker({ from, value, onChange }: TargetPickerProps): Reac
       {TARGETS_OF[from].map((target) => (
         <Row
           key={target}
-          icon={ICONS[target]}
+          {...LOOKS[target]}
           label={t(`convert.targets.${target}`)}
           detail={whatIsKept(t, from, target)}
           isOn={target === value}

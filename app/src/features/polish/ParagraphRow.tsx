@@ -1,12 +1,10 @@
 import { textOf, withoutObjects, type Paragraph } from '@folio/contract/engine/paragraphs';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon } from '../../ui/Icon';
 import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
 import { space, useTheme } from '../../ui/theme';
+import { Tick } from '../../ui/Tick';
 
 interface ParagraphRowProps {
   paragraph: Paragraph;
@@ -24,7 +22,7 @@ export function ParagraphRow({ paragraph, isChosen, onPress }: ParagraphRowProps
       onPress={onPress}
       style={[styles.row, { backgroundColor: colors.surface, borderColor: colors.line }]}
     >
-      <Icon shape={isChosen ? CircleCheck : Circle} color={isChosen ? 'accent' : 'mutedText'} />
+      <Tick isOn={isChosen} />
       <Text variant={paragraph.role === 'heading' ? 'heading' : 'body'} numberOfLines={4} style={styles.text}>
         {withoutObjects(textOf(paragraph))}
       </Text>

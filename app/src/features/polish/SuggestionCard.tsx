@@ -1,10 +1,11 @@
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../ui/Card';
 import { Segments } from '../../ui/Choices';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
-import { radius, space, useTheme } from '../../ui/theme';
+import { useTheme } from '../../ui/theme';
 import { wordDiff } from './rewording';
 import type { PolishSuggestion } from './suggestions';
 
@@ -21,7 +22,7 @@ export function SuggestionCard({ suggestion, changesNumber, onDecide }: Suggesti
   const { colors } = useTheme();
   const { original, proposed, decision } = suggestion;
   return (
-    <View style={[styles.card, { backgroundColor: colors.surface }]}>
+    <Card>
       <Text aria-label={t('polish.spoken', { original, proposed })}>
         {wordDiff(original, proposed).map(({ before, after }, index) =>
           before === after ? (
@@ -49,12 +50,11 @@ export function SuggestionCard({ suggestion, changesNumber, onDecide }: Suggesti
         value={decision}
         onChange={onDecide}
       />
-    </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.m, marginTop: space.m, padding: space.m, borderRadius: radius.control },
   removed: { textDecorationLine: 'line-through' },
   added: { textDecorationLine: 'underline' },
 });

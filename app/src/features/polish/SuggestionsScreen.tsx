@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useKeptResult } from '../../ai/use-kept-result';
 import { useDocument } from '../../documents/use-documents';
 import { useJob } from '../../jobs/use-job';
@@ -84,15 +84,17 @@ export function SuggestionsScreen({ route }: ScreenProps<'PolishSuggestions'>): 
         contentContainerStyle={styles.list}
         ListHeaderComponent={<Notice message={t('aiGate.suggestion')} />}
         renderItem={({ item }) => (
-          <SuggestionCard
-            suggestion={item}
-            changesNumber={changesNumber(item)}
-            onDecide={(decision) => decide(item, decision)}
-          />
+          <View style={styles.item}>
+            <SuggestionCard
+              suggestion={item}
+              changesNumber={changesNumber(item)}
+              onDecide={(decision) => decide(item, decision)}
+            />
+          </View>
         )}
       />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ list: { padding: space.l } });
+const styles = StyleSheet.create({ list: { padding: space.l }, item: { paddingTop: space.m } });

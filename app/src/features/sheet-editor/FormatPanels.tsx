@@ -4,6 +4,7 @@ import AlignBottom from 'lucide-react-native/icons/align-vertical-justify-end';
 import AlignTop from 'lucide-react-native/icons/align-vertical-justify-start';
 import Bold from 'lucide-react-native/icons/bold';
 import Italic from 'lucide-react-native/icons/italic';
+import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import Strikethrough from 'lucide-react-native/icons/strikethrough';
 import AlignCenter from 'lucide-react-native/icons/text-align-center';
 import AlignRight from 'lucide-react-native/icons/text-align-end';
@@ -164,6 +165,7 @@ function SizeRows({ workbench: { state, edit, call } }: PanelProps): ReactNode {
         onChange={setWidth}
       />
       <Row
+        icon={MoveHorizontal}
         label={t('sheetEditor.fitWidth')}
         onPress={() => attempt(() => call('fittingWidth', state.range).then(setWidth))}
       />
@@ -201,7 +203,7 @@ function Colors({ of, workbench: { state, format } }: PanelProps & { of: keyof t
   const label = t(`sheetEditor.${of}`);
   const options = PALETTES[of].map(([name, value]) => ({
     value,
-    color: value ?? 'transparent',
+    color: value,
     label: t(`sheetEditor.colors.${name}`),
   }));
   return (

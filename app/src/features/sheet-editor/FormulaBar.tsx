@@ -10,7 +10,7 @@ import type { EnginePage } from '../../engine/engine-page';
 import { IconButton } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
-import { radius, space, TOUCH_TARGET, typography, useTheme } from '../../ui/theme';
+import { MAX_BAR_TEXT_SCALE, radius, space, TOUCH_TARGET, typography, useTheme } from '../../ui/theme';
 import { ChoiceList } from './ChoiceList';
 import { withCaret, withText } from './entry';
 import { KeyRow } from './KeyRow';
@@ -45,7 +45,12 @@ export function FormulaBar({ page, workbench }: { page: EnginePage; workbench: W
   return (
     <>
       <View style={styles.bar}>
-        <Text variant="detail" color="mutedText" maxFontSizeMultiplier={1.3} style={styles.name}>
+        <Text
+          variant="detail"
+          color="mutedText"
+          maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+          style={styles.name}
+        >
           {cellName}
         </Text>
         <TextInput
@@ -128,7 +133,7 @@ const styles = StyleSheet.create({
   },
   name: { minWidth: 36, textAlign: 'center', fontWeight: '600' },
   field: {
-    ...typography.body,
+    fontSize: typography.body.fontSize,
     flex: 1,
     minWidth: 0,
     minHeight: TOUCH_TARGET,

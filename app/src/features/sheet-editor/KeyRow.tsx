@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useLocale } from '../../i18n/use-locale';
 import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
-import { radius, space, useTheme } from '../../ui/theme';
+import { MAX_BAR_TEXT_SCALE, radius, space, useTheme } from '../../ui/theme';
 import { isFormula, suggestionsFor, withFunction, withInserted, type Entry } from './entry';
 
 interface KeyRowProps {
@@ -41,7 +41,7 @@ export function KeyRow({
         onPress={onToggleDigits}
         style={styles.target}
       >
-        <Text variant="detail" color="accent" maxFontSizeMultiplier={1.3} style={styles.label}>
+        <Text variant="detail" color="accent" maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE} style={styles.label}>
           {hasDigits ? 'ABC' : '123'}
         </Text>
       </Tappable>
@@ -76,7 +76,7 @@ function Key({
         <Text
           variant={isFunction ? 'detail' : 'body'}
           color={isFunction ? 'accent' : 'text'}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
           style={styles.label}
         >
           {label}

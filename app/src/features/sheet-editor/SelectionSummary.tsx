@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../i18n/use-locale';
 import { Text } from '../../ui/Text';
-import { space, useTheme } from '../../ui/theme';
+import { MAX_BAR_TEXT_SCALE, space, useTheme } from '../../ui/theme';
 
 interface SelectionSummaryProps {
   selection: GridSelection;
@@ -36,7 +36,7 @@ export function SelectionSummary({ selection, action }: SelectionSummaryProps): 
     >
       <View aria-live="polite" style={styles.texts}>
         {(doubt ? [t(`sheetEditor.doubts.${doubt}`)] : plain).map((text) => (
-          <Text key={text} variant="detail" maxFontSizeMultiplier={1.3}>
+          <Text key={text} variant="detail" maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}>
             {text}
           </Text>
         ))}

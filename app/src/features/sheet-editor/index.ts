@@ -33,6 +33,7 @@ export const sheetEditor: Feature = {
     {
       group: 'create',
       icon: FileSpreadsheet,
+      color: 'xlsx',
       label: (t) => t('sheetEditor.newWorkbook'),
       detail: (t) => t('sheetEditor.newWorkbookDetail'),
       run: async ({ folio, navigation }) =>

@@ -1,9 +1,10 @@
 import { MAX_LABEL_CHARS, type OutlineSlide } from '@folio/contract/relay/ai-results';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../ui/Card';
 import { TextField, type TextFieldProps } from '../../ui/TextField';
-import { space, TOUCH_TARGET, useTheme } from '../../ui/theme';
+import { TOUCH_TARGET } from '../../ui/theme';
 
 interface SlideFieldsProps {
   number: number;
@@ -14,12 +15,11 @@ interface SlideFieldsProps {
 /** A field for each text that the slide's layout shows. */
 export function SlideFields({ number, slide, onChange }: SlideFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { layout, columns } = slide;
   const hasSubtitle = layout !== 'bullets' && layout !== 'twoColumn';
   const hasBullets = layout === 'bullets' || layout === 'closing';
   return (
-    <View style={[styles.slide, { borderColor: colors.line }]}>
+    <Card>
       <LabelField
         label={t('slides.slideTitle', { number })}
         value={slide.title}
@@ -56,7 +56,7 @@ export function SlideFields({ number, slide, onChange }: SlideFieldsProps): Reac
           </Fragment>
         );
       })}
-    </View>
+    </Card>
   );
 }
 
@@ -94,7 +94,6 @@ function BulletsField({
 }
 
 const styles = StyleSheet.create({
-  slide: { gap: space.s, paddingTop: space.l, borderTopWidth: StyleSheet.hairlineWidth },
   label: { minHeight: TOUCH_TARGET },
   title: { fontWeight: '600' },
 });

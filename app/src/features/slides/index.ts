@@ -5,6 +5,7 @@ import { SlidesScreen } from './SlidesScreen';
 
 const start: Action<object> = {
   icon: Presentation,
+  color: 'pptx',
   label: (t) => t('slides.title'),
   detail: (t) => t('slides.detail'),
   run: ({ navigation }) => navigation.navigate('Slides'),

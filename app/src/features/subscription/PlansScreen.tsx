@@ -1,8 +1,6 @@
 import type { Product } from '@folio/contract/relay/billing';
 import { allowsSlideLogo, METERS, MONTHLY_LIMITS, PERIODS, type PaidTier } from '@folio/contract/relay/tiers';
 import { useQuery } from '@tanstack/react-query';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEntitlement } from '../../billing/use-entitlement';
@@ -14,6 +12,7 @@ import { Row, Section } from '../../ui/Row';
 import { FormScreen, Screen } from '../../ui/Screen';
 import { Busy, Failed } from '../../ui/States';
 import { Tappable } from '../../ui/Tappable';
+import { Tick } from '../../ui/Tick';
 import { OrderButton, TrialButton } from './CheckoutButtons';
 import { formatPrice } from './price';
 
@@ -68,12 +67,14 @@ export function PlansScreen({ route, navigation }: ScreenProps<'Plans'>): ReactN
             onPress={() => setTier(product.tier)}
           >
             <Row
-              icon={product === chosen ? CircleCheck : Circle}
+              leading={<Tick isOn={product === chosen} />}
               label={t(`subscription.tiers.${product.tier}`)}
-              detail={
+              detail={t(`subscription.pricePer.${period}`, {
+                price: formatPrice(product.priceCents, locale),
+              })}
+              value={
                 hasTrial(product) ? t('subscription.plans.trial', { days: product.trialDays }) : undefined
               }
-              value={formatPrice(product.priceCents, locale)}
             />
           </Tappable>
         ))}

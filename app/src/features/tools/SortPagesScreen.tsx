@@ -10,8 +10,9 @@ import { useLeaveGuard } from '../../editing/use-leave-guard';
 import type { Folio } from '../../shell/folio';
 import { useFolio } from '../../shell/folio-context';
 import { showResults, type ScreenProps } from '../../shell/routes';
-import { IconButton, TextButton } from '../../ui/Button';
+import { IconButton } from '../../ui/Button';
 import { Chips } from '../../ui/Choices';
+import { SaveButton } from '../../ui/SaveButton';
 import { Screen } from '../../ui/Screen';
 import { moved, SortableGrid } from '../../ui/SortableGrid';
 import { Text } from '../../ui/Text';
@@ -81,11 +82,7 @@ export function SortPagesScreen({ route, navigation }: ScreenProps<'SortPages'>)
             disabled={history.length === 0}
             onPress={() => setHistory(history.slice(0, -1))}
           />
-          <TextButton
-            label={t('save')}
-            disabled={!hasChanges || isPending}
-            onPress={() => folio.attempt(save)}
-          />
+          <SaveButton disabled={!hasChanges || isPending} onPress={() => folio.attempt(save)} />
         </>
       }
       bottom={<SortPagesToolbar pages={pages} selected={selected} onSelect={setSelected} onChange={change} />}

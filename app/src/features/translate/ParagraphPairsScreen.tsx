@@ -7,12 +7,13 @@ import { useKeptResult } from '../../ai/use-kept-result';
 import { useDocument } from '../../documents/use-documents';
 import { showResults, type ScreenProps } from '../../shell/routes';
 import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
 import { Segments } from '../../ui/Choices';
 import { Notice } from '../../ui/Notice';
 import { ActionBar, Screen } from '../../ui/Screen';
 import { Busy, Empty } from '../../ui/States';
 import { Text } from '../../ui/Text';
-import { radius, space, useTheme } from '../../ui/theme';
+import { space } from '../../ui/theme';
 import { KEPT_PAIRS } from './kept';
 
 /** A translation as each paragraph under its source, with the sentences that were left untranslated. */
@@ -80,7 +81,6 @@ function Pair({
   startsPage,
 }: ParagraphPair & { startsPage: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const isLeftWhole = untranslated.length > 0 && translation === source;
   return (
     <View style={styles.stack}>
@@ -89,7 +89,7 @@ function Pair({
           {t('translate.pairs.page', { page })}
         </Text>
       )}
-      <View style={[styles.card, { backgroundColor: colors.surface }]}>
+      <Card>
         {!isLeftWhole && (
           <>
             <Text variant="detail" color="mutedText" selectable>
@@ -101,7 +101,7 @@ function Pair({
         {untranslated.map((sentence, index) => (
           <Notice key={index} kind="warning" title={t('translate.pairs.untranslated')} message={sentence} />
         ))}
-      </View>
+      </Card>
     </View>
   );
 }
@@ -109,5 +109,4 @@ function Pair({
 const styles = StyleSheet.create({
   list: { padding: space.l },
   stack: { gap: space.m },
-  card: { gap: space.s, padding: space.l, borderRadius: radius.control },
 });

@@ -9,7 +9,7 @@ import type { Command } from '../../ui/command';
 import { Icon } from '../../ui/Icon';
 import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
-import { radius, space, useTheme } from '../../ui/theme';
+import { MAX_BAR_TEXT_SCALE, radius, space, useTheme } from '../../ui/theme';
 import { GoToPageSheet } from './GoToPageSheet';
 import { PagesSheet } from './PagesSheet';
 import type { Viewer } from './use-viewer';
@@ -64,7 +64,7 @@ function Pill({
     <Tappable aria-label={label} onPress={onPress} style={[styles.target, { [side]: space.m }]}>
       <View style={[styles.pill, { backgroundColor: colors.surface, borderColor: colors.line }]}>
         <Icon shape={icon} size={16} />
-        <Text variant="detail" maxFontSizeMultiplier={1.3}>
+        <Text variant="detail" maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}>
           {text}
         </Text>
       </View>

@@ -9,7 +9,7 @@ import { useFolio } from '../../shell/folio-context';
 import { IconButton, TextButton } from '../../ui/Button';
 import { FindBar } from '../../ui/FindBar';
 import { SearchField } from '../../ui/SearchField';
-import { space } from '../../ui/theme';
+import { MAX_BAR_TEXT_SCALE, space } from '../../ui/theme';
 import { useBackButton } from '../../ui/use-back-button';
 
 export function ReplaceBar({ page, onClose }: { page: EnginePage; onClose: () => void }): ReactNode {
@@ -42,7 +42,7 @@ export function ReplaceBar({ page, onClose }: { page: EnginePage; onClose: () =>
       <View style={styles.bar}>
         <SearchField
           hasIcon={false}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
           label={t('wordEditor.replaceWith')}
           value={text}
           onChangeText={setText}

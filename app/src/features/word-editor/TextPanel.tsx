@@ -2,10 +2,10 @@ import { HIGHLIGHTS } from '@folio/contract/engine/word-editor';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../i18n/use-locale';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { Row } from '../../ui/Row';
 import { StepperRow } from '../../ui/StepperRow';
 import { SwatchRow } from '../../ui/Swatches';
-import { ButtonRow } from '../../ui/ButtonRow';
 import { switchCommands } from './commands';
 import type { WordTools } from './use-word-editor';
 
@@ -33,7 +33,7 @@ const PALETTES = {
 } as const;
 
 /** How text looks with no colour of its own, and with no highlight. */
-const WITHOUT_COLOR = { color: 'black', highlight: 'transparent' };
+const WITHOUT_COLOR = { color: 'black', highlight: null };
 
 export function TextPanel({
   tools,

@@ -23,6 +23,7 @@ export const wordEditor: Feature = {
     {
       group: 'create',
       icon: FilePlus,
+      color: 'docx',
       label: (t) => t('wordEditor.newDocument'),
       detail: (t) => t('wordEditor.newDocumentDetail'),
       run: async ({ folio, navigation }) =>

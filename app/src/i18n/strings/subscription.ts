@@ -128,7 +128,7 @@ export const subscription = strings({
       tryFree: '{{tier}} {{days}} Tage kostenlos testen',
       period: 'Abrechnungszeitraum',
       loading: 'Preise werden geladen …',
-      trial: '{{days}} Tage kostenlos',
+      trial: '{{days}} Tage gratis',
       includes: 'Jeden Monat mit {{tier}}',
       logo: 'Ihr Logo auf Folien',
       yes: 'Ja',
@@ -158,7 +158,7 @@ export const subscription = strings({
     copy: '{{what}} kopieren',
     copied: 'Kopiert',
     recovery: {
-      code: 'Wiederherstellungscode',
+      code: 'Wiederherstellungs\u00adcode',
       hint: 'Bewahren Sie diesen Code außerhalb dieses Telefons auf. Mit ihm zieht Ihr Abo auf ein neues um.',
       restore: 'Wiederherstellen',
       fieldHint:

@@ -7,7 +7,7 @@ import { useFolio } from '../../../shell/folio-context';
 import { FittedBox } from '../../../ui/FittedBox';
 import { Failed } from '../../../ui/States';
 import { Text } from '../../../ui/Text';
-import { radius, space } from '../../../ui/theme';
+import { MAX_BAR_TEXT_SCALE, radius, space } from '../../../ui/theme';
 import { QuadOutline } from '../corners/QuadOutline';
 import { Shutter } from './shutter';
 import { useLiveOutline } from './use-live-outline';
@@ -59,7 +59,12 @@ function RunningCamera({
           </View>
         )}
       </FittedBox>
-      <Text variant="detail" aria-live="polite" style={styles.hint}>
+      <Text
+        variant="detail"
+        aria-live="polite"
+        maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+        style={styles.hint}
+      >
         {hint}
       </Text>
     </View>
@@ -82,6 +87,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     textAlign: 'center',
     color: 'white',
-    backgroundColor: '#000000B3',
+    backgroundColor: '#2A2E36E6',
   },
 });

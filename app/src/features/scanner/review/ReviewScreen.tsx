@@ -9,8 +9,9 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFolio } from '../../../shell/folio-context';
 import type { ScreenProps } from '../../../shell/routes';
-import { IconButton, TextButton } from '../../../ui/Button';
+import { IconButton } from '../../../ui/Button';
 import type { Command } from '../../../ui/command';
+import { SaveButton } from '../../../ui/SaveButton';
 import { Screen } from '../../../ui/Screen';
 import { Toolbar } from '../../../ui/Toolbar';
 import { CornersScreen } from '../corners/CornersScreen';
@@ -80,7 +81,7 @@ export function ReviewScreen({ navigation }: ScreenProps<'ScanReview'>): ReactNo
       headerActions={
         <>
           <IconButton icon={Plus} label={t('scanner.addPage')} onPress={() => navigation.goBack()} />
-          <TextButton label={t('save')} onPress={() => setStep('save')} />
+          <SaveButton onPress={() => setStep('save')} />
         </>
       }
       bottom={
