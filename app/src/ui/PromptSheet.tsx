@@ -21,7 +21,7 @@ export function PromptSheet({
   ...prompt
 }: PromptProps & { title: string; message?: string; onClose: () => void }): ReactNode {
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} onClose={onClose} holdsInput>
       {message !== undefined && <Text variant="detail">{message}</Text>}
       <Prompt {...prompt} />
     </Sheet>
@@ -43,7 +43,7 @@ function Prompt({ field, initialText = '', submitLabel, onSubmit }: PromptProps)
         {...field}
         control={control}
         name="text"
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={formState.isSubmitting ? undefined : () => void submit()}
       />
       <Button label={submitLabel} isBusy={formState.isSubmitting} onPress={() => void submit()} />
     </>

@@ -1,9 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useLayoutEffect, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BottomSpace } from './BottomSpace';
 import { MAX_CONTENT_WIDTH, space, useTheme } from './theme';
+
+/** For the rest of a field, and its hint or error. */
+const ROOM_UNDER_CARET = 56;
 
 interface ScreenProps {
   title: string;
@@ -17,7 +21,7 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-/** The frame of every screen. Its content shrinks to stay clear of the keyboard and the system's bars. */
+/** The frame of a screen. Its content shrinks to stay clear of the keyboard and the system's bars. */
 export function Screen({
   title,
   headerActions,
@@ -26,33 +30,17 @@ export function Screen({
   isNarrow,
   children,
 }: ScreenProps): ReactNode {
-  const navigation = useNavigation();
   const { colors } = useTheme();
-  const { left, right } = useSafeAreaInsets();
-  const sides = { paddingLeft: left, paddingRight: right };
-
-  useLayoutEffect(() => {
-    const headerRight = headerActions
-      ? () => <View style={styles.headerActions}>{headerActions}</View>
-      : undefined;
-    navigation.setOptions({ title, headerRight });
-  }, [navigation, title, headerActions]);
+  const sides = useSafeSides();
+  useHeader(title, headerActions);
 
   return (
     <View style={[styles.fill, { backgroundColor: colors[ground] }]}>
       <View style={[styles.fill, sides]}>
         <View style={[styles.fill, isNarrow && styles.column]}>{children}</View>
       </View>
-      <View
-        style={
-          Boolean(bottom) && [
-            styles.bar,
-            sides,
-            { backgroundColor: colors.surface, borderColor: colors.line },
-          ]
-        }
-      >
-        <View style={styles.column}>{bottom}</View>
+      <View style={Boolean(bottom) && { backgroundColor: colors.surface }}>
+        {bottom && <BottomBar>{bottom}</BottomBar>}
         <BottomSpace />
       </View>
     </View>
@@ -64,20 +52,63 @@ export function ActionBar({ children }: { children: ReactNode }): ReactNode {
   return <View style={styles.action}>{children}</View>;
 }
 
-interface FormScreenProps extends Pick<ScreenProps, 'title' | 'headerActions' | 'children'> {
+interface FormScreenProps extends Pick<ScreenProps, 'title' | 'children'> {
   /** The screen's main button, which stays in reach. */
   action?: ReactNode;
 }
 
-/** A screen of fields and sections that scrolls. */
-export function FormScreen({ action, children, ...screen }: FormScreenProps): ReactNode {
+/** A screen of fields and sections. It scrolls the field in use clear of the keyboard and of the main button. */
+export function FormScreen({ title, action, children }: FormScreenProps): ReactNode {
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const sides = useSafeSides();
+  const [actionHeight, setActionHeight] = useState(0);
+  useHeader(title);
+
   return (
-    <Screen {...screen} bottom={action && <ActionBar>{action}</ActionBar>}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.column, styles.form]}>
-        {children}
-      </ScrollView>
-    </Screen>
+    <View style={[styles.fill, { backgroundColor: colors.background }]}>
+      <KeyboardAwareScrollView
+        bottomOffset={actionHeight + ROOM_UNDER_CARET}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[sides, !action && { paddingBottom: bottom }]}
+      >
+        <View style={[styles.column, styles.form]}>{children}</View>
+      </KeyboardAwareScrollView>
+      {action && (
+        <KeyboardStickyView
+          offset={{ opened: bottom }}
+          style={{ paddingBottom: bottom, backgroundColor: colors.surface }}
+        >
+          <BottomBar onLayout={({ nativeEvent }) => setActionHeight(nativeEvent.layout.height)}>
+            <ActionBar>{action}</ActionBar>
+          </BottomBar>
+        </KeyboardStickyView>
+      )}
+    </View>
   );
+}
+
+function BottomBar({ onLayout, children }: Pick<ViewProps, 'onLayout' | 'children'>): ReactNode {
+  const { colors } = useTheme();
+  const sides = useSafeSides();
+  return (
+    <View onLayout={onLayout} style={[styles.bar, sides, { borderColor: colors.line }]}>
+      <View style={styles.column}>{children}</View>
+    </View>
+  );
+}
+
+function useHeader(title: string, actions?: ReactNode): void {
+  const navigation = useNavigation();
+  useLayoutEffect(() => {
+    const headerRight = actions ? () => <View style={styles.headerActions}>{actions}</View> : undefined;
+    navigation.setOptions({ title, headerRight });
+  }, [navigation, title, actions]);
+}
+
+function useSafeSides(): ViewStyle {
+  const { left, right } = useSafeAreaInsets();
+  return { paddingLeft: left, paddingRight: right };
 }
 
 const styles = StyleSheet.create({

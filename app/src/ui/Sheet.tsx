@@ -2,7 +2,8 @@ import { Portal } from '@gorhom/portal';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,11 +11,13 @@ import { create } from 'zustand';
 import { BottomSpace } from './BottomSpace';
 import { IconButton } from './Button';
 import { Text } from './Text';
-import { MAX_CONTENT_WIDTH, radius, space, useTheme } from './theme';
-import { useBackButton } from './use-back-button';
+import { MAX_BAR_TEXT_SCALE, MAX_CONTENT_WIDTH, radius, space, useTheme } from './theme';
+import { useBackButtonOnAnyScreen } from './use-back-button';
 
 const RISE_MS = 180;
 const RISE_POINTS = 80;
+
+const CLOSING_PULL_POINTS = 80;
 
 interface SheetProps {
   title: string;
@@ -22,6 +25,8 @@ interface SheetProps {
   onClose?: () => void;
   /** The content is a list that scrolls by itself, so the sheet takes its full height. */
   holdsList?: boolean;
+  /** The user types or draws in it, so a tap beside it only puts the keyboard away. */
+  holdsInput?: boolean;
   children: ReactNode;
 }
 
@@ -43,7 +48,7 @@ export function Sheet(props: SheetProps): ReactNode {
     return () => useOpenSheets.setState(({ count }) => ({ count: count - 1 }));
   }, []);
 
-  useBackButton(() => props.onClose?.());
+  useBackButtonOnAnyScreen(() => props.onClose?.());
 
   return (
     <Portal>
@@ -57,14 +62,29 @@ export function SheetRows({ children }: { children: ReactNode }): ReactNode {
   return <View style={styles.rows}>{children}</View>;
 }
 
-function Panel({ title, onClose, holdsList, children }: SheetProps): ReactNode {
+function Panel({ title, onClose, holdsList, holdsInput, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { top } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
   const shown = useSharedValue(0);
+  const pulled = useSharedValue(0);
   useEffect(() => shown.set(withTiming(1, { duration: RISE_MS })), [shown]);
   const fading = useAnimatedStyle(() => ({ opacity: shown.value }));
-  const rising = useAnimatedStyle(() => ({ transform: [{ translateY: (1 - shown.value) * RISE_POINTS }] }));
+  const rising = useAnimatedStyle(() => ({
+    transform: [{ translateY: (1 - shown.value) * RISE_POINTS + pulled.value }],
+  }));
+  useEffect(() => void AccessibilityInfo.announceForAccessibility(title), [title]);
+
+  const pull = Gesture.Pan()
+    .withTestId('sheet')
+    .enabled(onClose !== undefined)
+    .runOnJS(true)
+    .activeOffsetY(space.s)
+    .onUpdate(({ translationY }) => pulled.set(Math.max(0, translationY)))
+    .onEnd(({ translationY }) => {
+      if (translationY > CLOSING_PULL_POINTS) onClose?.();
+      pulled.set(withTiming(0, { duration: RISE_MS }));
+    });
 
   return (
     <Animated.View
@@ -73,22 +93,41 @@ function Panel({ title, onClose, holdsList, children }: SheetProps): ReactNode {
       style={[
         StyleSheet.absoluteFill,
         styles.layer,
-        { paddingTop: top + space.xxl, backgroundColor: colors.scrim },
+        {
+          paddingTop: top + space.xxl,
+          paddingLeft: left,
+          paddingRight: right,
+          backgroundColor: colors.scrim,
+        },
         fading,
       ]}
     >
-      <Pressable accessible={false} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <Pressable
+        testID="beside-sheet"
+        accessible={false}
+        onPress={holdsInput ? () => void KeyboardController.dismiss() : onClose}
+        style={StyleSheet.absoluteFill}
+      />
       <Animated.View
         role="dialog"
         aria-label={title}
         style={[styles.panel, holdsList && styles.tall, { backgroundColor: colors.surface }, rising]}
       >
-        <View style={styles.header}>
-          <Text variant="heading" role="heading" numberOfLines={2} style={styles.title}>
-            {title}
-          </Text>
-          {onClose && <IconButton icon={X} label={t('close')} onPress={onClose} />}
-        </View>
+        <GestureDetector gesture={pull}>
+          <View style={styles.header}>
+            {onClose && <View style={[styles.grabber, { backgroundColor: colors.line }]} />}
+            <Text
+              variant="heading"
+              role="heading"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+              style={styles.title}
+            >
+              {title}
+            </Text>
+            {onClose && <IconButton icon={X} label={t('close')} onPress={onClose} />}
+          </View>
+        </GestureDetector>
         {holdsList ? (
           children
         ) : (
@@ -115,11 +154,22 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 56,
+    minHeight: 60,
+    paddingTop: space.m,
+    paddingBottom: space.xs,
     paddingLeft: space.l,
     paddingRight: space.xs,
   },
-  title: { flex: 1, paddingVertical: space.s },
+  grabber: {
+    position: 'absolute',
+    top: 6,
+    left: '50%',
+    width: 36,
+    height: 4,
+    marginLeft: -18,
+    borderRadius: 2,
+  },
+  title: { flex: 1, marginVertical: space.xs },
   content: { gap: space.l, paddingHorizontal: space.l, paddingBottom: space.l },
   rows: { marginHorizontal: -space.l },
 });

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode, type Ref } from 'react';
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { AccessibilityInfo, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { Text } from './Text';
 import { radius, space, typography, useTheme } from './theme';
 
@@ -8,16 +8,24 @@ export interface TextFieldProps extends TextInputProps {
   label: string;
   hint?: string;
   error?: string;
+  ref?: Ref<TextInput>;
 }
 
 export function TextField({ label, hint, error, style, ...input }: TextFieldProps): ReactNode {
   const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const edge = isFocused ? colors.accent : colors.line;
   const look = {
     color: colors.text,
     backgroundColor: colors.surface,
-    borderColor: error ? colors.danger : colors.line,
+    borderColor: error ? colors.danger : edge,
   };
   const note = error ?? hint;
+
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
+
   return (
     <View style={styles.field}>
       <Text variant="detail" color="mutedText" aria-hidden>
@@ -25,17 +33,21 @@ export function TextField({ label, hint, error, style, ...input }: TextFieldProp
       </Text>
       <TextInput
         aria-label={label}
+        accessibilityHint={note}
         placeholderTextColor={colors.mutedText}
         {...input}
+        onFocus={(event) => {
+          setIsFocused(true);
+          input.onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          input.onBlur?.(event);
+        }}
         style={[styles.input, input.multiline && styles.multiline, look, style]}
       />
       {note !== undefined && (
-        <Text
-          variant="detail"
-          color={error ? 'danger' : 'mutedText'}
-          role={error ? 'alert' : undefined}
-          aria-live="polite"
-        >
+        <Text variant="detail" color={error ? 'danger' : 'mutedText'} role={error ? 'alert' : undefined}>
           {note}
         </Text>
       )}
@@ -48,7 +60,7 @@ interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFie
   name: FieldPathByValue<Values, string | undefined>;
 }
 
-/** A text field that takes its value and its error from a react-hook-form. */
+/** A text field that takes its value and its error from a react-hook-form, and the focus if it is wrong. */
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
@@ -58,6 +70,7 @@ export function FormTextField<Values extends FieldValues, Output>({
   return (
     <TextField
       {...props}
+      ref={field.ref}
       value={field.value}
       onChangeText={field.onChange}
       onBlur={field.onBlur}

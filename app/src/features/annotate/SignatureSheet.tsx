@@ -50,7 +50,7 @@ export function SignatureSheet({ onPick, onClose }: SignatureSheetProps): ReactN
   if (isPending) return null;
   if (wantsNew || signatures.length === 0) {
     return (
-      <Sheet title={t('annotate.signatures.pad')} onClose={onClose}>
+      <Sheet title={t('annotate.signatures.pad')} onClose={onClose} holdsInput>
         <SignaturePad onSave={(svgPath) => attempt(() => saveAndPick(svgPath))} />
       </Sheet>
     );

@@ -8,6 +8,7 @@ import { planAiJob } from '../../ai/ai-job';
 import { askAi } from '../../ai/ask-ai';
 import { useKeptResult } from '../../ai/use-kept-result';
 import { WhatIsSent } from '../../ai/WhatIsSent';
+import { useDiscardQuestion } from '../../editing/use-discard-question';
 import { useLocale } from '../../i18n/use-locale';
 import { useFolio } from '../../shell/folio-context';
 import type { ScreenProps } from '../../shell/routes';
@@ -34,7 +35,9 @@ export function DiagramScreen({ route: { params }, navigation }: ScreenProps<'Di
     resolver: yupResolver(rules),
     defaultValues: { text: params.selection?.text ?? '' },
   });
-  const job = planAiJob('diagram', [form.watch('text').trim()], () => ({ type }));
+  const text = form.watch('text');
+  const job = planAiJob('diagram', [text.trim()], () => ({ type }));
+  useDiscardQuestion(form.formState.isDirty, { title: t('editing.discardText') });
 
   const generate = form.handleSubmit(() =>
     askAi(folio, {
@@ -43,6 +46,7 @@ export function DiagramScreen({ route: { params }, navigation }: ScreenProps<'Di
       inputs: document ? [document] : [],
       keep: async ([diagram]) => {
         if (!diagram) return;
+        form.resetField('text', { defaultValue: text });
         navigation.navigate('DiagramPreview', { ...params, diagram });
         await keep({ diagram, selection: params.selection });
       },

@@ -1,10 +1,9 @@
 import type { Crop } from '@folio/contract/engine/detect';
 import type { IdKind } from '@folio/contract/engine/scan-id';
-import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDiscardQuestion } from '../../editing/use-discard-question';
 import { useFolio } from '../../shell/folio-context';
-import { useAppNavigation } from '../../shell/routes';
 import { TextButton } from '../../ui/Button';
 import { Segments } from '../../ui/Choices';
 import { CameraScreen, CornersScreen } from '../scanner';
@@ -27,7 +26,10 @@ export function IdCopyScreen(): ReactNode {
   const [wasBackOffered, setWasBackOffered] = useState(false);
   const copy = useSides(kind);
   const { front } = copy.sides;
-  useDiscardQuestion(front !== undefined && (step === undefined || step.task === 'photo'));
+  useDiscardQuestion(front !== undefined && (step === undefined || step.task === 'photo'), {
+    title: t('idCopy.leaveTitle'),
+    message: t('idCopy.leaveMessage'),
+  });
 
   function endStep(): void {
     setStep(kind === 'card' && !wasBackOffered ? { task: 'photo', name: 'back' } : undefined);
@@ -93,24 +95,5 @@ export function IdCopyScreen(): ReactNode {
         front && <TextButton label={t(side ? 'cancel' : 'idCopy.skip')} disabled={isBusy} onPress={endStep} />
       }
     />
-  );
-}
-
-function useDiscardQuestion(hasPhotos: boolean): void {
-  const { confirm, attempt, t } = useFolio();
-  const navigation = useAppNavigation();
-  const askToDiscard = (): Promise<boolean> =>
-    confirm({
-      title: t('idCopy.leaveTitle'),
-      message: t('idCopy.leaveMessage'),
-      action: t('editing.discard'),
-      isDestructive: true,
-    });
-
-  usePreventRemove(hasPhotos, ({ data: { action } }) =>
-    attempt(async () => {
-      const opensSavedCopy = action.type === 'RESET';
-      if (opensSavedCopy || (await askToDiscard())) navigation.dispatch(action);
-    }),
   );
 }

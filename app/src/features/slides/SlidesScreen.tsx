@@ -9,6 +9,7 @@ import { planAiJob } from '../../ai/ai-job';
 import { askAi } from '../../ai/ask-ai';
 import { useKeptResult } from '../../ai/use-kept-result';
 import { WhatIsSent } from '../../ai/WhatIsSent';
+import { useDiscardQuestion } from '../../editing/use-discard-question';
 import { useLocale } from '../../i18n/use-locale';
 import { useFolio } from '../../shell/folio-context';
 import type { ScreenProps } from '../../shell/routes';
@@ -49,6 +50,8 @@ export function SlidesScreen({ navigation }: ScreenProps<'Slides'>): ReactNode {
   const { topic, pages, theme } = form.watch();
   const job = planAiJob('slides', [topic.trim()], () => ({ pages, language }));
 
+  useDiscardQuestion(form.formState.dirtyFields.topic === true, { title: t('editing.discardText') });
+
   const generate = form.handleSubmit(async () => {
     const hasOutline = await askAi(folio, {
       job,
@@ -56,7 +59,9 @@ export function SlidesScreen({ navigation }: ScreenProps<'Slides'>): ReactNode {
       inputs: [],
       keep: (results) => kept.keep({ slides: results.flatMap(({ slides }) => slides), theme }),
     });
-    if (hasOutline) navigation.navigate('SlidesOutline');
+    if (!hasOutline) return;
+    form.resetField('topic', { defaultValue: topic });
+    navigation.navigate('SlidesOutline');
   });
 
   return (

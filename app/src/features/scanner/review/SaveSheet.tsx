@@ -23,7 +23,7 @@ export function SaveSheet({ onClose }: { onClose: () => void }): ReactNode {
   }
 
   return (
-    <Sheet title={t('scanner.saveTitle', { count: pages.length })} onClose={onClose}>
+    <Sheet title={t('scanner.saveTitle', { count: pages.length })} onClose={onClose} holdsInput>
       <SaveForm onSave={save} />
     </Sheet>
   );
