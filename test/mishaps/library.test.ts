@@ -1,7 +1,7 @@
 import { EditingSession } from '@folio/app/src/editing/editing-session';
 import { addSignature } from '@folio/app/src/features/annotate/signatures';
 import { importLibrary } from '@folio/app/src/features/archive/library-archive';
-import { importAll } from '@folio/app/src/features/library/import-all';
+import { importAll } from '@folio/app/src/documents/import-all';
 import { wordEditorEngine } from '@folio/contract/engine/word-editor';
 import {
   afterEachDeath,

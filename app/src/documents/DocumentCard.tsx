@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
-import type { Document } from './document';
-import { Thumbnail } from './Thumbnail';
 import { formatSize } from '../i18n/format';
 import { useLocale } from '../i18n/use-locale';
 import { Text } from '../ui/Text';
 import { radius, space, useTheme } from '../ui/theme';
+import type { Document } from './document';
+import { DocumentFacts } from './DocumentFacts';
+import { Thumbnail } from './Thumbnail';
 
 interface DocumentCardProps extends AccessibilityProps {
   document: Document;
@@ -24,12 +25,8 @@ export function DocumentCard({
   const { t } = useTranslation();
   const { locale } = useLocale();
   const { colors } = useTheme();
-  const { name, extension, pageCount, sizeBytes } = document;
-  const facts = [
-    extension.toUpperCase(),
-    pageCount && t('pdfTools.pages', { count: pageCount }),
-    formatSize(sizeBytes, locale),
-  ];
+  const { name, pageCount, sizeBytes } = document;
+  const pages = pageCount ? [t('pageCount', { count: pageCount })] : [];
   return (
     <View style={[styles.card, { backgroundColor: colors.surface }]}>
       {leading}
@@ -37,9 +34,7 @@ export function DocumentCard({
         <Thumbnail document={document} />
         <View style={styles.fill}>
           <Text numberOfLines={2}>{name}</Text>
-          <Text variant="detail" color="mutedText">
-            {facts.filter(Boolean).join(' · ')}
-          </Text>
+          <DocumentFacts document={document} facts={[...pages, formatSize(sizeBytes, locale)]} />
         </View>
       </View>
       <View style={styles.trailing}>{trailing}</View>

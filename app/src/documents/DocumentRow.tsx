@@ -8,9 +8,10 @@ import { useLocale } from '../i18n/use-locale';
 import { Icon, type IconShape } from '../ui/Icon';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
-import { space } from '../ui/theme';
+import { space, useTheme } from '../ui/theme';
 import { Tick } from '../ui/Tick';
 import type { Document } from './document';
+import { DocumentFacts } from './DocumentFacts';
 import { Thumbnail } from './Thumbnail';
 
 interface DocumentRowProps {
@@ -34,6 +35,7 @@ export function DocumentRow({
 }: DocumentRowProps): ReactNode {
   const { t } = useTranslation();
   const { locale } = useLocale();
+  const { colors } = useTheme();
   const isChoosing = isSelected !== undefined;
   return (
     <View style={styles.row}>
@@ -42,24 +44,23 @@ export function DocumentRow({
         feedback="fill"
         role={isChoosing ? 'checkbox' : 'button'}
         aria-checked={isSelected}
-        style={styles.main}
+        style={[styles.main, trailing !== undefined && styles.besideControl]}
       >
         {isChoosing && <Tick isOn={isSelected} />}
         <Thumbnail document={document} />
         <View style={styles.texts}>
-          <Text numberOfLines={2}>{document.name}</Text>
-          <Text variant="detail" color="mutedText">
-            <Text variant="detail" color={document.format} style={styles.format}>
-              {document.extension.toUpperCase()}
-            </Text>
-            {` · ${formatSize(document.sizeBytes, locale)} · ${formatDay(new Date(document.modifiedAt), locale)}`}
-          </Text>
+          <Text numberOfLines={3}>{document.name}</Text>
+          <DocumentFacts
+            document={document}
+            facts={[formatSize(document.sizeBytes, locale), formatDay(new Date(document.modifiedAt), locale)]}
+          />
           {document.encrypted && <Mark icon={Lock} label={t('protected')} />}
           {document.aiGenerated && <Mark icon={Sparkles} label={t('aiGenerated')} />}
           {children}
         </View>
       </Tappable>
       {trailing}
+      <View style={[styles.divider, { backgroundColor: colors.line }]} />
     </View>
   );
 }
@@ -85,7 +86,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.l,
     paddingVertical: space.s,
   },
+  besideControl: { paddingRight: 0 },
   texts: { flex: 1, gap: 2 },
-  format: { fontWeight: '600' },
+  divider: {
+    position: 'absolute',
+    left: space.l,
+    right: space.l,
+    bottom: 0,
+    height: StyleSheet.hairlineWidth,
+  },
   mark: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

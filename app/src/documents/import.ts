@@ -1,14 +1,14 @@
 import { documentEngine } from '@folio/contract/engine/document';
 import { inputFile, type WrittenDocument } from '@folio/contract/engine/files';
 import { FolioError } from '@folio/contract/errors';
-import { MAX_FILE_BYTES } from '@folio/contract/formats';
+import { formatOf, MAX_FILE_BYTES } from '@folio/contract/formats';
 import type { IncomingFile } from '../services/exchange';
 import type { Folio } from '../shell/folio';
 import type { Document } from './document';
 import { nameWithoutExtension } from './names';
 
 /** Copies a file from outside into `folder` and finds out what it is. A HEIC photo becomes a JPEG. */
-export async function takeIn(
+async function takeIn(
   { services, storage, jobPage }: Folio,
   incoming: IncomingFile,
   folder: string,
@@ -28,6 +28,13 @@ export async function takeIn(
   await services.inbox.convertToJpeg(path, `${path}.jpg`);
   await storage.files.remove(path);
   return { path: `${path}.jpg`, extension: 'jpg', encrypted: false, pageCount: 1 };
+}
+
+/** Like `takeIn`, for where only a picture will do. Gives its path. */
+export async function takeInPhoto(folio: Folio, incoming: IncomingFile, folder: string): Promise<string> {
+  const file = await takeIn(folio, incoming, folder);
+  if (formatOf(file) !== 'image') throw new FolioError('notAPhoto');
+  return file.path;
 }
 
 export function importFile(folio: Folio, incoming: IncomingFile): Promise<Document> {

@@ -9,6 +9,12 @@ export function useDocuments(): Document[] {
   return useMemo(() => documents.filter((document) => !document.deletedAt), [documents]);
 }
 
+/** In the order of `ids`, without those that have been deleted. */
+export function useDocumentsWithIds(ids: string[]): Document[] {
+  const all = useDocuments();
+  return ids.flatMap((id) => all.find((document) => document.id === id) ?? []);
+}
+
 /** The Document that a screen was opened for. If it is deleted meanwhile, the screen keeps what it last saw. */
 export function useDocument(id: string): Document {
   const { library } = useFolio();

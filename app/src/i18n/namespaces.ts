@@ -6,6 +6,7 @@ export { convert } from './strings/convert';
 export { diagram } from './strings/diagram';
 export { errors } from './strings/errors';
 export { finalCheck } from './strings/final-check';
+export { formatting } from './strings/formatting';
 export { general } from './strings/general';
 export { idCopy } from './strings/id-copy';
 export { languageNames } from './strings/language-names';

@@ -16,7 +16,7 @@ import { radius, space, TOUCH_TARGET, typography, useTheme } from './theme';
 
 interface SearchFieldProps extends Pick<
   TextInputProps,
-  'autoFocus' | 'onSubmitEditing' | 'submitBehavior' | 'maxFontSizeMultiplier'
+  'autoFocus' | 'placeholder' | 'onSubmitEditing' | 'submitBehavior' | 'maxFontSizeMultiplier'
 > {
   label: string;
   hasIcon?: boolean;
@@ -42,7 +42,7 @@ export function SearchField({
       <TextInput
         {...input}
         aria-label={label}
-        placeholder={label}
+        placeholder={input.placeholder ?? label}
         placeholderTextColor={colors.mutedText}
         autoCapitalize="none"
         autoCorrect={false}

@@ -1,39 +1,40 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type AccessibilityProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, type AccessibilityProps } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
+import { Text } from './Text';
 import { space } from './theme';
+
+const LEAST_PAGE_WIDTH = 115;
 
 interface SortableGridProps<Item> {
   items: Item[];
   keyOf: (item: Item) => string;
-  columns: number;
+  /** `pages` puts as many side by side as fit. */
+  layout: 'rows' | 'pages';
   /** Spread `moves` on the item's control: with them, a screen reader moves it without dragging. */
   renderItem: (item: Item, index: number, moves: AccessibilityProps) => ReactElement;
   onMove: (from: number, to: number) => void;
   header?: ReactNode;
+  /** Says how to drag. */
+  hint?: string;
   footer?: ReactNode;
-}
-
-/** `items` with one of them in another place. */
-export function moved<Item>(items: Item[], from: number, to: number): Item[] {
-  const result = [...items];
-  result.splice(to, 0, ...result.splice(from, 1));
-  return result;
 }
 
 /** A scrolling grid whose items are held and dragged into order. It draws all of them, so keep to some dozens. */
 export function SortableGrid<Item>({
   items,
   keyOf,
-  columns,
+  layout,
   renderItem,
   onMove,
   header,
+  hint,
   footer,
 }: SortableGridProps<Item>): ReactNode {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
   const scroller = useAnimatedRef<Animated.ScrollView>();
 
   const movesOf = (index: number): AccessibilityProps => ({
@@ -48,10 +49,15 @@ export function SortableGrid<Item>({
   return (
     <Animated.ScrollView ref={scroller} contentContainerStyle={styles.content}>
       {header}
+      {hint !== undefined && (
+        <Text variant="detail" color="mutedText">
+          {hint}
+        </Text>
+      )}
       <Sortable.Grid
         data={items}
         keyExtractor={keyOf}
-        columns={columns}
+        columns={layout === 'rows' ? 1 : Math.floor(width / LEAST_PAGE_WIDTH)}
         rowGap={space.s}
         columnGap={space.s}
         activeItemScale={1.03}

@@ -53,7 +53,7 @@ export function ColorChoice({ colors, ...choice }: ColorChoiceProps): ReactNode 
   const options = named.map(([name, color]) => ({
     value: color,
     color,
-    label: t(`annotate.colors.${name}`),
+    label: t(`formatting.colors.${name}`),
   }));
   return <Swatches label={t('annotate.color')} options={options} {...choice} />;
 }

@@ -3,12 +3,13 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { Document } from '../../documents/document';
 import { useFolio } from '../../shell/folio-context';
+import { toggled } from '../../ui/list-edits';
 
 export interface SheetChoice {
   all: SheetToExport[];
   /** Nothing until the workbook has been read, and for other formats. */
   chosen: SheetToExport[] | undefined;
-  choose: (name: string, isChosen: boolean) => void;
+  toggle: (name: string) => void;
   error: Error | null;
 }
 
@@ -26,8 +27,7 @@ export function useSheets(document: Document): SheetChoice {
   return {
     all: data ?? [],
     chosen: data?.filter(({ name }) => !leftOut.includes(name)),
-    choose: (name, isChosen) =>
-      setLeftOut((names) => (isChosen ? names.filter((other) => other !== name) : [...names, name])),
+    toggle: (name) => setLeftOut((names) => toggled(names, name)),
     error,
   };
 }

@@ -12,6 +12,7 @@ import { Empty } from '../../ui/States';
 import { Text } from '../../ui/Text';
 import { BackupNote } from './BackupNote';
 import { DocumentMenu } from './DocumentMenu';
+import { useColumns } from './use-columns';
 import type { TextMatches } from './use-search';
 import type { Selection } from './use-selection';
 import { useSnippet } from './use-snippet';
@@ -26,6 +27,7 @@ export function DocumentList({
   matches?: TextMatches;
 }): ReactNode {
   const { t } = useTranslation();
+  const columns = useColumns();
   const [menuFor, setMenuFor] = useState<Document>();
 
   function row(document: Document): ReactElement {
@@ -47,6 +49,7 @@ export function DocumentList({
     <>
       <FlashList
         data={documents}
+        numColumns={columns}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => row(item)}
         ListHeaderComponent={matches ? undefined : BackupNote}

@@ -3,6 +3,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 import { useDocuments } from '../../documents/use-documents';
 import { useFolio } from '../../shell/folio-context';
@@ -34,6 +35,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactNode
   const { shown, matches, isSearching, caveat } = useSearch(documents, filter);
   const selection = useSelection(documents);
   const commands = useLibraryCommands();
+  const isTyping = useKeyboardState(({ isVisible }) => isVisible);
 
   function content(): ReactNode {
     if (loading.isError) return <Failed error={loading.error} onRetry={() => void loading.refetch()} />;
@@ -78,7 +80,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactNode
           },
           ...commands.header,
         ].map((command) => <IconButton key={command.label} {...command} />),
-        bottom: <Toolbar commands={commands.toolbar} />,
+        bottom: !isTyping && <Toolbar commands={commands.toolbar} />,
       };
 
   return (

@@ -8,16 +8,18 @@ import type { Document } from '../../documents/document';
 import { DocumentRow } from '../../documents/DocumentRow';
 import { DAYS_IN_TRASH, daysUntilGone } from '../../documents/trash';
 import { useFolio } from '../../shell/folio-context';
-import { Button } from '../../ui/Button';
+import { Button, IconButton } from '../../ui/Button';
 import { CommandSheet } from '../../ui/CommandSheet';
 import { ActionBar, Screen } from '../../ui/Screen';
 import { Empty } from '../../ui/States';
 import { Text } from '../../ui/Text';
+import { useColumns } from './use-columns';
 
 export function RecentlyDeletedScreen(): ReactNode {
   const { t } = useTranslation();
   const { library, confirm, attempt } = useFolio();
   const deleted = useStore(library.state).documents.filter((document) => document.deletedAt);
+  const columns = useColumns();
   const [menuFor, setMenuFor] = useState<Document>();
 
   const deleteForGood = (documents: Document[]): void =>
@@ -58,9 +60,20 @@ export function RecentlyDeletedScreen(): ReactNode {
     >
       <FlashList
         data={deleted}
+        numColumns={columns}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
-          <DocumentRow document={item} onPress={() => setMenuFor(item)}>
+          <DocumentRow
+            document={item}
+            onPress={() => setMenuFor(item)}
+            trailing={
+              <IconButton
+                icon={RotateCcw}
+                label={t('library.trash.restoreNamed', { name: item.name })}
+                onPress={() => attempt(() => library.restore(item))}
+              />
+            }
+          >
             <Text variant="caption" color="warning">
               {t('library.trash.daysLeft', { count: Math.max(0, daysUntilGone(item, new Date())) })}
             </Text>

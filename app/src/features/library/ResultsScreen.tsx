@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDocuments } from '../../documents/use-documents';
+import { useDocumentsWithIds } from '../../documents/use-documents';
 import type { ScreenProps } from '../../shell/routes';
 import { Screen } from '../../ui/Screen';
 import { DocumentList } from './DocumentList';
@@ -8,9 +8,7 @@ import { DocumentList } from './DocumentList';
 /** The Documents of a job that made several. */
 export function ResultsScreen({ route }: ScreenProps<'Results'>): ReactNode {
   const { t } = useTranslation();
-  const results = useDocuments()
-    .filter(({ id }) => route.params.documentIds.includes(id))
-    .reverse();
+  const results = useDocumentsWithIds(route.params.documentIds);
   return (
     <Screen title={t('library.results', { count: results.length })} ground="surface">
       <DocumentList documents={results} />

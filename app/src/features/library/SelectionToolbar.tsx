@@ -27,6 +27,7 @@ export function SelectionToolbar({
   const { t } = useTranslation();
   const offer = useOffer();
   const { documents } = selection;
+  const hasAll = shown.length > 0 && shown.every(selection.has);
   const actions = [...useFolio().features.flatMap((feature) => feature.selectionActions ?? []), moveToTrash];
 
   const commands = actions.map((action) => {
@@ -44,7 +45,12 @@ export function SelectionToolbar({
   return (
     <Toolbar
       commands={[
-        { icon: CheckCheck, label: t('library.selectAll'), onPress: () => selection.set(shown) },
+        {
+          icon: CheckCheck,
+          label: t('library.selectAll'),
+          isOn: hasAll,
+          onPress: () => selection.set(hasAll ? [] : shown),
+        },
         ...commands,
       ]}
     />

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
+import { importAll } from '../../documents/import-all';
 import type { IncomingFile } from '../../services/exchange';
 import { useFolio } from '../../shell/folio-context';
 import { useAppNavigation } from '../../shell/routes';
-import { importAll } from './import-all';
 
 /** Imports what other apps hand over, and returns a function that imports from a picker. A single file opens at once. */
 export function useImport(): (pick: () => Promise<IncomingFile[]>) => void {
@@ -10,7 +10,6 @@ export function useImport(): (pick: () => Promise<IncomingFile[]>) => void {
   const navigation = useAppNavigation();
 
   async function receive(files: IncomingFile[]): Promise<void> {
-    if (files.length === 0) return;
     const [document] = await importAll(folio, files);
     if (document && files.length === 1) navigation.push('Viewer', { documentId: document.id });
   }

@@ -43,9 +43,15 @@ export function useLibraryCommands(): LibraryCommands {
 
   const firstSteps = [
     ...menu(Download, t('library.import'), [
-      { icon: Folder, label: t('library.fromFiles'), onPress: () => importFrom(services.inbox.pickFiles) },
+      {
+        icon: Folder,
+        badge: 'accent',
+        label: t('library.fromFiles'),
+        onPress: () => importFrom(services.inbox.pickFiles),
+      },
       {
         icon: Images,
+        badge: 'accent',
         label: t('library.fromPhotos'),
         onPress: () => importFrom(() => services.inbox.pickPhotos({ several: true })),
       },

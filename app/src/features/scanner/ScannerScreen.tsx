@@ -23,7 +23,7 @@ export function ScannerScreen({ navigation }: ScreenProps<'Scanner'>): ReactNode
             {t('scanner.review')}
           </Text>
           <Text variant="caption" color="mutedText" aria-live="polite" numberOfLines={1} adjustsFontSizeToFit>
-            {t('scanner.pageCount', { count: pages.length })}
+            {t('pageCount', { count: pages.length })}
           </Text>
         </View>
       </Tappable>

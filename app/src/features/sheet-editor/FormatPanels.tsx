@@ -79,7 +79,7 @@ export function FontPanel({ workbench }: PanelProps): ReactNode {
   const fonts = FONTS.includes(now.fontName) ? FONTS : [now.fontName, ...FONTS];
   const emphases = EMPHASES.map(([name, icon]) => ({
     icon,
-    label: t(`sheetEditor.${name}`),
+    label: t(`formatting.switches.${name}`),
     isOn: now[name],
     onPress: () => format({ [name]: !now[name] }),
   }));
@@ -87,13 +87,13 @@ export function FontPanel({ workbench }: PanelProps): ReactNode {
     <>
       <ButtonRow commands={emphases} />
       <Chips
-        label={t('sheetEditor.font')}
+        label={t('formatting.font')}
         options={fonts.map((name) => ({ label: name, value: name }))}
         value={now.fontName}
         onChange={(fontName) => format({ fontName })}
       />
       <StepperRow
-        label={t('sheetEditor.size')}
+        label={t('formatting.size')}
         steps={FONT_SIZES}
         value={now.fontSize}
         valueText={now.fontSize.toLocaleString(locale)}
@@ -111,7 +111,7 @@ export function CellPanel({ workbench }: PanelProps): ReactNode {
   const alignments = [
     ...HORIZONTAL.map(([side, icon]) => ({
       icon,
-      label: t(`sheetEditor.horizontal.${side}`),
+      label: t(`formatting.alignments.${side}`),
       isOn: now.horizontal === side,
       onPress: () => format({ horizontal: now.horizontal === side ? 'general' : side }),
     })),
@@ -200,11 +200,11 @@ export function NumberPanel({ workbench: { state, format } }: PanelProps): React
 
 function Colors({ of, workbench: { state, format } }: PanelProps & { of: keyof typeof PALETTES }): ReactNode {
   const { t } = useTranslation();
-  const label = t(`sheetEditor.${of}`);
+  const label = t(`formatting.${of}`);
   const options = PALETTES[of].map(([name, value]) => ({
     value,
     color: value,
-    label: t(`sheetEditor.colors.${name}`),
+    label: t(`formatting.colors.${name}`),
   }));
   return (
     <SwatchRow

@@ -16,7 +16,6 @@ import { IconButton } from '../../ui/Button';
 import { Chips } from '../../ui/Choices';
 import { FindBar } from '../../ui/FindBar';
 import { space } from '../../ui/theme';
-import { useBackButton } from '../../ui/use-back-button';
 import { isFormula } from './entry';
 import { FormulaBar } from './FormulaBar';
 import { SelectionSummary } from './SelectionSummary';
@@ -110,13 +109,8 @@ function Tabs({
 }
 
 function Find({ page, onClose }: { page: EnginePage; onClose: () => void }): ReactNode {
-  const { clear, ...find } = useFind(page, sheetEditorEngine);
-  function close(): void {
-    clear();
-    onClose();
-  }
-  useBackButton(close);
-  return <FindBar {...find} onClose={close} />;
+  const find = useFind(page, sheetEditorEngine);
+  return <FindBar {...find} onClose={onClose} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,9 +1,7 @@
-import { FolioError } from '@folio/contract/errors';
-import { formatOf } from '@folio/contract/formats';
 import { allowsSlideLogo } from '@folio/contract/relay/tiers';
 import { useQuery } from '@tanstack/react-query';
 import { useEntitlement } from '../../billing/use-entitlement';
-import { takeIn } from '../../documents/import';
+import { takeInPhoto } from '../../documents/import';
 import { useFolio } from '../../shell/folio-context';
 
 const FOLDER = 'logo';
@@ -34,7 +32,7 @@ export function useLogo(): Logo {
     const [photo] = await services.inbox.pickPhotos({ several: false });
     if (!photo) return;
     await storage.inScratch(async (folder) => {
-      if (formatOf(await takeIn(folio, photo, folder)) !== 'image') throw new FolioError('notAPhoto');
+      await takeInPhoto(folio, photo, folder);
       await storage.files.remove(FOLDER);
       await storage.files.move(folder, FOLDER);
     });

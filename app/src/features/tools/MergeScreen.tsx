@@ -1,33 +1,28 @@
 import { useMutation } from '@tanstack/react-query';
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Document } from '../../documents/document';
-import { DocumentCard } from '../../documents/DocumentCard';
+import { DocumentOrder } from '../../documents/DocumentOrder';
 import { DocumentPicker } from '../../documents/DocumentPicker';
-import { useDocuments } from '../../documents/use-documents';
+import { useDocumentsWithIds } from '../../documents/use-documents';
 import { useJob } from '../../jobs/use-job';
 import { useFolio } from '../../shell/folio-context';
 import type { ScreenProps } from '../../shell/routes';
 import { Button, IconButton } from '../../ui/Button';
-import { Icon } from '../../ui/Icon';
+import { toggled } from '../../ui/list-edits';
 import { Notice } from '../../ui/Notice';
 import { ActionBar, Screen } from '../../ui/Screen';
-import { moved, SortableGrid } from '../../ui/SortableGrid';
-import { Text } from '../../ui/Text';
 import { mergeObstacle, prepareMerge } from './merge';
-import { toggled } from './page-order';
 
 export function MergeScreen({ route }: ScreenProps<'Merge'>): ReactNode {
   const { t } = useTranslation();
   const folio = useFolio();
   const run = useJob();
-  const all = useDocuments();
   const [ids, setIds] = useState(route.params.documentIds);
   const [isPicking, setIsPicking] = useState(ids.length === 1);
-  const documents = ids.flatMap((id) => all.find((document) => document.id === id) ?? []);
+  const documents = useDocumentsWithIds(ids);
   const obstacle = mergeObstacle(t, documents);
   const toggle = ({ id }: Document): void => setIds((current) => toggled(current, id));
   const merge = useMutation({
@@ -50,11 +45,10 @@ export function MergeScreen({ route }: ScreenProps<'Merge'>): ReactNode {
         </ActionBar>
       }
     >
-      <SortableGrid
-        items={documents}
-        keyOf={({ id }) => id}
-        columns={1}
-        onMove={(from, to) => setIds(moved(documents, from, to).map(({ id }) => id))}
+      <DocumentOrder
+        documents={documents}
+        onChange={setIds}
+        hint={obstacle ? undefined : t('pdfTools.merge.hint')}
         header={
           obstacle ? <Notice kind="warning" message={obstacle} /> : <Explanations documents={documents} />
         }
@@ -66,18 +60,11 @@ export function MergeScreen({ route }: ScreenProps<'Merge'>): ReactNode {
             onPress={() => setIsPicking(true)}
           />
         }
-        renderItem={(document, _, moves) => (
-          <DocumentCard
-            {...moves}
-            document={document}
-            leading={<Icon shape={GripVertical} color="mutedText" />}
-            trailing={
-              <IconButton
-                icon={X}
-                label={t('pdfTools.merge.remove', { name: document.name })}
-                onPress={() => toggle(document)}
-              />
-            }
+        trailing={(document) => (
+          <IconButton
+            icon={X}
+            label={t('pdfTools.merge.remove', { name: document.name })}
+            onPress={() => toggle(document)}
           />
         )}
       />
@@ -103,9 +90,6 @@ function Explanations({ documents }: { documents: Document[] }): ReactNode {
       {firstProtected && (
         <Notice message={t('pdfTools.merge.takesPassword', { name: firstProtected.name })} />
       )}
-      <Text variant="detail" color="mutedText">
-        {t('pdfTools.merge.hint')}
-      </Text>
     </>
   );
 }

@@ -3,7 +3,6 @@ import { useMutation } from '@tanstack/react-query';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import type { Document } from '../../documents/document';
 import { useDocument } from '../../documents/use-documents';
 import { useLeaveGuard } from '../../editing/use-leave-guard';
@@ -12,18 +11,17 @@ import { useFolio } from '../../shell/folio-context';
 import { showResults, type ScreenProps } from '../../shell/routes';
 import { IconButton } from '../../ui/Button';
 import { Chips } from '../../ui/Choices';
+import { moved, toggled } from '../../ui/list-edits';
 import { SaveButton } from '../../ui/SaveButton';
 import { Screen } from '../../ui/Screen';
-import { moved, SortableGrid } from '../../ui/SortableGrid';
-import { Text } from '../../ui/Text';
-import { isOriginalOrder, originalOrder, toggled } from './page-order';
+import { SortableGrid } from '../../ui/SortableGrid';
+import { isOriginalOrder, originalOrder } from './page-order';
 import { PageTile } from './PageTile';
 import { runTool } from './run-tool';
 import { SortPagesToolbar } from './SortPagesToolbar';
 
 /** A grid that can be dragged draws all its tiles, so a long document is shown a section at a time. */
 const PAGES_PER_SECTION = 60;
-const LEAST_TILE_WIDTH = 115;
 
 function sectionsOf(pageCount: number): { value: number; label: string }[] {
   return Array.from({ length: Math.ceil(pageCount / PAGES_PER_SECTION) }, (_, index) => {
@@ -50,7 +48,6 @@ function saveOrder(folio: Folio, document: Document, pages: SortedPage[]): Promi
 export function SortPagesScreen({ route, navigation }: ScreenProps<'SortPages'>): ReactNode {
   const { t } = useTranslation();
   const folio = useFolio();
-  const { width } = useWindowDimensions();
   const document = useDocument(route.params.documentId);
   const { pageCount = 0 } = document;
   const [history, setHistory] = useState<SortedPage[][]>([]);
@@ -99,13 +96,9 @@ export function SortPagesScreen({ route, navigation }: ScreenProps<'SortPages'>)
         key={start}
         items={pages.slice(start, start + PAGES_PER_SECTION)}
         keyOf={({ page }) => String(page)}
-        columns={Math.floor(width / LEAST_TILE_WIDTH)}
+        layout="pages"
         onMove={(from, to) => change(moved(pages, start + from, start + to))}
-        header={
-          <Text variant="detail" color="mutedText">
-            {t('pdfTools.sortPages.hint')}
-          </Text>
-        }
+        hint={t('pdfTools.sortPages.hint')}
         renderItem={(item, index, moves) => (
           <PageTile
             {...item}

@@ -5,8 +5,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { number } from 'yup';
-import { PromptSheet } from '../../ui/PromptSheet';
+import { PageNumberSheet } from '../../ui/PageNumberSheet';
 import { Toolbar } from '../../ui/Toolbar';
 import { movedTo, rotated, without } from './page-order';
 
@@ -22,14 +21,6 @@ export function SortPagesToolbar({ pages, selected, onSelect, onChange }: SortPa
   const [isMoving, setIsMoving] = useState(false);
   const hasNone = selected.length === 0;
   const hasAll = selected.length === pages.length;
-
-  function moveTo(typed: string): string | undefined {
-    const isPosition = number().required().integer().min(1).max(pages.length).isValidSync(Number(typed));
-    if (!isPosition) return t('pdfTools.sortPages.badPosition', { last: pages.length });
-    onChange(movedTo(pages, selected, Number(typed)));
-    setIsMoving(false);
-    return undefined;
-  }
 
   function remove(): void {
     onChange(without(pages, selected));
@@ -68,14 +59,12 @@ export function SortPagesToolbar({ pages, selected, onSelect, onChange }: SortPa
         ]}
       />
       {isMoving && (
-        <PromptSheet
+        <PageNumberSheet
           title={t('pdfTools.sortPages.move')}
-          field={{
-            label: t('pdfTools.sortPages.position', { last: pages.length }),
-            keyboardType: 'number-pad',
-          }}
+          label={t('pdfTools.sortPages.position', { last: pages.length })}
           submitLabel={t('pdfTools.sortPages.move')}
-          onSubmit={moveTo}
+          pageCount={pages.length}
+          onSubmit={(position) => onChange(movedTo(pages, selected, position))}
           onClose={() => setIsMoving(false)}
         />
       )}

@@ -11,10 +11,6 @@ export function isOriginalOrder(pages: SortedPage[], pageCount: number): boolean
   );
 }
 
-export function toggled<Item>(items: Item[], item: Item): Item[] {
-  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
-}
-
 export function rotated(pages: SortedPage[], selected: number[]): SortedPage[] {
   return pages.map(({ page, turn }) => ({ page, turn: selected.includes(page) ? (turn + 90) % 360 : turn }));
 }

@@ -86,7 +86,7 @@ function Pair({
     <View style={styles.stack}>
       {startsPage && (
         <Text variant="detail" color="mutedText" role="heading">
-          {t('translate.pairs.page', { page })}
+          {t('page', { page })}
         </Text>
       )}
       <Card>

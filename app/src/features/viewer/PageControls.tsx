@@ -7,10 +7,10 @@ import { StyleSheet, View } from 'react-native';
 import type { Document } from '../../documents/document';
 import type { Command } from '../../ui/command';
 import { Icon } from '../../ui/Icon';
+import { PageNumberSheet } from '../../ui/PageNumberSheet';
 import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
 import { MAX_BAR_TEXT_SCALE, radius, space, useTheme } from '../../ui/theme';
-import { GoToPageSheet } from './GoToPageSheet';
 import { PagesSheet } from './PagesSheet';
 import type { Viewer } from './use-viewer';
 
@@ -47,7 +47,16 @@ export function PageControls({ document, viewer }: { document: Document; viewer:
           onClose={close}
         />
       )}
-      {sheet === 'number' && <GoToPageSheet pageCount={pageCount} onGo={viewer.goTo} onClose={close} />}
+      {sheet === 'number' && (
+        <PageNumberSheet
+          title={t('viewer.goToPage')}
+          label={t('viewer.pageNumber', { pageCount })}
+          submitLabel={t('open')}
+          pageCount={pageCount}
+          onSubmit={(page) => viewer.goTo({ page, offset: 0 })}
+          onClose={close}
+        />
+      )}
     </>
   );
 }

@@ -39,7 +39,7 @@ function PageTile({ documentId, viewer, page, onPick }: PageGridProps & { page: 
   const isCurrent = page === viewer.view?.position.page;
   return (
     <Tappable
-      aria-label={t('viewer.page', { page })}
+      aria-label={t('page', { page })}
       aria-selected={isCurrent}
       onPress={() => onPick(page)}
       style={styles.tile}

@@ -11,7 +11,6 @@ import type { ScreenProps } from '../../shell/routes';
 import { IconButton } from '../../ui/Button';
 import { FindBar } from '../../ui/FindBar';
 import { Screen } from '../../ui/Screen';
-import { useBackButton } from '../../ui/use-back-button';
 import { DocumentMenu } from '../library';
 import { ViewerSelection } from '../sheet-editor';
 import { PageControls } from './PageControls';
@@ -75,11 +74,6 @@ function Find({
   firstQuery: string;
   onClose: () => void;
 }): ReactNode {
-  const { clear, ...find } = useFind(viewer.surface.page, viewerEngine, firstQuery);
-  function close(): void {
-    clear();
-    onClose();
-  }
-  useBackButton(close);
-  return <FindBar {...find} onClose={close} />;
+  const find = useFind(viewer.surface.page, viewerEngine, firstQuery);
+  return <FindBar {...find} onClose={onClose} />;
 }

@@ -62,7 +62,7 @@ export function EditorSheet({ name, ...props }: SheetProps & { name: SheetName }
         isOn: font === selection.font,
         onPress: () => run({ type: 'font', name: font }),
       }));
-      return <CommandSheet title={t('wordEditor.font')} commands={fonts} onClose={close} />;
+      return <CommandSheet title={t('formatting.font')} commands={fonts} onClose={close} />;
     }
     case 'style': {
       const styles = choices.styles.map((style) => ({

@@ -10,22 +10,19 @@ import { IconButton, TextButton } from '../../ui/Button';
 import { FindBar } from '../../ui/FindBar';
 import { SearchField } from '../../ui/SearchField';
 import { MAX_BAR_TEXT_SCALE, space } from '../../ui/theme';
-import { useBackButton } from '../../ui/use-back-button';
 
 export function ReplaceBar({ page, onClose }: { page: EnginePage; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const { attempt } = useFolio();
-  const { clear, ...find } = useFind(page, wordEditorEngine);
+  const find = useFind(page, wordEditorEngine);
   const [text, setText] = useState('');
   const [exact, setExact] = useState(false);
   const disabled = !find.found?.total;
 
   function close(): void {
-    clear();
     attempt(() => page.call(wordEditorEngine, 'searchExactly', { exact: false }));
     onClose();
   }
-  useBackButton(close);
 
   const thenShowNext = (change: () => Promise<void>): void =>
     attempt(() => change().then(() => find.onStep(1)));

@@ -48,9 +48,9 @@ export function TextPanel({
   return (
     <>
       <ButtonRow commands={switchCommands(t, tools)} />
-      <Row label={t('wordEditor.font')} value={selection.font} leadsOn onPress={onChooseFont} />
+      <Row label={t('formatting.font')} value={selection.font} leadsOn onPress={onChooseFont} />
       <StepperRow
-        label={t('wordEditor.size')}
+        label={t('formatting.size')}
         steps={SIZES}
         value={selection.points}
         valueText={t('wordEditor.points', { amount: selection.points.toLocaleString(locale) })}
@@ -59,11 +59,11 @@ export function TextPanel({
       {(['color', 'highlight'] as const).map((type) => (
         <SwatchRow
           key={type}
-          label={t(`wordEditor.${type}`)}
+          label={t(`formatting.${type}`)}
           options={PALETTES[type].map(([name, value]) => ({
             value,
             color: value ?? WITHOUT_COLOR[type],
-            label: t(`wordEditor.colors.${name}`),
+            label: t(`formatting.colors.${name}`),
           }))}
           value={selection[type]}
           onChange={(color) => run({ type, color })}

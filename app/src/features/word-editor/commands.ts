@@ -54,7 +54,7 @@ const TABLE_CHANGES: [TableChange, IconShape][] = [
 export function switchCommands(t: Translate, { selection, run }: WordTools): Command[] {
   return SWITCHES.map(([which, icon]) => ({
     icon,
-    label: t(`wordEditor.switches.${which}`),
+    label: t(`formatting.switches.${which}`),
     isOn: selection.switchedOn.includes(which),
     onPress: () => run({ type: 'toggle', which }),
   }));
@@ -63,7 +63,7 @@ export function switchCommands(t: Translate, { selection, run }: WordTools): Com
 export function alignmentCommands(t: Translate, { selection, run }: WordTools): Command[] {
   return ALIGNMENTS.map(([to, icon]) => ({
     icon,
-    label: t(`wordEditor.alignments.${to}`),
+    label: t(`formatting.alignments.${to}`),
     isOn: selection.alignment === to,
     onPress: () => run({ type: 'align', to }),
   }));

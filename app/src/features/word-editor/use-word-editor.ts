@@ -6,10 +6,8 @@ import {
   type WordCommand,
   type WordSelection,
 } from '@folio/contract/engine/word-editor';
-import { FolioError } from '@folio/contract/errors';
-import { formatOf } from '@folio/contract/formats';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { takeIn } from '../../documents/import';
+import { takeInPhoto } from '../../documents/import';
 import { useDocument } from '../../documents/use-documents';
 import { useRetiringBlank } from '../../editing/blank-document';
 import { useEditor, type Editor } from '../../editing/use-editor';
@@ -74,9 +72,8 @@ export function useWordEditor({
     const [photo] = await services.inbox.pickPhotos({ several: false });
     if (!photo) return;
     await storage.inScratch(async (folder) => {
-      const file = await takeIn(folio, photo, folder);
-      if (formatOf(file) !== 'image') throw new FolioError('notAPhoto');
-      await page.call(wordEditorEngine, 'insertPicture', { picture: inputFile(file.path) });
+      const picture = inputFile(await takeInPhoto(folio, photo, folder));
+      await page.call(wordEditorEngine, 'insertPicture', { picture });
     });
   }
 

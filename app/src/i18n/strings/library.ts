@@ -14,7 +14,6 @@ export const library = strings({
     fromFiles: 'From Files',
     fromPhotos: 'From Photos',
     importing: 'Importing…',
-    notImported: '“{{name}}”: {{reason}}',
     severalNotImported: "{{count}} files can't be opened",
     filter: 'Format',
     formats: {
@@ -61,6 +60,7 @@ export const library = strings({
       daysLeft_one: '{{count}} day left',
       daysLeft_other: '{{count}} days left',
       restore: 'Restore',
+      restoreNamed: 'Restore {{name}}',
       deleteNow: 'Delete now',
       deleteAll: 'Delete all',
       confirm_one: 'Delete this document for good?',
@@ -81,7 +81,6 @@ export const library = strings({
     fromFiles: 'Aus Dateien',
     fromPhotos: 'Aus Fotos',
     importing: 'Wird importiert …',
-    notImported: '„{{name}}“: {{reason}}',
     severalNotImported: '{{count}} Dateien lassen sich nicht öffnen',
     filter: 'Format',
     formats: {
@@ -128,6 +127,7 @@ export const library = strings({
       daysLeft_one: 'Noch {{count}} Tag',
       daysLeft_other: 'Noch {{count}} Tage',
       restore: 'Wiederherstellen',
+      restoreNamed: '{{name}} wiederherstellen',
       deleteNow: 'Jetzt löschen',
       deleteAll: 'Alle löschen',
       confirm_one: 'Dieses Dokument endgültig löschen?',

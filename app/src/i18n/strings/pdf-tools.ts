@@ -2,8 +2,6 @@ import { strings } from '../strings';
 
 export const pdfTools = strings({
   en: {
-    pages_one: '1 page',
-    pages_other: '{{count}} pages',
     resultIsPdf: 'The result is a PDF.',
     cautions: {
       goOn: 'Continue',
@@ -32,7 +30,6 @@ export const pdfTools = strings({
       rotate: 'Rotate',
       move: 'Move',
       position: 'New position, from 1 to {{last}}',
-      badPosition: 'Enter a number from 1 to {{last}}.',
     },
     merge: {
       title: 'Merge',
@@ -112,8 +109,6 @@ export const pdfTools = strings({
     },
   },
   de: {
-    pages_one: '1 Seite',
-    pages_other: '{{count}} Seiten',
     resultIsPdf: 'Das Ergebnis ist ein PDF.',
     cautions: {
       goOn: 'Fortfahren',
@@ -143,7 +138,6 @@ export const pdfTools = strings({
       rotate: 'Drehen',
       move: 'Verschieben',
       position: 'Neue Position, von 1 bis {{last}}',
-      badPosition: 'Geben Sie eine Zahl von 1 bis {{last}} ein.',
     },
     merge: {
       title: 'Zusammenfügen',

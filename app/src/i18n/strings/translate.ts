@@ -56,7 +56,6 @@ export const translate = strings({
       title: 'Paragraph pairs',
       short: 'Paragraphs',
       compare: 'Compare with the original',
-      page: 'Page {{page}}',
       left_one: '{{count}} passage was not translated',
       left_other: '{{count}} passages were not translated',
       whyLeft:
@@ -125,7 +124,6 @@ export const translate = strings({
       title: 'Absatzpaare',
       short: 'Absätze',
       compare: 'Mit dem Original vergleichen',
-      page: 'Seite {{page}}',
       left_one: '{{count}} Stelle wurde nicht übersetzt',
       left_other: '{{count}} Stellen wurden nicht übersetzt',
       whyLeft:

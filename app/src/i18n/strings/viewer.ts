@@ -4,10 +4,8 @@ export const viewer = strings({
   en: {
     ai: 'AI',
     pages: 'Pages',
-    page: 'Page {{page}}',
     goToPage: 'Go to page',
     pageNumber: 'Page number, 1 to {{pageCount}}',
-    badPageNumber: 'Enter a number from 1 to {{pageCount}}.',
     bookmarks: 'Bookmarks',
     sheets: 'Sheets',
     readingView: 'Reading view',
@@ -19,10 +17,8 @@ export const viewer = strings({
   de: {
     ai: 'KI',
     pages: 'Seiten',
-    page: 'Seite {{page}}',
     goToPage: 'Gehe zu Seite',
     pageNumber: 'Seitenzahl, 1 bis {{pageCount}}',
-    badPageNumber: 'Geben Sie eine Zahl von 1 bis {{pageCount}} ein.',
     bookmarks: 'Lesezeichen',
     sheets: 'Blätter',
     readingView: 'Leseansicht',

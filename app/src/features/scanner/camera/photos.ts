@@ -1,6 +1,5 @@
-import { FolioError } from '@folio/contract/errors';
-import { formatOf, MEGABYTE } from '@folio/contract/formats';
-import { takeIn } from '../../../documents/import';
+import { MEGABYTE } from '@folio/contract/formats';
+import { takeInPhoto } from '../../../documents/import';
 import type { Folio } from '../../../shell/folio';
 import type { Shutter } from './shutter';
 
@@ -22,10 +21,6 @@ export async function takePhoto({ storage }: Folio, shutter: Shutter, keep: Keep
 
 export async function pickPhotos(folio: Folio, several: boolean, keep: KeepPhoto): Promise<void> {
   for (const picked of await folio.services.inbox.pickPhotos({ several })) {
-    await folio.storage.inScratch(async (folder) => {
-      const file = await takeIn(folio, picked, folder);
-      if (formatOf(file) !== 'image') throw new FolioError('notAPhoto');
-      await keep(file.path);
-    });
+    await folio.storage.inScratch(async (folder) => keep(await takeInPhoto(folio, picked, folder)));
   }
 }

@@ -1,18 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useFolio } from '../../../shell/folio-context';
 import { TextButton } from '../../../ui/Button';
+import { moved } from '../../../ui/list-edits';
 import { Screen } from '../../../ui/Screen';
-import { moved, SortableGrid } from '../../../ui/SortableGrid';
+import { SortableGrid } from '../../../ui/SortableGrid';
 import { Tappable } from '../../../ui/Tappable';
 import { Text } from '../../../ui/Text';
 import { space } from '../../../ui/theme';
 import { useStep } from '../../../ui/use-step';
 import { PageThumbnail } from '../PageThumbnail';
 import { useScan } from '../use-scan';
-
-const LEAST_TILE_WIDTH = 115;
 
 interface OrderScreenProps {
   onOpenPage: (index: number) => void;
@@ -24,7 +23,6 @@ export function OrderScreen({ onOpenPage, onDone }: OrderScreenProps): ReactNode
   const { t } = useTranslation();
   const { attempt } = useFolio();
   const { scan, pages } = useScan();
-  const { width } = useWindowDimensions();
   useStep(onDone);
 
   function open(index: number): void {
@@ -37,19 +35,11 @@ export function OrderScreen({ onOpenPage, onDone }: OrderScreenProps): ReactNode
       <SortableGrid
         items={pages}
         keyOf={({ id }) => id}
-        columns={Math.floor(width / LEAST_TILE_WIDTH)}
-        header={
-          <Text variant="detail" color="mutedText">
-            {t('scanner.reorderHint')}
-          </Text>
-        }
+        layout="pages"
+        hint={t('scanner.reorderHint')}
         onMove={(from, to) => attempt(() => scan.setPages(moved(pages, from, to)))}
         renderItem={(page, index, moves) => (
-          <Tappable
-            {...moves}
-            aria-label={t('scanner.page', { page: index + 1 })}
-            onPress={() => open(index)}
-          >
+          <Tappable {...moves} aria-label={t('page', { page: index + 1 })} onPress={() => open(index)}>
             <PageThumbnail page={page} />
             <Text variant="detail" color="mutedText" style={styles.number}>
               {index + 1}

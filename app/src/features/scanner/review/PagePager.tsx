@@ -59,7 +59,7 @@ function FinishedPage({ page, number }: { page: ScanPage; number: number }): Rea
     <>
       {preview.isBlurred && <Notice kind="warning" message={t('scanner.blurred')} />}
       <Image
-        alt={t('scanner.page', { page: number })}
+        alt={t('page', { page: number })}
         source={{ uri: preview.uri }}
         resizeMode="contain"
         style={[styles.picture, isPlaceholderData && styles.outdated]}

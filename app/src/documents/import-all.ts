@@ -1,10 +1,10 @@
-import type { Document } from '../../documents/document';
-import { importFile } from '../../documents/import';
-import { describeError } from '../../i18n/describe-error';
-import type { Translate } from '../../i18n/i18n';
-import { runJob } from '../../jobs/run-job';
-import type { IncomingFile } from '../../services/exchange';
-import type { Folio } from '../../shell/folio';
+import { describeError } from '../i18n/describe-error';
+import type { Translate } from '../i18n/i18n';
+import { runJob } from '../jobs/run-job';
+import type { IncomingFile } from '../services/exchange';
+import type { Folio } from '../shell/folio';
+import type { Document } from './document';
+import { importFile } from './import';
 
 interface Refusal {
   name: string;
@@ -13,6 +13,7 @@ interface Refusal {
 
 /** Imports each file that can be opened, and says why the others can't. Cancel keeps those that are already in. */
 export async function importAll(folio: Folio, files: IncomingFile[]): Promise<Document[]> {
+  if (files.length === 0) return [];
   const { t, inform } = folio;
   const imported: Document[] = [];
   const refusals: Refusal[] = [];
