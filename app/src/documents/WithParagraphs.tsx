@@ -1,12 +1,13 @@
 import { documentEngine } from '@folio/contract/engine/document';
 import { textOf, type Paragraph } from '@folio/contract/engine/paragraphs';
-import { FolioError } from '@folio/contract/errors';
+import { FolioError, hasCode } from '@folio/contract/errors';
 import { useQuery } from '@tanstack/react-query';
+import ScanText from 'lucide-react-native/icons/scan-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFolio } from '../shell/folio-context';
 import { Screen } from '../ui/Screen';
-import { Busy, Failed } from '../ui/States';
+import { Busy, Empty, Failed } from '../ui/States';
 import type { Document } from './document';
 
 interface WithParagraphsProps {
@@ -35,6 +36,13 @@ export function WithParagraphs({ title, document, children }: WithParagraphsProp
     staleTime: Infinity,
   });
   if (data) return children(data);
+  if (hasCode(error, 'noTextForAi')) {
+    return (
+      <Screen title={title}>
+        <Empty icon={ScanText} title={t('aiGate.noText.title')} message={t('aiGate.noText.advice')} />
+      </Screen>
+    );
+  }
   return (
     <Screen title={title}>
       {error ? <Failed error={error} onRetry={() => void refetch()} /> : <Busy label={t('opening')} />}

@@ -1,10 +1,10 @@
 import { annotate } from '../features/annotate';
 import { appLock } from '../features/app-lock';
 import { archive } from '../features/archive';
+import { convert } from '../features/convert';
 import { diagram } from '../features/diagram';
 import { finalCheck } from '../features/final-check';
 import { idCopy } from '../features/id-copy';
-import { convert } from '../features/convert';
 import { library } from '../features/library';
 import { polish } from '../features/polish';
 import { print } from '../features/print';
@@ -19,8 +19,11 @@ import { viewer } from '../features/viewer';
 import { wordEditor } from '../features/word-editor';
 import type { Feature } from './feature';
 
-/** Their actions are offered in this order. */
+/** Their actions and their sections of Settings come in this order. */
 export const FEATURES: Feature[] = [
+  // Keeping documents safe
+  appLock,
+  archive,
   // Reading
   library,
   viewer,
@@ -43,6 +46,4 @@ export const FEATURES: Feature[] = [
   // The app itself
   subscription,
   settings,
-  appLock,
-  archive,
 ];

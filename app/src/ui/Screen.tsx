@@ -4,7 +4,8 @@ import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BottomSpace } from './BottomSpace';
-import { MAX_CONTENT_WIDTH, space, useTheme } from './theme';
+import { Text } from './Text';
+import { MAX_BAR_TEXT_SCALE, MAX_CONTENT_WIDTH, space, useTheme } from './theme';
 
 /** For the rest of a field, and its hint or error. */
 const ROOM_UNDER_CARET = 56;
@@ -50,6 +51,15 @@ export function Screen({
 /** Holds a screen's main buttons, as its `bottom`. */
 export function ActionBar({ children }: { children: ReactNode }): ReactNode {
   return <View style={styles.action}>{children}</View>;
+}
+
+/** What the user should know before tapping the main button. It stands right above it. */
+export function ActionNote({ children }: { children: string }): ReactNode {
+  return (
+    <Text variant="detail" color="mutedText" maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE} style={styles.note}>
+      {children}
+    </Text>
+  );
 }
 
 interface FormScreenProps extends Pick<ScreenProps, 'title' | 'children'> {
@@ -117,5 +127,6 @@ const styles = StyleSheet.create({
   bar: { borderTopWidth: StyleSheet.hairlineWidth },
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   form: { gap: space.xl, padding: space.l },
+  note: { textAlign: 'center' },
   action: { gap: space.s, paddingHorizontal: space.l, paddingVertical: space.m },
 });

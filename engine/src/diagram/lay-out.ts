@@ -27,11 +27,12 @@ function sceneOf(diagram: Diagram): Scene {
 export async function layOutDiagram(
   assets: Assets,
   { diagram, label }: LabelledDiagram,
+  screenWidth = Infinity,
 ): Promise<Scene & Size> {
   for (const font of Object.values(FONTS)) await loadFont(assets, font, JSON.stringify(diagram) + label);
   const scene = sceneOf(diagram);
   const bounds = boundsOf(scene);
-  const width = Math.max(MIN_WIDTH, bounds.width + 2 * MARGIN);
+  const width = Math.max(Math.min(MIN_WIDTH, screenWidth), bounds.width + 2 * MARGIN);
   const text = wrapLabel(label, FONTS.small, MIN_WIDTH);
   const mark = note(text, { x: width - MARGIN - text.width, y: bounds.height + 1.5 * MARGIN });
   const centred = movedTo(scene, { x: (width - bounds.width) / 2, y: MARGIN });

@@ -13,8 +13,12 @@ const BEND_RADIUS = 18;
 const ARROW_LENGTH = 9;
 
 /** A diagram as one page, which is drawn afresh at any zoom. */
-export async function diagramPage(assets: Assets, diagram: LabelledDiagram): Promise<PageSource> {
-  const { width, height, boxes, connectors } = await layOutDiagram(assets, diagram);
+export async function diagramPage(
+  assets: Assets,
+  diagram: LabelledDiagram,
+  screenWidth?: number,
+): Promise<PageSource> {
+  const { width, height, boxes, connectors } = await layOutDiagram(assets, diagram, screenWidth);
   await Promise.all(Object.values(FONTS).map((font) => installFont(assets, parseFont(font).face)));
   return {
     pageCount: 1,

@@ -3,9 +3,11 @@ import { diagramPage } from '../diagram/paint';
 import type { Assets, Handlers } from '../page/context';
 import { drawWholePage, encodeCanvas } from '../pages/canvas';
 import { PageList } from '../views/pages/page-list';
-import { createSurface } from '../views/surface';
+import { addStyles, createSurface } from '../views/surface';
 
 const PIXELS_PER_POINT = 3;
+
+const CENTRED = '.pages-scroller { display: flex } .pages-column { flex: none; margin-block: auto }';
 
 async function draw(assets: Assets, diagram: LabelledDiagram): Promise<HTMLCanvasElement> {
   const page = await diagramPage(assets, diagram);
@@ -14,7 +16,8 @@ async function draw(assets: Assets, diagram: LabelledDiagram): Promise<HTMLCanva
 
 export const calls: Handlers<DiagramCalls> = {
   show: async ({ appearance, ...diagram }, { assets }) => {
-    await PageList.open(createSurface(appearance), await diagramPage(assets, diagram), {
+    addStyles(CENTRED);
+    await PageList.open(createSurface(appearance), await diagramPage(assets, diagram, innerWidth), {
       language: appearance.language,
     });
   },

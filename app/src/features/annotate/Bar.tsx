@@ -18,7 +18,7 @@ export function Group({ children }: PropsWithChildren): ReactNode {
 }
 
 export function Spacer(): ReactNode {
-  return <View style={styles.spacer} />;
+  return <View style={styles.fill} />;
 }
 
 /** Takes the room that the controls of a bar leave. */
@@ -31,12 +31,19 @@ export function Hint({ children }: { children: string }): ReactNode {
 }
 
 /** Text is typed here, where it is large enough to read, and shows on the page as it comes. */
-export function TypingField({ defaultValue, ...props }: TextFieldProps): ReactNode {
+export function TypingField({
+  defaultValue,
+  trailing,
+  ...props
+}: TextFieldProps & { trailing?: ReactNode }): ReactNode {
   // The page's echo of the text comes late, and would undo what has been typed since.
   const [firstText] = useState(defaultValue);
   return (
     <View style={styles.typing}>
-      <TextField autoFocus {...props} defaultValue={firstText} style={styles.input} />
+      <View style={styles.fill}>
+        <TextField autoFocus {...props} defaultValue={firstText} style={styles.input} />
+      </View>
+      {trailing}
     </View>
   );
 }
@@ -69,8 +76,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
   },
   group: { flexDirection: 'row' },
-  spacer: { flex: 1 },
-  hint: { flex: 1, minWidth: 110, paddingHorizontal: space.m, paddingVertical: space.xs },
-  typing: { paddingHorizontal: space.l, paddingTop: space.s },
+  fill: { flex: 1 },
+  hint: { flex: 1, minWidth: 150, paddingHorizontal: space.m, paddingVertical: space.xs },
+  typing: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: space.s,
+    paddingHorizontal: space.l,
+    paddingTop: space.s,
+  },
   input: { minHeight: TOUCH_TARGET, maxHeight: 2.5 * TOUCH_TARGET },
 });

@@ -17,6 +17,7 @@ type MarkBarProps = Extract<Focus, { kind: 'mark' }> & Pick<Annotate, 'send'>;
 /** What can be done with the selected mark. */
 export function MarkBar({ id, text, color, isHighlight, send }: MarkBarProps): ReactNode {
   const { t } = useTranslation();
+  const done = <IconButton icon={Check} label={t('done')} onPress={() => send('deselect', {})} />;
   return (
     <>
       {text !== undefined && (
@@ -25,6 +26,7 @@ export function MarkBar({ id, text, color, isHighlight, send }: MarkBarProps): R
           defaultValue={text}
           autoFocus={text === ''}
           multiline
+          trailing={done}
           onChangeText={(typed) => send('setText', { id, text: typed })}
         />
       )}
@@ -48,7 +50,7 @@ export function MarkBar({ id, text, color, isHighlight, send }: MarkBarProps): R
             onPress={() => send('resize', { factor: SIZE_STEP })}
           />
           <IconButton icon={Trash} label={t('delete')} isDestructive onPress={() => send('remove', {})} />
-          <IconButton icon={Check} label={t('done')} onPress={() => send('deselect', {})} />
+          {text === undefined && done}
         </Group>
       </Bar>
     </>

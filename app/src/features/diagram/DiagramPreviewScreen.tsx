@@ -1,18 +1,14 @@
 import { diagramEngine } from '@folio/contract/engine/diagram';
-import FileInput from 'lucide-react-native/icons/file-input';
-import ImageDown from 'lucide-react-native/icons/image-down';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { DocumentPicker } from '../../documents/DocumentPicker';
 import { SurfaceView } from '../../engine/SurfaceView';
 import { useSurface } from '../../engine/use-surface';
 import { useFolio } from '../../shell/folio-context';
 import type { ScreenProps } from '../../shell/routes';
-import { Screen } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
-import { space } from '../../ui/theme';
-import { Toolbar } from '../../ui/Toolbar';
+import { Button } from '../../ui/Button';
+import { ButtonPair } from '../../ui/ButtonPair';
+import { ActionBar, ActionNote, Screen } from '../../ui/Screen';
 import { takesDiagrams, useDiagramUses } from './use-diagram-uses';
 
 export function DiagramPreviewScreen({ route: { params } }: ScreenProps<'DiagramPreview'>): ReactNode {
@@ -29,17 +25,13 @@ export function DiagramPreviewScreen({ route: { params } }: ScreenProps<'Diagram
   const insert = (): void =>
     source && takesDiagrams(source) ? attempt(() => insertInto(source)) : setIsPicking(true);
   const bottom = (
-    <>
-      <Text variant="detail" color="mutedText" style={styles.note}>
-        {t('diagram.check')}
-      </Text>
-      <Toolbar
-        commands={[
-          { icon: FileInput, label: t('diagram.insert'), onPress: insert },
-          { icon: ImageDown, label: t('diagram.saveAsImage'), onPress: () => attempt(saveAsImage) },
-        ]}
-      />
-    </>
+    <ActionBar>
+      <ActionNote>{t('diagram.check')}</ActionNote>
+      <ButtonPair>
+        <Button kind="secondary" label={t('diagram.saveAsImage')} onPress={() => attempt(saveAsImage)} />
+        <Button label={t('diagram.insert')} onPress={insert} />
+      </ButtonPair>
+    </ActionBar>
   );
   return (
     <Screen title={t(`diagram.types.${diagram.type}`)} bottom={bottom}>
@@ -55,7 +47,3 @@ export function DiagramPreviewScreen({ route: { params } }: ScreenProps<'Diagram
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  note: { textAlign: 'center', paddingHorizontal: space.l, paddingTop: space.s },
-});

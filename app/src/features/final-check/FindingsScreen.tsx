@@ -1,5 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
+import Calculator from 'lucide-react-native/icons/calculator';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Heading from 'lucide-react-native/icons/heading';
+import Quote from 'lucide-react-native/icons/quote';
+import Table from 'lucide-react-native/icons/table';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +16,8 @@ import { Screen } from '../../ui/Screen';
 import { Empty } from '../../ui/States';
 import { space } from '../../ui/theme';
 import { keptFindings } from './findings';
+
+const ICONS = { headingNumber: Heading, figureNumber: Table, source: Quote, numberMismatch: Calculator };
 
 export function FindingsScreen({ route, navigation }: ScreenProps<'Findings'>): ReactNode {
   const { t } = useTranslation();
@@ -34,6 +40,8 @@ export function FindingsScreen({ route, navigation }: ScreenProps<'Findings'>): 
           }
           renderItem={({ item: { type, message, location, quote } }) => (
             <Row
+              icon={ICONS[type]}
+              badge="warning"
               label={message}
               detail={t('finalCheck.place', { type: t(`finalCheck.types.${type}`), page: location.page })}
               leadsOn

@@ -1,3 +1,4 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -14,6 +15,7 @@ export function SearchIndexSection(): ReactNode {
         <Row label={t('library.index.waiting', { count })} />
       ) : (
         <Row
+          icon={RefreshCw}
           label={t('library.index.rebuild')}
           detail={t('library.index.upToDate')}
           onPress={() => attempt(() => search.rebuild())}

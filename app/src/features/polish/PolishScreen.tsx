@@ -1,6 +1,7 @@
 import { textOf, type Paragraph } from '@folio/contract/engine/paragraphs';
 import { joinChunks } from '@folio/contract/relay/chunks';
 import { FlashList } from '@shopify/flash-list';
+import Table from 'lucide-react-native/icons/table';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,11 +17,12 @@ import { WithParagraphs } from '../../documents/WithParagraphs';
 import { useFolio } from '../../shell/folio-context';
 import { useAppNavigation, type ScreenProps } from '../../shell/routes';
 import { Button, TextButton } from '../../ui/Button';
-import { ActionBar, Screen } from '../../ui/Screen';
 import { Row, Section } from '../../ui/Row';
+import { ActionBar, Screen } from '../../ui/Screen';
+import { Empty } from '../../ui/States';
 import { space } from '../../ui/theme';
 import { ParagraphRow } from './ParagraphRow';
-import { KEPT_SUGGESTIONS, suggestionsFrom } from './suggestions';
+import { canBePolished, KEPT_SUGGESTIONS, suggestionsFrom } from './suggestions';
 
 export function PolishScreen({ route }: ScreenProps<'Polish'>): ReactNode {
   const { t } = useTranslation();
@@ -30,10 +32,6 @@ export function PolishScreen({ route }: ScreenProps<'Polish'>): ReactNode {
       {(paragraphs) => <ParagraphChoice document={document} paragraphs={paragraphs} />}
     </WithParagraphs>
   );
-}
-
-function canBePolished({ role, spans }: Paragraph): boolean {
-  return role !== 'contents' && spans.some(({ text, locked }) => !locked && /\p{L}{2}/u.test(text));
 }
 
 function ParagraphChoice({
@@ -70,6 +68,14 @@ function ParagraphChoice({
     const next = new Set(chosen);
     if (!next.delete(paragraph)) next.add(paragraph);
     setChosen(next);
+  }
+
+  if (offered.length === 0) {
+    return (
+      <Screen title={t('polish.title')}>
+        <Empty icon={Table} title={t('polish.noneTitle')} message={t('polish.noProse')} />
+      </Screen>
+    );
   }
 
   const chooseMany =

@@ -19,6 +19,14 @@ export const KEPT_SUGGESTIONS: ResultKind<PolishSuggestion[]> = {
   schema: v.array(suggestionSchema),
 };
 
+/** A cell with less text is a label, a date or an amount, which would use quota for nothing. */
+const LEAST_CELL_CHARS = 30;
+
+export function canBePolished({ role, cell, spans }: Paragraph): boolean {
+  if (role === 'contents' || (cell && textOf({ spans }).length < LEAST_CELL_CHARS)) return false;
+  return spans.some(({ text, locked }) => !locked && /\p{L}{2}/u.test(text));
+}
+
 /** `rewritten` holds the model's text by paragraph. One that it left as it was gives no suggestion. */
 export function suggestionsFrom(paragraphs: Paragraph[], rewritten: Map<number, string>): PolishSuggestion[] {
   return paragraphs.flatMap((paragraph, paragraphIndex) => {

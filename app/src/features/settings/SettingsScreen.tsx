@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { isCurrent, NO_CONSENT } from '../../ai/consent';
@@ -9,6 +9,7 @@ import type { Folders } from '../../services/folders';
 import { useFolio } from '../../shell/folio-context';
 import { useAppNavigation, type ScreenProps } from '../../shell/routes';
 import { TextButton } from '../../ui/Button';
+import { CommandSheet } from '../../ui/CommandSheet';
 import { Row, Section } from '../../ui/Row';
 import { FormScreen } from '../../ui/Screen';
 import { SubscriptionSection } from '../subscription';
@@ -19,9 +20,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
   return (
     <FormScreen title={t('settings.title')}>
       <SubscriptionSection />
-      <PrivacySection />
-      <SaveLocationSection />
       <LanguageSection />
+      <SaveLocationSection />
+      <PrivacySection />
       {features.map(({ SettingsSection }, index) => SettingsSection && <SettingsSection key={index} />)}
       <Section>
         <Row label={t('settings.licences.title')} leadsOn onPress={() => navigation.navigate('Licences')} />
@@ -94,6 +95,7 @@ function LanguageSection(): ReactNode {
   const { t } = useTranslation();
   const { preferences } = useFolio();
   const chosen = useStore(preferences, (state) => state.language);
+  const [isChoosing, setIsChoosing] = useState(false);
   // Each language names itself, so that it can be found from any other.
   const names: Record<LanguageChoice, string> = {
     system: t('settings.language.system'),
@@ -101,15 +103,26 @@ function LanguageSection(): ReactNode {
     de: 'Deutsch',
   };
   return (
-    <Section title={t('settings.language.title')}>
-      {(['system', ...LANGUAGES] as const).map((language) => (
+    <>
+      <Section>
         <Row
-          key={language}
-          label={names[language]}
-          isOn={language === chosen}
-          onPress={() => preferences.setState({ language })}
+          label={t('settings.language.title')}
+          value={names[chosen]}
+          leadsOn
+          onPress={() => setIsChoosing(true)}
         />
-      ))}
-    </Section>
+      </Section>
+      {isChoosing && (
+        <CommandSheet
+          title={t('settings.language.title')}
+          commands={(['system', ...LANGUAGES] as const).map((language) => ({
+            label: names[language],
+            isOn: language === chosen,
+            onPress: () => preferences.setState({ language }),
+          }))}
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
+    </>
   );
 }

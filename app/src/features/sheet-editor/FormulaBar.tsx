@@ -78,6 +78,7 @@ export function FormulaBar({ page, workbench }: { page: EnginePage; workbench: W
           autoCorrect={false}
           spellCheck={false}
           disableFullscreenUI
+          maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
           style={[styles.field, { color: colors.text, backgroundColor: colors.fill }]}
         />
         {entry && <IconButton icon={X} label={t('cancel')} onPress={typing.cancel} />}
@@ -115,7 +116,12 @@ function LockReason({ lock }: { lock: NonNullable<ActiveCell['lock']> }): ReactN
   return (
     <View style={[styles.bar, styles.locked]}>
       <Icon shape={Lock} color="mutedText" size={18} />
-      <Text variant="detail" color="mutedText" style={styles.reason}>
+      <Text
+        variant="detail"
+        color="mutedText"
+        maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+        style={styles.reason}
+      >
         {t(`errors.${lock}`)}
       </Text>
     </View>

@@ -19,7 +19,7 @@ import { space } from '../../ui/theme';
 import { isFormula } from './entry';
 import { FormulaBar } from './FormulaBar';
 import { SelectionSummary } from './SelectionSummary';
-import { SheetToolbar } from './SheetToolbar';
+import { SheetToolbar, type PanelName } from './SheetToolbar';
 import { useSheetEditor, type Workbench } from './use-sheet-editor';
 
 const isVisible = ({ isHidden }: { isHidden: boolean }): boolean => !isHidden;
@@ -61,15 +61,16 @@ function History({ workbench: { state, entry, call } }: { workbench: Workbench }
 
 function Bars({ page, workbench }: { page: EnginePage; workbench: Workbench }): ReactNode {
   const [isFinding, setIsFinding] = useState(false);
+  const [panel, setPanel] = useState<PanelName>();
   const { entry, state } = workbench;
   if (isFinding) return <Find page={page} onClose={() => setIsFinding(false)} />;
   // A formula can take cells from another sheet.
-  const showsTabs = !entry || (isFormula(entry) && state.sheets.filter(isVisible).length > 1);
+  const showsTabs = entry ? isFormula(entry) && state.sheets.filter(isVisible).length > 1 : !panel;
   return (
     <>
       {showsTabs && <Tabs workbench={workbench} onFind={() => setIsFinding(true)} />}
       <FormulaBar page={page} workbench={workbench} />
-      {!entry && <SheetToolbar workbench={workbench} />}
+      {!entry && <SheetToolbar workbench={workbench} panel={panel} onShowPanel={setPanel} />}
     </>
   );
 }

@@ -25,35 +25,43 @@ import { useMenus } from '../../ui/use-menus';
 import { CellPanel, FontPanel, NumberPanel } from './FormatPanels';
 import type { Workbench } from './use-sheet-editor';
 
+export type PanelName = (typeof PANELS)[number]['name'];
+
 const PANELS = [
   { name: 'font', icon: Type, Panel: FontPanel },
   { name: 'cell', icon: PaintBucket, Panel: CellPanel },
   { name: 'number', icon: Percent, Panel: NumberPanel },
 ] as const;
-const MAX_PANEL_SHARE = 0.28;
+const MAX_PANEL_SHARE = 0.36;
 
-export function SheetToolbar({ workbench }: { workbench: Workbench }): ReactNode {
+interface SheetToolbarProps {
+  workbench: Workbench;
+  panel: PanelName | undefined;
+  onShowPanel: (panel: PanelName | undefined) => void;
+}
+
+export function SheetToolbar({ workbench, panel, onShowPanel }: SheetToolbarProps): ReactNode {
   const { t } = useTranslation();
   const folio = useFolio();
   const { menu, openMenu } = useMenus();
-  const [open, setOpen] = useState<(typeof PANELS)[number]>();
+  const open = PANELS.find(({ name }) => name === panel);
   const [isRenaming, setIsRenaming] = useState(false);
 
   const rename = { icon: Pencil, label: t('sheetEditor.renameSheet'), onPress: () => setIsRenaming(true) };
   const commands = [
     ...menu(Scissors, t('edit'), contentCommands(folio, workbench)),
-    ...PANELS.map((panel) => ({
-      icon: panel.icon,
-      label: t(`sheetEditor.${panel.name}`),
-      isOn: panel === open,
-      onPress: () => setOpen(panel === open ? undefined : panel),
+    ...PANELS.map(({ name, icon }) => ({
+      icon,
+      label: t(`sheetEditor.panels.${name}`),
+      isOn: name === panel,
+      onPress: () => onShowPanel(name === panel ? undefined : name),
     })),
     ...menu(Table, t('sheetEditor.lines'), [...lineCommands(folio, workbench), rename]),
   ];
   return (
     <>
       {open && (
-        <FormatPanel key={open.name} maxShare={MAX_PANEL_SHARE} onClose={() => setOpen(undefined)}>
+        <FormatPanel key={open.name} maxShare={MAX_PANEL_SHARE} onClose={() => onShowPanel(undefined)}>
           <open.Panel workbench={workbench} />
         </FormatPanel>
       )}

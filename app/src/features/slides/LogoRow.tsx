@@ -30,7 +30,7 @@ export function LogoRow(): ReactNode {
       <Row label={t('slides.addLogo')} detail={t('slides.logoStays')} leadsOn onPress={() => attempt(pick)} />
     );
   const logo = <Image source={{ uri: picture.uri }} resizeMode="contain" style={styles.logo} />;
-  return <Row label={t('slides.removeLogo')} trailing={logo} onPress={() => attempt(remove)} />;
+  return <Row isDestructive label={t('slides.removeLogo')} trailing={logo} onPress={() => attempt(remove)} />;
 }
 
 const styles = StyleSheet.create({ logo: { width: 88, height: 36 } });

@@ -2,14 +2,13 @@ import { emailSchema, type Product } from '@folio/contract/relay/billing';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import * as v from 'valibot';
 import { describeError } from '../../i18n/describe-error';
 import { useLocale } from '../../i18n/use-locale';
 import { useFolio } from '../../shell/folio-context';
 import { Button } from '../../ui/Button';
 import { PromptSheet } from '../../ui/PromptSheet';
-import { Text } from '../../ui/Text';
+import { ActionNote } from '../../ui/Screen';
 import { formatPrice } from './price';
 import { useNotificationPermission } from './use-notification-permission';
 
@@ -35,9 +34,7 @@ export function TrialButton({ product, onDone }: CheckoutProps): ReactNode {
 
   return (
     <>
-      <Text variant="detail" color="mutedText" style={styles.terms}>
-        {t('subscription.plans.trialTerms')}
-      </Text>
+      <ActionNote>{t('subscription.plans.trialTerms')}</ActionNote>
       <Button
         label={t('subscription.plans.startTrial')}
         isBusy={trial.isPending}
@@ -93,7 +90,3 @@ export function OrderButton({ product, onDone }: CheckoutProps): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  terms: { textAlign: 'center' },
-});

@@ -186,6 +186,7 @@ describe('Settings', () => {
   test('changes the language at once', async () => {
     await launch();
     await tap('Settings');
+    await tap(/^Language/);
     await tap('Deutsch');
 
     expect(await screen.findByText('Speicherort')).toBeVisible();

@@ -1,9 +1,7 @@
 import { SOURCE_LANGUAGES, TARGET_LANGUAGES } from '@folio/contract/text/languages';
-import Lock from 'lucide-react-native/icons/lock';
-import Smartphone from 'lucide-react-native/icons/smartphone';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { usesLeft } from '../../billing/entitlement';
 import { useEntitlement } from '../../billing/use-entitlement';
 import { DocumentCard } from '../../documents/DocumentCard';
@@ -12,8 +10,11 @@ import { describeError } from '../../i18n/describe-error';
 import { useLocale } from '../../i18n/use-locale';
 import { useFolio } from '../../shell/folio-context';
 import type { ScreenProps } from '../../shell/routes';
+import { Segments } from '../../ui/Choices';
 import { Notice } from '../../ui/Notice';
-import { Row, Section, SwitchRow } from '../../ui/Row';
+import { Section, SwitchRow } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
 import { AiForm, UnsavedAiTranslation } from './AiForm';
 import { DeviceForm } from './DeviceForm';
 import { LanguageRow } from './LanguageRow';
@@ -29,7 +30,6 @@ export function TranslateScreen({ route }: ScreenProps<'Translate'>): ReactNode 
   const [chosenTarget, chooseTarget] = useState<string>();
   const [usesAi, setUsesAi] = useState(false);
   const [sideBySide, setSideBySide] = useState(false);
-  const hasQuota = usesLeft(useEntitlement(), 'aiTranslatePages') > 0;
 
   const detection = useReading(document, 'detectLanguage');
   const detected = detection.data ?? undefined;
@@ -46,6 +46,7 @@ export function TranslateScreen({ route }: ScreenProps<'Translate'>): ReactNode 
       sideBySide={sideBySide}
     >
       <DocumentCard document={document} />
+      <MethodChoice usesAi={usesAi} onChange={setUsesAi} />
       <UnsavedAiTranslation document={document} />
       {detection.error && <Notice kind="warning" {...describeError(t, detection.error)} />}
       <Section footer={t(source === target ? 'translate.sameLanguage' : 'translate.figuresStay')}>
@@ -71,22 +72,36 @@ export function TranslateScreen({ route }: ScreenProps<'Translate'>): ReactNode 
       </Section>
       {document.format === 'xlsx' && !sideBySide && <Notice message={t('translate.fixedCells')} />}
       {document.format === 'image' && <Notice message={t('convert.recognition.text')} />}
-      <Section>
-        <Row
-          icon={Smartphone}
-          label={t('translate.onDevice')}
-          detail={t('translate.onDeviceDetail')}
-          isOn={!usesAi}
-          onPress={() => setUsesAi(false)}
-        />
-        <Row
-          icon={hasQuota ? Sparkles : Lock}
-          label={t('translate.ai')}
-          detail={t(hasQuota ? 'translate.aiDetail' : 'translate.aiLocked')}
-          isOn={usesAi}
-          onPress={() => setUsesAi(true)}
-        />
-      </Section>
     </Form>
   );
 }
+
+function MethodChoice({
+  usesAi,
+  onChange,
+}: {
+  usesAi: boolean;
+  onChange: (usesAi: boolean) => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const hasQuota = usesLeft(useEntitlement(), 'aiTranslatePages') > 0;
+  const aboutAi = t(hasQuota ? 'translate.aiDetail' : 'translate.aiLocked');
+  return (
+    <View style={styles.method}>
+      <Segments
+        label={t('translate.method')}
+        options={[
+          { value: false, label: t('translate.onDevice') },
+          { value: true, label: t('translate.ai') },
+        ]}
+        value={usesAi}
+        onChange={onChange}
+      />
+      <Text variant="detail" color={usesAi && !hasQuota ? 'warning' : 'mutedText'}>
+        {usesAi ? aboutAi : t('translate.onDeviceDetail')}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ method: { gap: space.s } });

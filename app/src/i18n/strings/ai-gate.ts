@@ -21,6 +21,7 @@ export const aiGate = strings({
     whatLeaves: 'Text that leaves the phone',
     characters: '{{characters}} characters',
     uses: 'Uses {{cost}} of the {{left}} left this month',
+    noText: { title: 'No text to work on', advice: 'If this is a scan, choose Tools, then Recognise text.' },
     agree: 'Agree',
     notNow: 'Not now',
     offline: 'You are offline – AI needs a connection',
@@ -45,6 +46,10 @@ export const aiGate = strings({
     whatLeaves: 'Text, der das Telefon verlässt',
     characters: '{{characters}} Zeichen',
     uses: 'Verbraucht {{cost}}; diesen Monat übrig:\u00a0{{left}}',
+    noText: {
+      title: 'Kein Text zum Bearbeiten',
+      advice: 'Wenn dies ein Scan ist, wählen Sie „Werkzeuge“ und dann „Text erkennen“.',
+    },
     agree: 'Zustimmen',
     notNow: 'Jetzt nicht',
     offline: 'Sie sind offline – KI braucht eine Verbindung',

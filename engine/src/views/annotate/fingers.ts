@@ -67,4 +67,6 @@ export function listenForFinger(
     active = undefined;
   });
   root.addEventListener('pointercancel', cancel);
+  // This follows a tap, and would take the focus from the text field that the tap has just opened.
+  root.addEventListener('mousedown', (event) => event.preventDefault());
 }

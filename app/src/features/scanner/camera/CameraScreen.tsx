@@ -9,7 +9,8 @@ import { StyleSheet, View } from 'react-native';
 import { usePausedBackground } from '../../../jobs/use-paused-background';
 import { useFolio } from '../../../shell/folio-context';
 import { Button, IconButton } from '../../../ui/Button';
-import { Screen } from '../../../ui/Screen';
+import { ButtonPair } from '../../../ui/ButtonPair';
+import { ActionBar, Screen } from '../../../ui/Screen';
 import { Empty } from '../../../ui/States';
 import { space } from '../../../ui/theme';
 import { Toolbar } from '../../../ui/Toolbar';
@@ -68,6 +69,27 @@ export function CameraScreen({
     disabled: isBusy,
     onPress: () => getPhoto(() => pickPhotos(folio, picksSeveral, onPhoto)),
   };
+  if (isAllowed === false) {
+    const waysOn = (
+      <ActionBar>
+        {options}
+        {next?.(isBusy)}
+        <ButtonPair>
+          <Button {...fromPhotos} kind="secondary" isBusy={isBusy} />
+          <Button
+            label={t('scanner.openSettings')}
+            onPress={() => folio.attempt(folio.services.device.openSettings)}
+          />
+        </ButtonPair>
+      </ActionBar>
+    );
+    return (
+      <Screen title={title} bottom={waysOn}>
+        <Empty icon={CameraOff} title={t('scanner.deniedTitle')} message={t('scanner.deniedMessage')} />
+      </Screen>
+    );
+  }
+
   const controls = (
     <View style={styles.controls}>
       {options}
@@ -88,14 +110,6 @@ export function CameraScreen({
     <Screen title={title} headerActions={torch} bottom={controls}>
       {isAllowed && isFocused && (
         <LiveView {...view} isTorchOn={isTorchOn} shutter={shutter} onShutter={setShutter} />
-      )}
-      {isAllowed === false && (
-        <Empty icon={CameraOff} title={t('scanner.deniedTitle')} message={t('scanner.deniedMessage')}>
-          <Button
-            label={t('scanner.openSettings')}
-            onPress={() => folio.attempt(folio.services.device.openSettings)}
-          />
-        </Empty>
       )}
     </Screen>
   );
