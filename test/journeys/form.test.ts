@@ -59,3 +59,18 @@ test('a form is filled in and signed, gets two receipts, and is shared under 3 M
   expect(shared.pages).toHaveLength(3);
   expect(fieldValues(shared)).toMatchObject({ Name: ['Müller'] });
 });
+
+test('after a tap on the page with the text tool, typing starts at once', async () => {
+  const { page, tap, pick } = await startJourney();
+  await tap('Import');
+  await pick('From Files', { 'Form.pdf': formPdf() });
+  await tap('Annotate');
+  await tap('Text');
+  await page.getByText('Tap the page.').waitFor();
+
+  await page.locator('iframe').last().tap();
+  await page.getByRole('textbox', { name: 'Text' }).waitFor();
+  await page.keyboard.type('Paid');
+
+  expect(await page.getByRole('textbox', { name: 'Text' }).inputValue()).toBe('Paid');
+});

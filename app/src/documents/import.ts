@@ -8,7 +8,7 @@ import type { Document } from './document';
 import { nameWithoutExtension } from './names';
 
 /** Copies a file from outside into `folder` and finds out what it is. A HEIC photo becomes a JPEG. */
-async function takeIn(
+export async function takeIn(
   { services, storage, jobPage }: Folio,
   incoming: IncomingFile,
   folder: string,

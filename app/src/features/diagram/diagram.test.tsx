@@ -1,4 +1,4 @@
-import { launch, tap, type } from '@folio/test/app/launch';
+import { goBack, launch, tap, type } from '@folio/test/app/launch';
 import { testPhone } from '@folio/test/app/phone';
 import { docx, paragraph } from '@folio/test/fixtures/docx';
 import { pdf } from '@folio/test/fixtures/pdf';
@@ -40,4 +40,33 @@ test('a diagram survives a restart, and marks the PDF that it is then put on', a
     await tap(step);
 
   expect(await app.document('Process (edited)')).toMatchObject({ aiGenerated: true });
+});
+
+describe('leaving the form', () => {
+  async function typeText() {
+    await launch(await testPhone({ relayUrl: relay.url }));
+    for (const step of ['Create', /^Text to diagram/]) await tap(step);
+    await type('Text', 'We check, we ship.');
+    await screen.findByText('18 characters');
+  }
+
+  test('asks before typed text is lost', async () => {
+    await typeText();
+
+    goBack();
+
+    expect(await screen.findByText('Discard what you typed?')).toBeOnTheScreen();
+  });
+
+  test('asks nothing once the text has become a diagram', async () => {
+    await typeText();
+    for (const step of ['Generate', 'Agree']) await tap(step);
+    await screen.findByText('Save as image');
+    goBack();
+    await screen.findByText('Open your last diagram');
+
+    goBack();
+
+    expect(await screen.findByText('No documents yet')).toBeVisible();
+  });
 });

@@ -2,7 +2,7 @@ import { filesIn } from '@folio/test/app/disk';
 import { goBack, launch, tap, type } from '@folio/test/app/launch';
 import { testPhone } from '@folio/test/app/phone';
 import { pdf } from '@folio/test/fixtures/pdf';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 async function libraryOfTwo() {
   const app = await launch();
@@ -56,6 +56,18 @@ test('a renamed Document is shared under its new name', async () => {
   expect(app.phone.services.outbox.share).toHaveBeenCalledWith(
     expect.objectContaining({ fileName: 'Preise 1_2027.csv', mimeType: 'text/csv' }),
   );
+});
+
+test('a tap beside a sheet does not lose what was typed in it', async () => {
+  const app = await libraryOfTwo();
+  await tap('Options for Prices');
+  await tap('Rename');
+  await type('Name', 'Preise');
+
+  fireEvent.press(screen.getByTestId('beside-sheet'));
+
+  await tap('Save');
+  expect(await app.document('Preise')).toBeDefined();
 });
 
 test('deleted Documents wait in Recently deleted, where one can be restored', async () => {
