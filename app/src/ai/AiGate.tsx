@@ -31,16 +31,18 @@ export function AiGate(): ReactNode {
 
 function ConsentSheet({ onAnswer }: { onAnswer: (agrees: boolean) => void }): ReactNode {
   const { t } = useTranslation();
+  const answers = (
+    <ButtonPair>
+      <Button kind="secondary" label={t('aiGate.notNow')} onPress={() => onAnswer(false)} />
+      <Button label={t('aiGate.agree')} onPress={() => onAnswer(true)} />
+    </ButtonPair>
+  );
   return (
-    <Sheet title={t('aiGate.title')} onClose={() => onAnswer(false)}>
+    <Sheet title={t('aiGate.title')} onClose={() => onAnswer(false)} action={answers}>
       <WhereTextGoes />
       <Text variant="detail" color="mutedText">
         {t('aiGate.note')}
       </Text>
-      <ButtonPair>
-        <Button kind="secondary" label={t('aiGate.notNow')} onPress={() => onAnswer(false)} />
-        <Button label={t('aiGate.agree')} onPress={() => onAnswer(true)} />
-      </ButtonPair>
     </Sheet>
   );
 }

@@ -8,7 +8,6 @@ import type { IncomingFile } from '../services/exchange';
 import { useFolio } from '../shell/folio-context';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Row';
-import { ActionBar } from '../ui/Screen';
 import { SearchField } from '../ui/SearchField';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
@@ -29,8 +28,10 @@ interface DocumentPickerProps {
 
 /** A sheet in which the user picks a Document of the Library, or imports one. */
 export function DocumentPicker({ title, ...props }: DocumentPickerProps): ReactNode {
+  const { t } = useTranslation();
+  const done = props.selectedIds && <Button label={t('done')} onPress={props.onClose} />;
   return (
-    <Sheet title={title} onClose={props.onClose} holdsList>
+    <Sheet title={title} onClose={props.onClose} holdsList action={done}>
       <Choices {...props} />
     </Sheet>
   );
@@ -102,11 +103,6 @@ function Choices({ accepts, selectedIds, onPick, onClose }: Omit<DocumentPickerP
           </Text>
         }
       />
-      {selectedIds && (
-        <ActionBar>
-          <Button label={t('done')} onPress={onClose} />
-        </ActionBar>
-      )}
     </>
   );
 }

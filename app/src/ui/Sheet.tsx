@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { BottomSpace } from './BottomSpace';
 import { IconButton } from './Button';
+import { ActionBar } from './Screen';
 import { Text } from './Text';
 import { MAX_BAR_TEXT_SCALE, MAX_CONTENT_WIDTH, radius, space, useTheme } from './theme';
 import { useBackButtonOnAnyScreen } from './use-back-button';
@@ -27,6 +28,8 @@ interface SheetProps {
   holdsList?: boolean;
   /** The user types or draws in it, so a tap beside it only puts the keyboard away. */
   holdsInput?: boolean;
+  /** Buttons that stay in reach under the content. */
+  action?: ReactNode;
   children: ReactNode;
 }
 
@@ -62,7 +65,7 @@ export function SheetRows({ children }: { children: ReactNode }): ReactNode {
   return <View style={styles.rows}>{children}</View>;
 }
 
-function Panel({ title, onClose, holdsList, holdsInput, children }: SheetProps): ReactNode {
+function Panel({ title, onClose, holdsList, holdsInput, action, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { top, left, right } = useSafeAreaInsets();
@@ -135,6 +138,11 @@ function Panel({ title, onClose, holdsList, holdsInput, children }: SheetProps):
             {children}
           </ScrollView>
         )}
+        {action && (
+          <View style={[styles.action, { borderColor: colors.line }]}>
+            <ActionBar>{action}</ActionBar>
+          </View>
+        )}
         <BottomSpace />
       </Animated.View>
     </Animated.View>
@@ -171,5 +179,6 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1, marginVertical: space.xs },
   content: { gap: space.l, paddingHorizontal: space.l, paddingBottom: space.l },
+  action: { borderTopWidth: StyleSheet.hairlineWidth },
   rows: { marginHorizontal: -space.l },
 });

@@ -6,7 +6,6 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
 import { Segments } from '../../ui/Choices';
 import { Row } from '../../ui/Row';
-import { ActionBar } from '../../ui/Screen';
 import { Sheet } from '../../ui/Sheet';
 import { space } from '../../ui/theme';
 import { PageGrid } from './PageGrid';
@@ -36,7 +35,12 @@ export function PagesSheet({ documentId, viewer, onAskForNumber, onClose }: Page
   }
 
   return (
-    <Sheet title={t('viewer.pages')} onClose={onClose} holdsList>
+    <Sheet
+      title={t('viewer.pages')}
+      onClose={onClose}
+      holdsList
+      action={<Button kind="secondary" label={t('viewer.goToPage')} onPress={onAskForNumber} />}
+    >
       {bookmarks.length > 0 && (
         <View style={styles.tabs}>
           <Segments
@@ -62,9 +66,6 @@ export function PagesSheet({ documentId, viewer, onAskForNumber, onClose }: Page
           )}
         />
       )}
-      <ActionBar>
-        <Button kind="secondary" label={t('viewer.goToPage')} onPress={onAskForNumber} />
-      </ActionBar>
     </Sheet>
   );
 }
