@@ -37,7 +37,7 @@ export function DocumentCard({
           <DocumentFacts document={document} facts={[...pages, formatSize(sizeBytes, locale)]} />
         </View>
       </View>
-      <View style={styles.trailing}>{trailing}</View>
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
     </View>
   );
 }

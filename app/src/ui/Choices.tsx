@@ -39,7 +39,7 @@ export function Segments<Value>({ label, options, value, onChange }: ChoicesProp
                 color={isChosen ? 'accent' : 'text'}
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+                maxFontSizeMultiplier={options.length > 2 ? MAX_BAR_TEXT_SCALE : undefined}
                 style={styles.label}
               >
                 {option.label}

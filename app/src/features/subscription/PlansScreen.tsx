@@ -69,12 +69,10 @@ export function PlansScreen({ route, navigation }: ScreenProps<'Plans'>): ReactN
             <Row
               leading={<Tick isOn={product === chosen} />}
               label={t(`subscription.tiers.${product.tier}`)}
-              detail={t(`subscription.pricePer.${period}`, {
-                price: formatPrice(product.priceCents, locale),
-              })}
-              value={
+              detail={
                 hasTrial(product) ? t('subscription.plans.trial', { days: product.trialDays }) : undefined
               }
+              value={formatPrice(product.priceCents, locale)}
             />
           </Tappable>
         ))}

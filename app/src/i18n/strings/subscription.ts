@@ -128,7 +128,7 @@ export const subscription = strings({
       tryFree: '{{tier}} {{days}} Tage kostenlos testen',
       period: 'Abrechnungszeitraum',
       loading: 'Preise werden geladen …',
-      trial: '{{days}} Tage gratis',
+      trial: '{{days}} Tage kostenlos',
       includes: 'Jeden Monat mit {{tier}}',
       logo: 'Ihr Logo auf Folien',
       yes: 'Ja',
