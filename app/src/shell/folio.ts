@@ -26,6 +26,8 @@ interface Preferences {
   hasAppLock: boolean;
   wantsTrialReminder: boolean;
   saveFolder: PickedFolder | null;
+  /** The language that the user last chose to translate into. */
+  lastTarget: string | null;
 }
 
 /** The parts that exist once in the app and that every feature may use. */
@@ -61,6 +63,7 @@ export function createFolio(services: Services, features: Feature[]): Folio {
     hasAppLock: false,
     wantsTrialReminder: true,
     saveFolder: null,
+    lastTarget: null,
   });
   const languageNow = (): string => resolveLocale(preferences.getState().language, device.locales()).language;
   const locale = (): string => resolveLocale(preferences.getState().language, device.locales()).locale;

@@ -24,19 +24,25 @@ import { useReading } from './use-reading';
 export function TranslateScreen({ route }: ScreenProps<'Translate'>): ReactNode {
   const { t } = useTranslation();
   const { locale } = useLocale();
-  const { services } = useFolio();
+  const { services, preferences } = useFolio();
   const document = useDocument(route.params.documentId);
   const [chosenSource, chooseSource] = useState<string>();
-  const [chosenTarget, chooseTarget] = useState<string>();
+  const [chosenTarget, setChosenTarget] = useState<string>();
   const [usesAi, setUsesAi] = useState(false);
   const [sideBySide, setSideBySide] = useState(false);
 
   const detection = useReading(document, 'detectLanguage');
   const detected = detection.data ?? undefined;
   const source = chosenSource ?? detected;
-  const target = chosenTarget ?? usualTarget([locale, ...services.device.locales()], source);
+  const lastTarget = preferences.getState().lastTarget ?? locale;
+  const target = chosenTarget ?? usualTarget([locale, lastTarget, ...services.device.locales()], source);
   const undetected = t(detection.isPending ? 'translate.detecting' : 'translate.choose');
   const automatic = detected ? t('translate.detected', { language: languageName(t, detected) }) : undetected;
+
+  function chooseTarget(language: string | undefined): void {
+    setChosenTarget(language);
+    preferences.setState({ lastTarget: language ?? null });
+  }
 
   const Form = usesAi ? AiForm : DeviceForm;
   return (

@@ -1,5 +1,5 @@
 import { FolioError } from '@folio/contract/errors';
-import { launch, tap, type } from '@folio/test/app/launch';
+import { goBack, launch, tap, type } from '@folio/test/app/launch';
 import { testPhone } from '@folio/test/app/phone';
 import { fakeBilling } from '@folio/test/app/relay-services';
 import { pdf } from '@folio/test/fixtures/pdf';
@@ -74,4 +74,15 @@ test('a sentence that lost its amount is listed before the translation opens', a
 
   expect(await screen.findByText('1 passage was not translated')).toBeVisible();
   expect(screen.getByText('The buyer shall pay 224.72 on delivery.')).toBeVisible();
+});
+
+test('a document in the user’s own language is offered in the one that they chose last', async () => {
+  await (await launch()).importFiles(CONTRACT);
+  for (const step of ['Translate', /^Into/, 'Turkish']) await tap(step);
+  goBack();
+  await screen.findByRole('button', { name: 'Share' });
+
+  await tap('Translate');
+
+  expect(await screen.findByText('Turkish')).toBeVisible();
 });
