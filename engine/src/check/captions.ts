@@ -11,8 +11,8 @@ const REFERENCE = new RegExp(
   'giu',
 );
 
-/** "Figure 2: Costs" and "Figure 2 Costs" are captions. "Figure 2 shows" is a sentence. */
-const GOES_ON_AS_CAPTION = /^(?:$|\s*[:.|–—-]|\s+[\p{Lu}\d„“"])/u;
+/** "Figure 2: Costs" and "Figure 2 Costs" are captions. "Figure 2 shows" and "Figure 2.1a shows" are sentences. */
+const GOES_ON_AS_CAPTION = /^(?:$|\s*[:.|–—-](?!\d)|\s+[\p{Lu}\d„“"])/u;
 const OF_ANOTHER_TEXT = /^\s+(?:of|in|from|aus|bei|des|der)\s+(?:the\s+)?[\p{Lu}[]/u;
 const PLURAL = /(?:s\.?|en)$/i;
 

@@ -28,6 +28,7 @@ describe('heading numbers', () => {
     ['1 2 2 3', ['repeat: 2 Title']],
     ['1 2 2 4', ['repeat: 2 Title']],
     ['1 3 2 4', ['order: 3 Title']],
+    ['1 3 2 5 4', ['order: 3 Title', 'order: 5 Title']],
     ['1 2 7 4', ['gap: 7 Title']],
     ['1 1.1 1.3 2', ['gap: 1.3 Title']],
     ['1 2 3 1 2', []],
@@ -108,6 +109,24 @@ describe('sources', () => {
     ).toEqual(['noSource: Exempel et al. 2021', 'neverCited: Beispiel, C. (2018): Strom.']);
   });
 
+  test('a source counts as cited wherever its author and year stand together', () => {
+    const list = ['# References', 'Muster, A. (2020): Roofs.', 'Probe, B. (2018): Power.'];
+
+    expect(findingsIn('So Muster (2020). (For a review see Probe and others, 2018.)', ...list)).toEqual([]);
+  });
+
+  test('an entry stays one when a page’s number has joined its line', () => {
+    expect(
+      findingsIn('So Muster (2020).', '# References', 'Muster (2020): Roofs, in\t175', 'Journal 3'),
+    ).toEqual([]);
+  });
+
+  test('a list that can’t be read is one fault', () => {
+    const citing = 'See Adler (2001), Baum (2002), Clement (2003) and Dorn (2004).';
+
+    expect(findingsIn(citing, '# References', 'O& > <& (7009)&')).toEqual(['noSource: Adler (2001)']);
+  });
+
   test('a list of further reading needs no citations', () => {
     expect(findingsIn('Text.', '# Bibliography', 'Muster (2020): Roofs.')).toEqual([]);
   });
@@ -141,4 +160,8 @@ describe('numbers in the text and in a table', () => {
   ])('differ in "%s"', (sentence, number) => {
     expect(findingsIn(...table, sentence)).toEqual([`differsFromTable: ${number}`]);
   });
+});
+
+test('a sentence that begins with a part of a figure is no second caption', () => {
+  expect(findingsIn('Figure 1.1a shows the roof.', 'Figure 1.1: The house')).toEqual([]);
 });

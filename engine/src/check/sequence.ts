@@ -57,7 +57,8 @@ export function checkSequence(
   let anchors: Numbering[] = [[]];
 
   for (const [index, { line, number, name }] of items.entries()) {
-    const [previous = []] = anchors;
+    const leadsToANewNumber = (anchor: Numbering): boolean => !seen.has(expectedAfter(anchor, number).join());
+    const previous = anchors.find(leadsToANewNumber) ?? anchors[0] ?? [];
     const next = items[index + 1]?.number ?? [];
     const expected = expectedAfter(previous, number);
     // An appendix or a second part starts at 1 again, and goes on from there.

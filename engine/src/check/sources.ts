@@ -24,6 +24,8 @@ const MONTH_OR_STATUS =
 const SIGN_OF_A_SOURCE = new RegExp(String.raw`\b${YEAR}|https?:|www\.|^\[\d+\]`);
 const MOST_LINES_WITHOUT_A_SIGN = 5;
 const QUOTED_CHARACTERS = 60;
+const FEW_CITATIONS = 3;
+const MOST_CHARACTERS_TO_THE_YEAR = 40;
 
 interface Citation {
   line: Line;
@@ -83,6 +85,14 @@ function citationsByAuthor(line: Line): Citation[] {
   });
 }
 
+/** Whether a source's first author stands shortly before its year, in whatever style of citing. */
+function isNamedIn(foldedText: string, { folded }: Entry): boolean {
+  const [author, year] = [/\p{L}{2,}/u.exec(folded)?.[0], new RegExp(YEAR).exec(folded)?.[0]];
+  if (!author || !year) return false;
+  const afterEachMention = foldedText.split(author).slice(1);
+  return afterEachMention.some((rest) => rest.slice(0, MOST_CHARACTERS_TO_THE_YEAR).includes(year));
+}
+
 /** Citations that the list of sources lacks, and sources that nothing cites. */
 export function checkSources(lines: Line[]): RuleFinding[] {
   const entries = entriesIn(lines);
@@ -98,12 +108,18 @@ export function checkSources(lines: Line[]): RuleFinding[] {
   const wanted = [...citations, ...possible].flatMap((citation) => citation.wanted);
 
   const missing = citations.filter((citation) => citation.wanted.some((fits) => !entries.some(fits)));
-  // A list that is missing altogether is one fault, however much is cited.
-  const unsourced = entries.length === 0 ? missing.slice(0, 1) : missing;
+  // A list that is missing or can't be read is one fault, however much is cited.
+  const isListMissing =
+    entries.length === 0 || missing.length > Math.max(FEW_CITATIONS, citations.length / 2);
+  const unsourced = isListMissing ? missing.slice(0, 1) : missing;
   const sources = entries.filter((entry) =>
     isNumbered ? entry.number !== undefined : new RegExp(YEAR).test(entry.folded),
   );
-  const uncited = sources.filter((entry) => !wanted.some((fits) => fits(entry)));
+  const foldedText =
+    isNumbered || sources.length === 0 ? '' : foldForSearch(text.map((line) => line.text).join(' '));
+  const uncited = sources.filter(
+    (entry) => !wanted.some((fits) => fits(entry)) && !isNamedIn(foldedText, entry),
+  );
   // A list of which little is cited is further reading, or is cited in a way that we don't read.
   const neverCited = uncited.length <= sources.length / 2 ? uncited : [];
 

@@ -52,6 +52,7 @@ describe.each<[string, { changed: string[][]; kept: string[][] }]>([
         ['two thousand and fifty euros', 'zweitausendfünfzig Euro'],
         ['between two and thirty', 'zwischen zwei und dreißig'],
         ['between one hundred and two hundred', 'zwischen hundert und zweihundert'],
+        ['at the Four Seasons', 'im Four Seasons'],
         ['one of them', 'jemand von ihnen'],
         ['ninety-one days', 'quatre-vingt-onze jours', 'fr'],
         ['within thirty days', 'в течение тридцати дней', 'ru'],

@@ -71,16 +71,15 @@ function pairUp(source: Quantity[], result: Quantity[]): Partners {
   return partners;
 }
 
-/** A number in words may have become part of a longer word, as in "dreitägig". */
-function isMissing(
-  { value }: Quantity,
-  source: Reading,
-  { words, vocabulary: { numbers } }: Reading,
-): boolean {
-  if (value === 1 || !source.vocabulary.numbers.knowsEveryForm || !numbers.knowsEveryForm) return false;
-  return !words.some(
-    (word) => numbers.leadingValueOf(word) === value || (value === 2 && SAYS_TWO.test(word)),
-  );
+/** A number in words may have become part of a word, as in "dreitägig", or have stayed in a name like "Four Seasons". */
+function isMissing({ value }: Quantity, source: Reading, result: Reading): boolean {
+  const [from, into] = [source.vocabulary.numbers, result.vocabulary.numbers];
+  if (value === 1 || !from.knowsEveryForm || !into.knowsEveryForm) return false;
+  const statesIt = (word: string): boolean =>
+    into.leadingValueOf(word) === value ||
+    from.valueOf(word) === value ||
+    (value === 2 && SAYS_TWO.test(word));
+  return !result.words.some(statesIt);
 }
 
 /** Whether a number in words that only the result has stands for one that only the source has. */

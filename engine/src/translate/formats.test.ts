@@ -70,6 +70,22 @@ describe('a PDF', () => {
     expect(everythingIn(await readPdf(file))).toContain('(Price ');
   });
 
+  test('loses an underline that a browser drew low under the old text', async () => {
+    const { file } = await translate('pdf', pdf([{ text: 'Price list', content: '72 765.8 31.9 0.5 re f' }]));
+
+    expect(everythingIn(await readPdf(file))).toContain('72 765.8 31.9 0.5 re n');
+  });
+
+  test('has a sentence that runs on into the next page translated as one', async () => {
+    const line = 'the buyer shall pay the whole Price of all the goods that this offer names and';
+    const end = 'those that were billed under another Price before it was made.';
+
+    const { pairs, texts } = await translate('pdf', pdf([`${line}\n${line}`, end]));
+
+    expect(pairs).toHaveLength(1);
+    expect(texts).toEqual([`${line} ${line}`, end].map((text) => text.replaceAll('Price', 'Preis')));
+  });
+
   test('has room for a translation that is far longer', async () => {
     const lineOf = (word: string) => Array(12).fill(word).join(' ');
 

@@ -21,7 +21,10 @@ export async function openPdfForTranslation(
       withAnnotations: false,
     });
     const marks = await withScansRead(context, pages, drawn);
-    return rewritablePdf(context, file, marks, sideBySide ? addFacingPage : undefined);
+    return rewritablePdf(context, file, marks, {
+      joinsRunOns: true,
+      placeTwin: sideBySide ? addFacingPage : undefined,
+    });
   } finally {
     await pages.close();
   }

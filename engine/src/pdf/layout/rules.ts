@@ -1,11 +1,12 @@
-import { centerOf, heightOf, widthOf } from './boxes';
+import { around, centerOf, heightOf, widthOf } from './boxes';
 import type { Phrase } from './lines';
-import type { Rule } from './model';
+import type { Rule, Word } from './model';
 import { runsOf } from './statistics';
 
 /** Lines that are closer than this, in points, are one line, or meet. */
 export const RULE_REACH = 2.5;
 const MIN_LENGTH = 5;
+const LOWEST_UNDERLINE_EMS = 0.4;
 
 export interface Rules {
   horizontal: Rule[];
@@ -51,16 +52,29 @@ function joinAlong(
 export function takeUnderlines(horizontal: Rule[], phrases: Phrase[]): Rule[] {
   return horizontal.filter((rule) => {
     const phrase = phrases.find(
-      ({ baseline, size, left, right }) =>
-        rule.top > baseline &&
-        rule.top < baseline + size / 4 &&
-        rule.left > left - 1 &&
-        rule.right < right + size / 2,
+      (each) =>
+        Math.abs(rule.top - each.baseline) < each.size / 2 &&
+        rule.left > each.left - 1 &&
+        rule.right < each.right + each.size / 2 &&
+        (isJustUnder(rule, each) || fitsItsWords(rule, wordsOver(rule, each))),
     );
-    for (const word of phrase?.words ?? []) {
-      if (centerOf(word) > rule.left && centerOf(word) < rule.right)
-        word.look = { ...word.look, underline: true };
-    }
+    for (const word of phrase ? wordsOver(rule, phrase) : []) word.look = { ...word.look, underline: true };
     return !phrase;
   });
+}
+
+function wordsOver(rule: Rule, { words }: Phrase): Word[] {
+  return words.filter((word) => centerOf(word) > rule.left && centerOf(word) < rule.right);
+}
+
+function isJustUnder({ top }: Rule, { baseline, size }: Phrase): boolean {
+  return top > baseline && top < baseline + size / 4;
+}
+
+/** Browsers draw an underline lower, where a table's line could be, and that of a raised mark is raised with it. */
+function fitsItsWords(rule: Rule, words: Word[]): boolean {
+  const isUnder = ({ baseline, look }: Word): boolean =>
+    rule.top > baseline && rule.top < baseline + LOWEST_UNDERLINE_EMS * look.size;
+  const { left, right } = around(words);
+  return words.length > 0 && words.every(isUnder) && rule.left > left - 1 && rule.right < right + 1;
 }

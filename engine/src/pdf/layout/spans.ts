@@ -77,7 +77,7 @@ function inReadingOrder(pieces: LookSpan[]): LookSpan[] {
   );
 }
 
-function mergeSpans(spans: LookSpan[]): LookSpan[] {
+export function mergeSpans(spans: LookSpan[]): LookSpan[] {
   return runsOf(spans, (span, last) => isSameLook(span.look, last.look)).map((run) => ({
     text: run.map(({ text }) => text).join(''),
     look: run[0].look,

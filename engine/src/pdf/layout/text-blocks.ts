@@ -13,7 +13,7 @@ const PROSE_EMS = 22;
 const MAX_ADDRESS_LINES = 8;
 const MAX_ADDRESS_POINTS = 180;
 
-const CAPTION = /^(fig(ure|\.)|table|abb(ildung|\.)|tab(elle|\.))\s*\d+([.-]\d+)*\s*([.:–—-]|$)/i;
+const CAPTION = /^(fig(ure|\.)|table|abb(ildung|\.)|tab(elle|\.))\s*\d+([.-]\d+)*\s*([.:–—-](?!\d)|$)/i;
 const CONTENTS_ENTRY = /(\. ?){4}\s*[\divx]+$/;
 
 /** Joins the lines of one column or cell into paragraphs. */

@@ -1,5 +1,3 @@
-import type { Span } from '@folio/contract/engine/paragraphs';
-import { fillSpans } from '../../paragraphs/pieces';
 import { around, holds, type Box, type Extent } from '../layout/boxes';
 import type { PlacedParagraph } from '../layout/listing';
 import type { Alignment, LookSpan, TextBlock, TextLine, Word } from '../layout/model';
@@ -19,22 +17,18 @@ export interface TextArea extends Box {
   isRedrawn: boolean;
 }
 
-/** All the text of a page. `newSpans` are by the paragraphs' places in the document. */
+/** All the text of a page. */
 export function areasOf(
   paragraphs: PlacedParagraph[],
-  newSpans: Map<number, Span[]>,
+  newSpans: Map<TextBlock, LookSpan[]>,
   words: Word[],
 ): TextArea[] {
-  const areas = paragraphs.flatMap(({ paragraph, block, pieces }) => {
-    const replaced = newSpans.get(paragraph.location.paragraph);
-    const spans = replaced
-      ? fillSpans(pieces, replaced).flatMap(({ source, text }) => (source ? { look: source, text } : []))
-      : block.spans;
+  const areas = paragraphs.flatMap(({ block }) => {
     const own = words.filter(
       (word) =>
         word.angle === block.angle && holds(block, word) && block.lines.some((line) => holds(line, word)),
     );
-    return areasOfBlock(block, spans, own);
+    return areasOfBlock(block, newSpans.get(block) ?? block.spans, own);
   });
   redrawThoseDrawnTogether(areas);
   return areas;

@@ -1,5 +1,4 @@
 import type { DocumentFile, OutputFolder, WrittenDocument } from '@folio/contract/engine/files';
-import type { Replacement } from '@folio/contract/engine/paragraphs';
 import type { CallContext } from '../../page/context';
 import type { PageSource } from '../../pages/source';
 import { withEmbedder, type Embedder } from '../drawing/embedder';
@@ -7,7 +6,7 @@ import { loadPdf } from '../file/load';
 import type { Dict } from '../file/objects';
 import { savePdf } from '../file/save';
 import type { PlacedParagraph } from '../layout/listing';
-import type { PageMarks } from '../layout/model';
+import type { LookSpan, PageMarks, TextBlock } from '../layout/model';
 import { openPdfPages } from '../pages';
 import { areasOf } from './areas';
 import { coversFor, isPrinted } from './covers';
@@ -19,17 +18,16 @@ interface Copy {
   file: DocumentFile;
   marks: PageMarks[];
   placed: PlacedParagraph[];
-  replacements: Replacement[];
+  newSpans: Map<TextBlock, LookSpan[]>;
   placeTwin: PlaceTwin | undefined;
 }
 
 export async function writePdfCopy(
   context: CallContext,
-  { file, marks, placed, replacements, placeTwin }: Copy,
+  { file, marks, placed, newSpans, placeTwin }: Copy,
   out: OutputFolder,
 ): Promise<WrittenDocument> {
   const pdf = await loadPdf(context, file);
-  const newSpans = new Map(replacements.map(({ paragraph, spans }) => [paragraph, spans]));
   const byPage = Map.groupBy(placed, ({ paragraph }) => paragraph.location.page - 1);
   let shown: PageSource | undefined;
 
