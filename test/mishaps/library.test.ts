@@ -1,3 +1,4 @@
+import { thumbnailUri } from '@folio/app/src/documents/thumbnails';
 import { EditingSession } from '@folio/app/src/editing/editing-session';
 import { addSignature } from '@folio/app/src/features/annotate/signatures';
 import { importLibrary } from '@folio/app/src/features/archive/library-archive';
@@ -35,6 +36,14 @@ describe('an imported file', () => {
       'Offer: 100',
     ]);
   });
+});
+
+test('a thumbnail that met a full disk is drawn once there is room again', async () => {
+  const showThumbnail = (app: App) => thumbnailUri(app, offerIn(app), new AbortController().signal);
+
+  for await (const { phone } of runsStruckBy('fullDisk', await phoneWithOffer(), showThumbnail)) {
+    await phoneAfter(async (app) => expect(await showThumbnail(app)).toMatch(/thumbnail/), phone);
+  }
 });
 
 describe('a renamed Document', () => {

@@ -19,6 +19,7 @@ export function textEngine({ readText, writeText }: FileStore): CallEngine {
 
   const calls = {
     identify: async () => ({ kind: 'document', extension: 'txt', encrypted: false }),
+    thumbnail: ({ out }) => write(out, 'thumbnail', 'picture'),
 
     type: async ({ text }) => void (typed = text),
     writeDraft: ({ out }) => write(out, 'draft', typed),

@@ -1,4 +1,4 @@
-import { fileNameOf, nameOfCopy, nameWithoutExtension } from './names';
+import { datedName, fileNameOf, nameOfCopy, nameWithoutExtension } from './names';
 
 test.each([
   ['Offer.PDF', 'Offer'],
@@ -25,4 +25,8 @@ test('a name can’t leave its folder or hide the file when it is shared', () =>
 
 test('a long name is cut to what file systems allow, between characters', () => {
   expect(fileNameOf({ name: '契'.repeat(120), extension: 'pdf' })).toBe(`${'契'.repeat(80)}.pdf`);
+});
+
+test('the date in a name is the phone’s own day', () => {
+  expect(datedName('Scan', new Date(2027, 0, 7, 23, 59))).toBe('Scan 2027-01-07');
 });

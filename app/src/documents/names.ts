@@ -38,3 +38,9 @@ export function fileNameOf({ name, extension }: Pick<Document, 'name' | 'extensi
   const fitting = [...plain].filter((character) => (bytes += utf8Length(character)) <= MAX_FILE_NAME_BYTES);
   return `${fitting.join('').trim() || '_'}.${extension}`;
 }
+
+/** Like "Mietvertrag 2027-01-07". A date in this order sorts, and holds nothing that a file name can't. */
+export function datedName(heading: string, date: Date): string {
+  const twoDigits = (value: number): string => String(value).padStart(2, '0');
+  return `${heading} ${date.getFullYear()}-${twoDigits(date.getMonth() + 1)}-${twoDigits(date.getDate())}`;
+}

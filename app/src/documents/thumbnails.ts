@@ -22,10 +22,10 @@ export async function thumbnailUri(
 }
 
 async function drawThumbnail({ storage, jobPage }: Folio, document: Document, path: string): Promise<void> {
-  // The empty file stays if drawing fails, so that a file which kills the WebView is not tried again.
-  await storage.files.writeText(path, '');
   try {
     await storage.inScratch(async (folder) => {
+      // The empty file stays if drawing fails, so that a file which kills the WebView is not tried again.
+      await storage.files.writeText(path, '');
       const params = { file: fileOf(document), out: outputFolder(folder) };
       await storage.files.move(await jobPage.call(documentEngine, 'thumbnail', params), path);
     });

@@ -129,6 +129,7 @@ describe.each<[string, { changed: string[][]; kept: string[][] }]>([
     {
       changed: [
         ['Due on 5 June', 'Fällig am 5. Juli'],
+        ['From March 1 to June 5', 'Vom 5. März bis 1. Juni'],
         ['Due in June', 'Fällig im Juli'],
       ],
       kept: [

@@ -1,6 +1,7 @@
 // Whether a translation or a rewording states the numbers of its source. Digits must always match. Words are
 // known less surely, so in most languages they count only where one number has plainly become another.
 import { groupBy } from '../group-by';
+import { haveChangedPlaces, type Partners } from './order';
 import { read, type Quantity, type Reading } from './quantities';
 import type { Vocabulary } from './vocabulary';
 
@@ -9,19 +10,8 @@ export interface Wording {
   vocabulary: Vocabulary;
 }
 
-/** For each quantity of the source, the one that states it in the result. */
-type Partners = Map<Quantity, Quantity>;
-
-/** Two quantities in the source, and their partners in the order that they have in the result. */
-interface Reversal {
-  before: [Quantity, Quantity];
-  after: [Quantity, Quantity];
-}
-
 const MILLION = 1e6;
 const SAYS_TWO = /^(?:both|twice|double|beide|doppel)/;
-const DATE = /^\d+([./-])\d+\1\d+$/;
-const YEAR = /^(?:19|20)\d\d$/;
 
 export function keepsNumbers(before: Wording, after: Wording): boolean {
   const source = read(before.text, before.vocabulary);
@@ -95,40 +85,6 @@ function hasBecome(lost: Quantity, gained: Quantity, source: Reading, result: Re
 
 function namesUnitOf({ units }: Quantity, { words, vocabulary }: Reading): boolean {
   return words.some((word) => vocabulary.units.meaningsOf(word).some((unit) => units.includes(unit)));
-}
-
-/** Grammar moves numbers about, but hardly two of one kind, or two that stand side by side as in "5 to 10". */
-function haveChangedPlaces(partners: Partners, source: Reading, result: Reading): boolean {
-  if (source.vocabulary.putsDetailsFirst !== result.vocabulary.putsDetailsFirst) return false;
-  // Of two equal numbers, there is no telling which went where. "A day" often stands for "each day".
-  const equals = groupBy(source.quantities, ({ digits, value }) => value ?? digits);
-  const distinct = [...equals.values()]
-    .flatMap((same) => (same.length === 1 ? same : []))
-    .filter(({ digits, value }) => digits ?? value !== 1);
-
-  const reversedIn = (row: Quantity[]): Reversal[] =>
-    row.flatMap((first, index) => {
-      const second = row[index + 1];
-      const [nowSecond, nowFirst] = [partners.get(first), second && partners.get(second)];
-      const isReversed = second && nowFirst && nowSecond && nowFirst.first < nowSecond.first;
-      return isReversed ? { before: [first, second], after: [nowFirst, nowSecond] } : [];
-    });
-
-  return (
-    [...groupBy(distinct, kindOf)].some(([kind, alike]) => kind && reversedIn(alike).length > 0) ||
-    reversedIn(distinct).some(({ before, after }) => areSideBySide(...before) && areSideBySide(...after))
-  );
-}
-
-function kindOf({ digits = '', units }: Quantity): string | undefined {
-  return DATE.test(digits) ? 'date' : units[0];
-}
-
-/** Not so a day and a year, or a count and a price. */
-function areSideBySide(first: Quantity, second: Quantity): boolean {
-  const isYear = ({ digits = '' }: Quantity): boolean => YEAR.test(digits);
-  const hasOneWordBetween = second.first === first.last + 2;
-  return hasOneWordBetween && kindOf(first) === undefined && isYear(first) === isYear(second);
 }
 
 /** A month in a date must stay. Elsewhere its name may be a person's, so it only must not become another month. */

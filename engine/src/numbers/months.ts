@@ -25,8 +25,12 @@ export class MonthWords {
 
   /** The months that a text names in full, wherever it does. */
   namedIn(text: string): number[] {
-    const words = wordsIn(text.replace(ENGLISH_VERBS, ''));
-    return MONTHS.filter((month) => this.inFull[month]?.some((name) => words.includes(name)));
+    return wordsIn(text.replace(ENGLISH_VERBS, '')).flatMap((word) => this.calledBy(word));
+  }
+
+  /** The months whose full name this is. */
+  calledBy(word: string): number[] {
+    return MONTHS.filter((month) => this.inFull[month]?.includes(word));
   }
 
   /** True also for a name inside a longer word, and in a language that writes its months in digits. */

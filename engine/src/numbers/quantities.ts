@@ -10,7 +10,7 @@ export interface Quantity {
   value?: number;
   /** What "million" or the like multiplies its digits by. Absent where that can't be told. */
   scale?: number;
-  /** All that the unit or currency beside it can mean. */
+  /** All that the unit or currency beside it can mean. A day's month counts as its unit. */
   units: string[];
   /** The places of its first and last word in the text. */
   first: number;
@@ -40,6 +40,7 @@ interface Token {
 const WORD = /\p{Script=Han}|(?:(?!\p{Script=Han})[\p{L}\p{M}]){1,80}(?:['’]\p{L}{1,20})?/gu;
 const JOINING_GAP = /^[\s-]?$/;
 const MOST_WORDS_IN_A_NUMBER = 20;
+const DAY = /^\d\d?$/;
 const WHOLE_NUMBER = /^(?:\d+|\d{1,3}(?:[.,'’\s]\d{3})+)$/;
 /** "2m" may be millions or metres. */
 const SCALE_OR_UNIT = /^(?:k|m|mn|b|bn|tn)$/;
@@ -51,7 +52,10 @@ export function read(text: string, vocabulary: Vocabulary): Reading {
     const number: Found | undefined =
       digitsAt(tokens, first, vocabulary) ?? wordsAt(tokens, first, vocabulary);
     if (!number) continue;
-    const units = unitsBeside(tokens, first, number.last, vocabulary);
+    const units = [
+      ...unitsBeside(tokens, first, number.last, vocabulary),
+      ...monthsBeside(tokens, first, vocabulary),
+    ];
     // "One", "a" and "ein" are mostly no numbers, unless they count a unit.
     if (number.digits || number.value !== 1 || units.length > 0) quantities.push({ ...number, units, first });
     first = number.last;
@@ -145,4 +149,14 @@ function unitsBeside(tokens: Token[], first: number, last: number, { units }: Vo
     ...(before?.kind === 'sign' && before.text !== '%' && isJoined(tokens[first]) ? [before] : []),
     ...(isJoined(after) ? [after] : []),
   ].flatMap(({ text }) => units.meaningsOf(text.toLowerCase()));
+}
+
+function monthsBeside(tokens: Token[], at: number, { months }: Vocabulary): string[] {
+  const [before, day, after] = [tokens[at - 1], tokens[at], tokens[at + 1]];
+  if (!day || !DAY.test(day.text)) return [];
+  const neighbours = [
+    isJoined(day) ? before : undefined,
+    /^\.?\s$/.test(after?.gap ?? '') ? after : undefined,
+  ];
+  return neighbours.flatMap((word) => months.calledBy(word?.text ?? '')).map((month) => `month ${month}`);
 }

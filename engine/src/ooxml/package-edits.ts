@@ -2,8 +2,7 @@ import { sourceOf, type Bytes } from '../page/context';
 import { CONTENT_TYPES_PART, OfficePackage } from './package';
 import { relationshipsPartOf } from './relationships';
 import { attribute, childElements, escapeXml, parsePart } from './xml';
-import { writeZip } from './zip';
-import type { NewContent } from './zip';
+import { writeZip, type NewContent } from './zip';
 
 export const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
 
@@ -59,7 +58,7 @@ export class PackageEdits {
 
   addPart(name: string, content: string | Uint8Array, contentType: string): void {
     this.parts.set(name, content);
-    this.contentTypes.push(`PartName="/${escapeXml(name)}" ContentType="${contentType}"`);
+    this.contentTypes.push(`PartName="/${escapeXml(name)}" ContentType="${escapeXml(contentType)}"`);
   }
 
   /** Relates one part to another and returns the new id. `kind` is the type's last word, like "image". */

@@ -2,7 +2,7 @@ import type { DocumentFile } from '@folio/contract/engine/files';
 import { textOf } from '@folio/contract/engine/paragraphs';
 import type { CallContext } from '../page/context';
 import type { ParagraphDocument } from '../paragraphs/document';
-import { linesOf, readTextFile } from './lines';
+import { linesOf, readTextFile, writeTextFile } from './lines';
 
 /** Each line is a paragraph. A copy keeps the file's line endings and its byte order mark. */
 export async function openTextParagraphs(
@@ -23,9 +23,7 @@ export async function openTextParagraphs(
         replacements.map((one) => [one.paragraph, textOf(one).replace(/\r\n?|\n/g, usualEnding)]),
       );
       const copy = lines.map((line, index) => (replaced.get(index) ?? line.text) + line.ending).join('');
-      const bytes = new TextEncoder().encode(hasBom ? `\ufeff${copy}` : copy);
-      const { extension } = file;
-      return { path: await context.write(out, `document.${extension}`, bytes), extension, encrypted: false };
+      return writeTextFile(context, out, { text: copy, hasBom, extension: file.extension });
     },
   };
 }

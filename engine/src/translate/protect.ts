@@ -42,8 +42,8 @@ export function hiddenIn(sentence: StyledText, protection: Protection, language:
       let standIn;
       do standIn = standInFor(kind, protection, ++count);
       while (sentence.text.includes(standIn));
-      const symbol = hidesAll && kind !== 'mark' && LEADING_UNIT_SYMBOL.exec(sentence.text.slice(end))?.[0];
-      return { start, end: end + (symbol || '').length, standIn };
+      const [symbol = ''] = LEADING_UNIT_SYMBOL.exec(sentence.text.slice(end)) ?? [];
+      return { start, end: hidesAll && kind !== 'mark' ? end + symbol.length : end, standIn };
     });
 }
 

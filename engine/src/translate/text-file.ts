@@ -3,7 +3,7 @@ import { textOf } from '@folio/contract/engine/paragraphs';
 import { applySplices, childElements, escapeXml, parsePart, type XmlElement } from '../ooxml/xml';
 import type { CallContext } from '../page/context';
 import type { ParagraphDocument } from '../paragraphs/document';
-import { readTextFile } from '../text/lines';
+import { readTextFile, writeTextFile } from '../text/lines';
 import type { Range } from './sentences';
 
 /** A stretch of a file that holds wording. */
@@ -41,8 +41,7 @@ export async function openTextFile(
           text: wording.spell([...(sideBySide ? [wording.text] : []), textOf(replacement)]),
         };
       });
-      const bytes = new TextEncoder().encode((hasBom ? '\ufeff' : '') + applySplices(source, splices));
-      return { path: await context.write(out, `document.${extension}`, bytes), extension, encrypted: false };
+      return writeTextFile(context, out, { text: applySplices(source, splices), hasBom, extension });
     },
   };
 }

@@ -3,7 +3,7 @@ import { inputFile } from '@folio/contract/engine/files';
 import { FolioError } from '@folio/contract/errors';
 import * as v from 'valibot';
 import { documentSchema, fileOf, type Document } from '../../documents/document';
-import { fileNameOf } from '../../documents/names';
+import { datedName, fileNameOf } from '../../documents/names';
 import type { JobTools } from '../../jobs/job';
 import { runJob } from '../../jobs/run-job';
 import type { IncomingFile } from '../../services/exchange';
@@ -31,7 +31,7 @@ export async function exportLibrary(folio: Folio, documents: Document[]): Promis
         entries: entries.map(({ name, document }) => ({ name, file: fileOf(document) })),
         out,
       });
-      const fileName = `${t('archive.fileName')} ${new Date().toISOString().slice(0, 10)}.zip`;
+      const fileName = `${datedName(t('archive.fileName'), new Date())}.zip`;
       await services.outbox.share({ path, fileName, mimeType: 'application/zip' });
       return [];
     },

@@ -4,13 +4,13 @@ import { idCopyEngine, type IdKind } from '@folio/contract/engine/scan-id';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { datedName } from '../../documents/names';
 import { useJob } from '../../jobs/use-job';
 import { useFolio } from '../../shell/folio-context';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { FormScreen } from '../../ui/Screen';
 import { TextField } from '../../ui/TextField';
-import { datedName } from '../scanner';
 import { SideCard, type SideTask } from './SideCard';
 import { SIDE_NAMES, turnedOver, type SideName, type Sides } from './use-sides';
 

@@ -10,7 +10,6 @@ import { ScanResident } from './use-scan';
 
 export { CameraScreen } from './camera/CameraScreen';
 export { CornersScreen } from './corners/CornersScreen';
-export { datedName } from './review/suggested-name';
 
 export const scanner: Feature = {
   screens: { Scanner: ScannerScreen, ScanReview: ReviewScreen, ScanRetake: RetakeScreen },

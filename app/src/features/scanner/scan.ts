@@ -24,7 +24,8 @@ export class Scan {
   readonly session: StoreApi<ScanSession>;
   private readonly previews = new WeakMap<ScanPage, PagePreview>();
   private readonly drawInTurn = createQueue();
-  private loaded?: Promise<void>;
+  private readonly loadInTurn = createQueue();
+  private isLoaded = false;
 
   constructor(
     private readonly storage: Storage,
@@ -39,7 +40,10 @@ export class Scan {
 
   /** Brings back what an earlier run left unfinished, and removes photos that belong to no page. */
   load(): Promise<void> {
-    return (this.loaded ??= this.takeUpStoredSession());
+    return this.loadInTurn(async () => {
+      if (!this.isLoaded) await this.takeUpStoredSession();
+      this.isLoaded = true;
+    });
   }
 
   /** Makes a photo the last page, or puts it in the place of the page that is being retaken. */

@@ -1,11 +1,12 @@
 import type { RecognizedLine } from '@folio/contract/engine/recognition';
 import { scanEngine } from '@folio/contract/engine/scan';
 import type { Document } from '../../../documents/document';
+import { datedName } from '../../../documents/names';
 import { runJob } from '../../../jobs/run-job';
 import type { Folio } from '../../../shell/folio';
 import { photographed, type ScanPage } from '../scan-session';
 import { scanOf } from '../use-scan';
-import { datedName, firstHeading } from './suggested-name';
+import { firstHeading } from './suggested-name';
 
 async function linesOn(folio: Folio, page: ScanPage): Promise<RecognizedLine[]> {
   const { files, textRecognizer } = folio.services;

@@ -1,4 +1,4 @@
-import { datedName, firstHeading } from './suggested-name';
+import { firstHeading } from './suggested-name';
 
 /** Lines from the top down, each with the width of its letters. */
 const page = (...lines: [text: string, size: number][]) =>
@@ -31,8 +31,4 @@ test('a long line is cut between words', () => {
 
 test('a page without words has no heading', () => {
   expect(firstHeading([])).toBeUndefined();
-});
-
-test('the date is the phone’s own day', () => {
-  expect(datedName('Scan', new Date(2027, 0, 7, 23, 59))).toBe('Scan 2027-01-07');
 });

@@ -35,9 +35,3 @@ function shortened(text: string): string {
   const end = text.length > MAX_HEADING_LENGTH && lastSpace > 0 ? lastSpace : MAX_HEADING_LENGTH;
   return text.slice(0, end).replace(/[\s,.:;–-]+$/, '');
 }
-
-/** Like "Mietvertrag 2027-01-07". A date in this order sorts, and holds nothing that a file name can't. */
-export function datedName(heading: string, date: Date): string {
-  const twoDigits = (value: number): string => String(value).padStart(2, '0');
-  return `${heading} ${date.getFullYear()}-${twoDigits(date.getMonth() + 1)}-${twoDigits(date.getDate())}`;
-}
