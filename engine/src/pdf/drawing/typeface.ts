@@ -84,7 +84,11 @@ export class Typeface {
 
   private shapeWord(word: string, direction: 'ltr' | 'rtl'): ShapedGlyph[] {
     const { unitsPerEm } = this.font;
-    const { glyphs, positions } = this.font.layout(word, [], undefined, undefined, direction);
+    // The tables that place accents are the slowest of a font's to read.
+    const features: Record<string, boolean> = STAND_ALONE.test(word)
+      ? { ccmp: false, mark: false, mkmk: false }
+      : {};
+    const { glyphs, positions } = this.font.layout(word, features, undefined, undefined, direction);
     const shaped = glyphs.map((glyph, index) => {
       const { xAdvance = 0, xOffset = 0, yOffset = 0 } = positions[index] ?? {};
       // Readers turn right-to-left text round letter by letter, inside a ligature too.
