@@ -33,8 +33,8 @@ const IMAGES_AT_ONCE = 2;
 const SMALLEST_SAMPLE = 3;
 const IMAGES_PER_FURTHER_SAMPLE = 20;
 
-/** Before settling for a quality, better ones are tried whose estimate is up to this many times the budget. */
-const BENEFIT_OF_DOUBT = 1.08;
+/** How far off an estimate may be, as a share of it, even where all images of its sample agree. */
+const LEAST_DOUBT = 0.03;
 
 interface Version {
   data: { length: number };
@@ -45,7 +45,8 @@ interface Image<Made extends Version> {
   versionAt: (quality: Quality) => Promise<Made>;
 }
 
-type Estimate = (quality: Quality) => Promise<number>;
+/** The bytes that all images should take, and the fewest that they might. */
+type Estimate = (quality: Quality) => Promise<{ likely: number; least: number }>;
 
 const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
 
@@ -96,11 +97,11 @@ async function likeliest(
   const better = qualities.slice(0, Math.floor(qualities.length / 2));
   const middle = better.at(-1);
   if (!middle) return qualities[0];
-  const shouldFit = (await estimate(middle)) <= budget;
+  const shouldFit = (await estimate(middle)).likely <= budget;
   return likeliest(shouldFit ? better : qualities.slice(better.length), estimate, budget);
 }
 
-/** Goes up from the lowest quality for as long as they may fit. */
+/** Goes up from the lowest quality for as long as they should fit. The first gets the benefit of the doubt. */
 async function likelyImprovement(
   qualities: Quality[],
   estimate: Estimate,
@@ -108,7 +109,8 @@ async function likelyImprovement(
 ): Promise<Quality | undefined> {
   let best: Quality | undefined;
   for (const quality of qualities.toReversed()) {
-    if ((await estimate(quality)) > budget * (best ? 1 : BENEFIT_OF_DOUBT)) break;
+    const { likely, least } = await estimate(quality);
+    if ((best ? likely : least) > budget) break;
     best = quality;
   }
   return best;
@@ -133,7 +135,12 @@ class Sampler<Made extends Version> {
         IMAGES_AT_ONCE,
         async ({ image, size }) => (await this.versionAt(image, quality)).data.length / size,
       );
-      return (sum(sizes) * sum(factors)) / factors.length;
+      const mean = sum(factors) / factors.length;
+      const standardError = Math.hypot(...factors.map((factor) => factor - mean)) / factors.length;
+      return {
+        likely: sum(sizes) * mean,
+        least: sum(sizes) * (mean * (1 - LEAST_DOUBT) - 2 * standardError),
+      };
     };
   }
 
