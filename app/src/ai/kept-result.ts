@@ -29,7 +29,7 @@ export function keptResult<Result>(
   const path = `${folder}/${kind.name}.json`;
   return {
     load: () => storage.readJson(path, kind.schema),
-    keep: (result) => storage.writeJson(path, result),
+    keep: (result) => storage.writeJson(path, result, { makesFolder: !document }),
     discard: () => storage.remove(path),
   };
 }

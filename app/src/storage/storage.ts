@@ -103,13 +103,13 @@ export class Storage {
     });
   }
 
-  /** Makes the file's folder if need be. Writes are taken in turn, so that the last one asked for is the one that stays. */
-  writeJson(path: string, value: unknown): Promise<void> {
+  /** Writes are taken in turn, so that the last one asked for is the one that stays. */
+  writeJson(path: string, value: unknown, { makesFolder = false } = {}): Promise<void> {
     const text = JSON.stringify(value);
     return this.inTurn(() =>
       this.inScratch(async (folder) => {
         await this.files.writeText(`${folder}/value.json`, text);
-        await this.files.makeFolder(path.slice(0, path.lastIndexOf('/') + 1));
+        if (makesFolder) await this.files.makeFolder(path.slice(0, path.lastIndexOf('/')));
         await this.replace(`${folder}/value.json`, path);
       }),
     );

@@ -7,6 +7,7 @@ import { answer, appearance, documentFile, emptyOutput, jobPage, surfacePage } f
 import { unclearFailures } from '@folio/test/engine/unclear-failures';
 import { officeMutations, pdfMutations } from '@folio/test/fixtures/mutations';
 import { DOCX_OF_ALL_KINDS, XLSX_OF_ALL_KINDS } from '@folio/test/fixtures/office-of-all-kinds';
+import { pdfOfObjects } from '@folio/test/fixtures/pdf';
 import { OBJECTS_OF_ALL_KINDS } from '@folio/test/fixtures/pdf-of-all-kinds';
 import { xlsx } from '@folio/test/fixtures/xlsx';
 
@@ -35,6 +36,18 @@ test.each(['A1:XFD1048576', 'A1:B1048576'])('a sheet with %s merged is too long 
 
   await expect((await jobPage()).call(convertEngine, 'convert', conversion)).rejects.toMatchObject({
     code: 'tooLongToConvert',
+  });
+});
+
+test.each([
+  ['has no pages', '/Count 2', '/Count 0'],
+  ['has lost a page', '/Kids [4 0 R', '/Kids [null'],
+])('a PDF that %s is called damaged', async (_, sound, damaged) => {
+  const content = pdfOfObjects(OBJECTS_OF_ALL_KINDS.map((object) => object.replace(sound, damaged)));
+  const conversion = { files: [documentFile('pdf', content)], to: 'docx', out: emptyOutput() };
+
+  await expect((await jobPage()).call(convertEngine, 'convert', conversion)).rejects.toMatchObject({
+    code: 'fileCorrupt',
   });
 });
 

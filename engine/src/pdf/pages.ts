@@ -5,13 +5,14 @@ import { createCanvas } from '../pages/canvas';
 import type { PageSource, Region, TextRun } from '../pages/source';
 import { pdfBookmarks, pdfLinks } from './navigation';
 import { openPdf } from './open';
+import { pdfPageAt } from './page-at';
 
 export async function openPdfPages(context: CallContext, file: DocumentFile): Promise<PageSource> {
   return pdfPages(await openPdf(context, file));
 }
 
 export function pdfPages(pdf: PDFDocumentProxy): PageSource {
-  const pageAt = (index: number): Promise<PDFPageProxy> => pdf.getPage(index + 1);
+  const pageAt = (index: number): Promise<PDFPageProxy> => pdfPageAt(pdf, index);
   return {
     pageCount: pdf.numPages,
     size: async (index) => {

@@ -44,6 +44,13 @@ test('a formula that would take two billion steps is left to Excel', async () =>
   expect(book.cell('A1').doubt).toBe('outOfDate');
 });
 
+// Without our patch, @borgar/fx throws on it.
+test('a formula that begins with a bracket and names something "c" is calculated', async () => {
+  const book = await editing(xlsx({ cells: { A1: formula('(1+2)*LET(c,2,c)') } }));
+
+  expect(book.value('A1')).toBe(6);
+});
+
 test('a changed formula in a file is calculated, or left to Excel', async () => {
   const open = (text: string) => editing(xlsx({ cells: { ...CELLS, D1: formula(text) } }));
 

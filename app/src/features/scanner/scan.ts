@@ -80,7 +80,7 @@ export class Scan {
 
   async change(changes: Partial<ScanSession>): Promise<void> {
     this.session.setState(changes);
-    await this.storage.writeJson(SESSION_FILE, this.session.getState());
+    await this.storage.writeJson(SESSION_FILE, this.session.getState(), { makesFolder: true });
   }
 
   /** Deletes all photos and begins an empty scan. That takes no room on the disk. */

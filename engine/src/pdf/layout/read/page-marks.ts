@@ -6,6 +6,7 @@ import {
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { IDENTITY, multiply, type Matrix } from '../../drawing/matrix';
 import { pdfLinks } from '../../navigation';
+import { pdfPageAt } from '../../page-at';
 import { boxOf, holds, intersection, touches, transformBox, turned } from '../boxes';
 import { typedText } from '../letters';
 import type { PageMarks, Word } from '../model';
@@ -31,7 +32,7 @@ export async function readPageMarks(
   index: number,
   withAnnotations = true,
 ): Promise<PageMarks> {
-  const [page, layers] = await Promise.all([pdf.getPage(index + 1), pdf.getOptionalContentConfig()]);
+  const [page, layers] = await Promise.all([pdfPageAt(pdf, index), pdf.getOptionalContentConfig()]);
   const annotationMode = withAnnotations ? AnnotationMode.ENABLE : AnnotationMode.DISABLE;
   const { fnArray, argsArray } = await page.getOperatorList({ annotationMode });
   const operands = argsArray as (unknown[] | null)[];
