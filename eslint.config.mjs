@@ -6,6 +6,7 @@ import typescript from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}'];
 const NOT_IN_HERMES = 'Hermes lacks this, although Jest and the preview have it.';
+const LITERAL_TEXT = String.raw`:matches(JSXText[value=/\S|^ +$/], JSXExpressionContainer[expression.type='Literal'])`;
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '{app,dev}/{android,ios}', 'app/assets/engine', 'dev/public']),
@@ -27,7 +28,17 @@ export default defineConfig(
     name: 'react',
     files: ['{app,dev}/**/*.{ts,tsx}'],
     plugins: { 'react-hooks': reactHooks },
-    rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+    rules: {
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `:matches(JSXFragment, JSXElement[openingElement.name.name!='Text']) > ${LITERAL_TEXT}`,
+          message: 'React Native refuses text outside <Text>, although Jest and the preview show it.',
+        },
+      ],
+    },
   },
   {
     name: 'hermes',

@@ -84,7 +84,6 @@ function Choices({ accepts, selectedIds, onPick, onClose }: Omit<DocumentPickerP
 
   return (
     <>
-      {' '}
       <SearchField label={t('search')} value={query} onChangeText={setQuery} style={styles.search} />
       <FlatList
         data={documents}
