@@ -1,4 +1,5 @@
-import { withCode } from '@folio/contract/errors';
+import { FolioError, withCode } from '@folio/contract/errors';
+import { MEGABYTE } from '@folio/contract/formats';
 import {
   PdfArray,
   PdfBool,
@@ -10,19 +11,41 @@ import {
   PdfString,
   type PdfObject,
 } from '@libpdf/core';
+import { Inflate } from 'pako';
 import { isDict, isStream, isString, type PdfValue, type Stream } from './objects';
+
+const MAX_STREAM_BYTES = 200 * MEGABYTE;
+/** Deflate can't pack more than this many bytes into one. */
+const BEST_COMPRESSION = 1032;
 
 /** A stream's data with its filters undone. The formats of photos and faxes are not for this. */
 export function decodedData(stream: Stream): Uint8Array {
-  const filters = {
-    Filter: forLibrary(stream.list('Filter')),
-    DecodeParms: forLibrary(stream.list('DecodeParms')),
-  };
+  const settings = stream.list('DecodeParms');
   try {
-    return PdfStream.fromDict(filters, stream.data).getDecodedData();
+    return stream.list('Filter').reduce((data: Uint8Array, filter, index) => {
+      if (filter === 'FlateDecode') requireModestInflation(data);
+      const entries = {
+        Filter: forLibrary([filter]),
+        DecodeParms: forLibrary(settings.slice(index, index + 1)),
+      };
+      return PdfStream.fromDict(entries, data).getDecodedData();
+    }, stream.data);
   } catch (error) {
     throw withCode(error, 'fileCorrupt');
   }
+}
+
+/** The library would inflate until the memory is full, so a stream that could be too large is first measured. */
+function requireModestInflation(data: Uint8Array): void {
+  if (data.length * BEST_COMPRESSION <= MAX_STREAM_BYTES) return;
+  const inflater = new Inflate();
+  let inflatedBytes = 0;
+  inflater.onData = ({ byteLength }) => {
+    inflatedBytes += byteLength;
+    if (inflatedBytes > MAX_STREAM_BYTES)
+      throw new FolioError('inflatesTooFar', undefined, { limit: MAX_STREAM_BYTES / MEGABYTE });
+  };
+  inflater.push(data);
 }
 
 /** The text of a string or a stream that people read. Any other value has none. */
