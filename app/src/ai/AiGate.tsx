@@ -31,18 +31,17 @@ export function AiGate(): ReactNode {
 
 function ConsentSheet({ onAnswer }: { onAnswer: (agrees: boolean) => void }): ReactNode {
   const { t } = useTranslation();
-  const answers = (
-    <ButtonPair>
-      <Button kind="secondary" label={t('aiGate.notNow')} onPress={() => onAnswer(false)} />
-      <Button label={t('aiGate.agree')} onPress={() => onAnswer(true)} />
-    </ButtonPair>
-  );
   return (
-    <Sheet title={t('aiGate.title')} onClose={() => onAnswer(false)} action={answers}>
+    <Sheet title={t('aiGate.title')} onClose={() => onAnswer(false)}>
       <WhereTextGoes />
       <Text variant="detail" color="mutedText">
         {t('aiGate.note')}
       </Text>
+      {/* They scroll with the text, so that nobody can agree without having passed all of it. */}
+      <ButtonPair>
+        <Button kind="secondary" label={t('aiGate.notNow')} onPress={() => onAnswer(false)} />
+        <Button label={t('aiGate.agree')} onPress={() => onAnswer(true)} />
+      </ButtonPair>
     </Sheet>
   );
 }

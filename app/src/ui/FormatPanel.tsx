@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { useTheme } from './theme';
+import { space, useTheme } from './theme';
 import { useBackButton } from './use-back-button';
 
 interface FormatPanelProps {
@@ -18,6 +18,7 @@ export function FormatPanel({ maxShare, onClose, children }: FormatPanelProps): 
   return (
     <ScrollView
       persistentScrollbar
+      contentContainerStyle={styles.content}
       style={[styles.panel, { maxHeight: height * maxShare, borderColor: colors.line }]}
     >
       {children}
@@ -26,6 +27,7 @@ export function FormatPanel({ maxShare, onClose, children }: FormatPanelProps): 
 }
 
 const styles = StyleSheet.create({
+  content: { paddingBottom: space.xs },
   panel: {
     flexGrow: 0,
     borderTopWidth: StyleSheet.hairlineWidth,

@@ -8,6 +8,8 @@ import { FormTextField, type TextFieldProps } from './TextField';
 interface PromptProps {
   field: TextFieldProps;
   initialText?: string;
+  /** Stands between the field and the button, so that the keyboard leaves the field in view. */
+  message?: string;
   submitLabel: string;
   /** Returns what is wrong with the text, if anything. The caller closes the sheet. */
   onSubmit: (text: string) => string | undefined | Promise<string | undefined>;
@@ -16,19 +18,17 @@ interface PromptProps {
 /** A sheet that asks for one line of text. */
 export function PromptSheet({
   title,
-  message,
   onClose,
   ...prompt
-}: PromptProps & { title: string; message?: string; onClose: () => void }): ReactNode {
+}: PromptProps & { title: string; onClose: () => void }): ReactNode {
   return (
     <Sheet title={title} onClose={onClose} holdsInput>
-      {message !== undefined && <Text variant="detail">{message}</Text>}
       <Prompt {...prompt} />
     </Sheet>
   );
 }
 
-function Prompt({ field, initialText = '', submitLabel, onSubmit }: PromptProps): ReactNode {
+function Prompt({ field, initialText = '', message, submitLabel, onSubmit }: PromptProps): ReactNode {
   const { control, handleSubmit, setError, formState } = useForm({ defaultValues: { text: initialText } });
   const submit = handleSubmit(async ({ text }) => {
     const message = await onSubmit(text);
@@ -45,6 +45,7 @@ function Prompt({ field, initialText = '', submitLabel, onSubmit }: PromptProps)
         name="text"
         onSubmitEditing={formState.isSubmitting ? undefined : () => void submit()}
       />
+      {message !== undefined && <Text variant="detail">{message}</Text>}
       <Button label={submitLabel} isBusy={formState.isSubmitting} onPress={() => void submit()} />
     </>
   );

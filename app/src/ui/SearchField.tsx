@@ -22,7 +22,7 @@ interface SearchFieldProps extends Pick<
   hasIcon?: boolean;
   value: string;
   onChangeText: (text: string) => void;
-  /** Stands at the end of the field in place of the Clear button. */
+  /** Stands at the end of the field in place of the Clear button. `false` leaves the room to the text. */
   trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }

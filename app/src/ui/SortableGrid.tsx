@@ -1,3 +1,4 @@
+import { clamp } from '@folio/contract/clamp';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, type AccessibilityProps } from 'react-native';
@@ -7,6 +8,8 @@ import { Text } from './Text';
 import { space } from './theme';
 
 const LEAST_PAGE_WIDTH = 115;
+
+const MOST_COLUMNS = 5;
 
 interface SortableGridProps<Item> {
   items: Item[];
@@ -57,7 +60,7 @@ export function SortableGrid<Item>({
       <Sortable.Grid
         data={items}
         keyExtractor={keyOf}
-        columns={layout === 'rows' ? 1 : Math.floor(width / LEAST_PAGE_WIDTH)}
+        columns={layout === 'rows' ? 1 : clamp(Math.floor(width / LEAST_PAGE_WIDTH), 1, MOST_COLUMNS)}
         rowGap={space.s}
         columnGap={space.s}
         activeItemScale={1.03}

@@ -1,12 +1,15 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { describeError } from '../i18n/describe-error';
 import { Button } from './Button';
 import { Icon, type IconShape } from './Icon';
 import { Text } from './Text';
 import { space, useTheme } from './theme';
+
+/** On a lower screen, or with large text, the icon would push the words and buttons out of sight. */
+const LEAST_HEIGHT_WITH_ICON = 480;
 
 interface EmptyProps {
   icon: IconShape;
@@ -20,11 +23,14 @@ interface EmptyProps {
 /** Fills a screen that has nothing else to show. */
 export function Empty({ icon, title, message, isTrouble, children }: EmptyProps): ReactNode {
   const { colors } = useTheme();
+  const { height, fontScale } = useWindowDimensions();
   return (
     <ScrollView contentContainerStyle={styles.centre} keyboardShouldPersistTaps="handled">
-      <View style={[styles.badge, { backgroundColor: isTrouble ? colors.warningFill : colors.accentFill }]}>
-        <Icon shape={icon} color={isTrouble ? 'warning' : 'accent'} size={34} />
-      </View>
+      {height / fontScale >= LEAST_HEIGHT_WITH_ICON && (
+        <View style={[styles.badge, { backgroundColor: isTrouble ? colors.warningFill : colors.accentFill }]}>
+          <Icon shape={icon} color={isTrouble ? 'warning' : 'accent'} size={34} />
+        </View>
+      )}
       <Text variant="title" role="heading" style={styles.text}>
         {title}
       </Text>

@@ -1,14 +1,19 @@
+import { clamp } from '@folio/contract/clamp';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Command } from './command';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { MAX_BAR_TEXT_SCALE, radius, space, useTheme } from './theme';
 
+/** Five German labels need this much at their usual size. */
+const WIDTH_OF_LABELS = 320;
+
 /** Up to five commands with icon and label, for a screen's `bottom`. */
 export function Toolbar({ commands }: { commands: Command[] }): ReactNode {
   const { colors } = useTheme();
+  const maxTextScale = clamp(useWindowDimensions().width / WIDTH_OF_LABELS, 1, MAX_BAR_TEXT_SCALE);
   return (
     <View role="toolbar" style={styles.toolbar}>
       {commands.map(({ icon, label, isOn, isDestructive, disabled, onPress }) => {
@@ -27,7 +32,7 @@ export function Toolbar({ commands }: { commands: Command[] }): ReactNode {
               color={color}
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+              maxFontSizeMultiplier={maxTextScale}
             >
               {label}
             </Text>
@@ -46,7 +51,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    paddingHorizontal: 2,
     paddingVertical: space.xs,
     borderRadius: radius.control,
   },

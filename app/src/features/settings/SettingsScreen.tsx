@@ -8,7 +8,6 @@ import { useLocale } from '../../i18n/use-locale';
 import type { Folders } from '../../services/folders';
 import { useFolio } from '../../shell/folio-context';
 import { useAppNavigation, type ScreenProps } from '../../shell/routes';
-import { TextButton } from '../../ui/Button';
 import { CommandSheet } from '../../ui/CommandSheet';
 import { Row, Section } from '../../ui/Row';
 import { FormScreen } from '../../ui/Screen';
@@ -37,20 +36,19 @@ function PrivacySection(): ReactNode {
   const { ai } = useFolio();
   const navigation = useAppNavigation();
   const acceptedAt = useStore(ai.consent, (consent) => (isCurrent(consent) ? consent.acceptedAt : null));
+  const status =
+    acceptedAt === null
+      ? t('settings.consent.notGiven')
+      : t('settings.consent.given', { date: formatDate(new Date(acceptedAt), locale) });
+
   return (
     <Section title={t('settings.privacy')}>
-      {acceptedAt === null ? (
-        <Row label={t('settings.consent.label')} detail={t('settings.consent.notGiven')} />
-      ) : (
+      <Row label={t('settings.consent.label')} detail={status} />
+      {acceptedAt !== null && (
         <Row
-          label={t('settings.consent.label')}
-          detail={t('settings.consent.given', { date: formatDate(new Date(acceptedAt), locale) })}
-          trailing={
-            <TextButton
-              label={t('settings.consent.revoke')}
-              onPress={() => ai.consent.setState(NO_CONSENT)}
-            />
-          }
+          label={t('settings.consent.revoke')}
+          isDestructive
+          onPress={() => ai.consent.setState(NO_CONSENT)}
         />
       )}
       <Row label={t('settings.leaves.title')} leadsOn onPress={() => navigation.navigate('Privacy')} />

@@ -39,6 +39,7 @@ export function ReplaceBar({ page, onClose }: { page: EnginePage; onClose: () =>
       <View style={styles.bar}>
         <SearchField
           hasIcon={false}
+          trailing={false}
           maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
           label={t('wordEditor.replaceWith')}
           value={text}
