@@ -6,7 +6,7 @@ import { Segments } from '../../ui/Choices';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
-import { wordDiff } from './rewording';
+import { phraseDiff } from './rewording';
 import type { PolishSuggestion } from './suggestions';
 
 const THIN_SPACE = '\u2009';
@@ -24,7 +24,7 @@ export function SuggestionCard({ suggestion, changesNumber, onDecide }: Suggesti
   return (
     <Card>
       <Text aria-label={t('polish.spoken', { original, proposed })}>
-        {wordDiff(original, proposed).map(({ before, after }, index) =>
+        {phraseDiff(original, proposed).map(({ before, after }, index) =>
           before === after ? (
             before
           ) : (

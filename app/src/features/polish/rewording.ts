@@ -10,7 +10,7 @@ export interface Stretch {
 /** A number with its separators is one word, so that a changed amount shows as a whole. */
 const WORD = /\d+(?:[.,]\d+)*|[\p{L}\p{M}]+|\s+|./gsu;
 
-export function wordDiff(original: string, proposed: string): Stretch[] {
+function wordDiff(original: string, proposed: string): Stretch[] {
   const stretches: Stretch[] = [];
   for (const { value, added, removed } of diffArrays(
     original.match(WORD) ?? [],
@@ -22,6 +22,24 @@ export function wordDiff(original: string, proposed: string): Stretch[] {
     else stretches.push({ before: added ? '' : text, after: removed ? '' : text });
   }
   return stretches;
+}
+
+/** For reading: changed words with only a space between them are one change. */
+export function phraseDiff(original: string, proposed: string): Stretch[] {
+  const isChange = (stretch: Stretch): boolean => stretch.before !== stretch.after;
+  const phrases: Stretch[] = [];
+  for (const next of wordDiff(original, proposed)) {
+    const [first, between] = [phrases.at(-2), phrases.at(-1)];
+    if (first && isChange(first) && between?.before === ' ' && between.after === ' ' && isChange(next)) {
+      phrases.splice(-2, 2, {
+        before: `${first.before} ${next.before}`,
+        after: `${first.after} ${next.after}`,
+      });
+    } else {
+      phrases.push(next);
+    }
+  }
+  return phrases;
 }
 
 /**

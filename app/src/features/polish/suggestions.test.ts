@@ -1,6 +1,6 @@
 import { textOf } from '@folio/contract/engine/paragraphs';
 import fc from 'fast-check';
-import { reword } from './rewording';
+import { phraseDiff, reword } from './rewording';
 import { canBePolished, withAllAccepted } from './suggestions';
 
 const plain = (text: string) => ({ text, style: 0 });
@@ -69,4 +69,12 @@ test.each([
   const location = { page: 1, paragraph: 0 };
 
   expect(canBePolished({ role: 'body', cell, location, spans: [{ text, style: 0 }] })).toBe(isOffered);
+});
+
+test('neighbouring words that change show as one phrase', () => {
+  expect(phraseDiff('We get back to you', 'We will reply to you')).toEqual([
+    { before: 'We ', after: 'We ' },
+    { before: 'get back', after: 'will reply' },
+    { before: ' to you', after: ' to you' },
+  ]);
 });
