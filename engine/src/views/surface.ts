@@ -1,6 +1,9 @@
 import type { Appearance } from '@folio/contract/engine/surface';
 import styles from './surface.css';
 
+/** Fired on the window for canvases, which CSS does not recolour. */
+export const RESTYLED = 'restyled';
+
 export function addStyles(css: string): void {
   document.head.append(Object.assign(document.createElement('style'), { textContent: css }));
 }
@@ -17,6 +20,7 @@ export function applyAppearance({ colors, isDark, fontScale, language }: Appeara
   style.setProperty('--fontScale', String(fontScale));
   style.colorScheme = isDark ? 'dark' : 'light';
   document.documentElement.lang = language;
+  dispatchEvent(new Event(RESTYLED));
 }
 
 /** Returns an empty element that fills the page. */

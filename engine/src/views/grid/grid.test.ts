@@ -1,4 +1,5 @@
 import { cellsSelected } from '@folio/contract/engine/sheet-grid';
+import { surfaceEngine } from '@folio/contract/engine/surface';
 import { viewerEngine, viewMoved } from '@folio/contract/engine/viewer';
 import { appearance, documentFile, surfacePage } from '@folio/test/engine/page';
 import { centreOfCell, xlsx } from '@folio/test/fixtures/xlsx';
@@ -94,4 +95,14 @@ test('find reaches row 1,000,000 of another sheet, and passes over hidden sheets
   const selection = await selectionAfter(() => page.call(viewerEngine, 'find', { query: 'mueller' }));
 
   expect([opened.sheetNames, selection.name]).toEqual([['Sheet1', 'Far'], 'C1000000']);
+});
+
+test('the headings take new colours without waiting for a touch', async () => {
+  const { page } = await openGrid();
+  const colors = { ...appearance.colors, background: '#010203' };
+
+  await page.call(surfaceEngine, 'restyle', { ...appearance, colors });
+
+  const pixelOfHeading = `[...document.querySelector('.grid').getContext('2d').getImageData(10, 220, 1, 1).data]`;
+  expect(await (await page.tab()).evaluate(pixelOfHeading)).toEqual([1, 2, 3, 255]);
 });

@@ -6,7 +6,7 @@ import type { OpenWorkbook } from '../../sheet/open';
 import type { Scene } from '../../sheet/paint/scene';
 import { SheetImages } from '../../sheet/screen/images';
 import { screenScene } from '../../sheet/screen/scene';
-import { addStyles } from '../surface';
+import { addStyles, RESTYLED } from '../surface';
 import type { Touchable } from './drags';
 import { drawFrame, panesOf, type Mark } from './draw';
 import { Gestures } from './gestures';
@@ -54,6 +54,7 @@ export class Grid implements Touchable {
     root.append(this.canvas);
     new Gestures(this).listenOn(this.canvas);
     new ResizeObserver(() => this.onResized()).observe(root);
+    addEventListener(RESTYLED, () => this.draw());
     this.onResized();
   }
 
