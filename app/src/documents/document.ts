@@ -19,6 +19,8 @@ export const documentSchema = v.object({
   aiGenerated: v.boolean(),
   /** Set for a translation, whose paragraph pairs lie beside it. */
   translation: v.optional(v.picklist(['alone', 'sideBySide'])),
+  /** Set for the empty file that a new document starts from. */
+  isBlank: v.optional(v.boolean()),
   createdAt: timestamp,
   modifiedAt: timestamp,
   /** Set while it lies in Recently deleted. */

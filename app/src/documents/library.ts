@@ -20,6 +20,7 @@ export interface NewDocument {
   /** It is moved into the Library. */
   file: WrittenDocument;
   aiGenerated?: boolean;
+  isBlank?: boolean;
 }
 
 interface LibraryState {
@@ -66,7 +67,10 @@ export class Library {
   }
 
   /** `sources` are what it was made from. The first is its parent, and it inherits the AI mark of any. */
-  add({ id, name, file, aiGenerated = false }: NewDocument, sources: Document[] = []): Promise<Document> {
+  add(
+    { id, name, file, aiGenerated = false, isBlank }: NewDocument,
+    sources: Document[] = [],
+  ): Promise<Document> {
     const { path, extension, encrypted, pageCount } = file;
     const now = new Date().toISOString();
     const description = {
@@ -77,6 +81,7 @@ export class Library {
       parentId: sources[0]?.id,
       encrypted,
       aiGenerated: aiGenerated || sources.some((source) => source.aiGenerated),
+      isBlank,
       createdAt: now,
       modifiedAt: now,
     };

@@ -17,7 +17,9 @@ export function addBlank(
   const taken = new Set(library.documents.map(({ name }) => name));
   let name = wantedName;
   for (let count = 2; taken.has(name); count++) name = `${wantedName} ${count}`;
-  return storage.inScratch(async (folder) => library.add({ name, file: await write(outputFolder(folder)) }));
+  return storage.inScratch(async (folder) =>
+    library.add({ name, isBlank: true, file: await write(outputFolder(folder)) }),
+  );
 }
 
 /** Once the editor of a new document is left, what was saved takes the empty document's name and place. */

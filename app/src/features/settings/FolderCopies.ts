@@ -26,7 +26,7 @@ export function FolderCopies(): null {
 
 async function copyToFolder({ services, preferences, inform, t }: Folio, document: Document): Promise<void> {
   const folder = preferences.getState().saveFolder;
-  if (!folder) return;
+  if (!folder || document.isBlank) return;
   try {
     await services.folders?.copyInto(folder, { path: document.localPath, fileName: fileNameOf(document) });
   } catch (error) {

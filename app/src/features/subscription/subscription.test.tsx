@@ -209,6 +209,19 @@ describe('Settings', () => {
     );
   });
 
+  test('has no empty file copied when a new document is begun', async () => {
+    const phone = await testPhone();
+    const folders = (phone.services.folders = { pick: jest.fn(), copyInto: jest.fn() });
+    const { folio } = await launch(phone);
+    folio.preferences.setState({ saveFolder: { uri: 'content://invoices', name: 'Invoices' } });
+
+    await tap('Create');
+    await tap(/^New workbook/);
+    await screen.findByRole('button', { name: 'Save' });
+
+    expect(folders.copyInto).not.toHaveBeenCalled();
+  });
+
   test('shows the licence of what Folio ships', async () => {
     await launch();
     await tap('Settings');
