@@ -82,6 +82,9 @@ function Pair({
 }: ParagraphPair & { startsPage: boolean }): ReactNode {
   const { t } = useTranslation();
   const isLeftWhole = untranslated.length > 0 && translation === source;
+  const warnings = untranslated.map((sentence, index) => (
+    <Notice key={index} kind="warning" title={t('translate.pairs.untranslated')} message={sentence} />
+  ));
   return (
     <View style={styles.stack}>
       {startsPage && (
@@ -89,19 +92,17 @@ function Pair({
           {t('page', { page })}
         </Text>
       )}
-      <Card>
-        {!isLeftWhole && (
-          <>
-            <Text variant="detail" color="mutedText" selectable>
-              {source}
-            </Text>
-            <Text selectable>{translation}</Text>
-          </>
-        )}
-        {untranslated.map((sentence, index) => (
-          <Notice key={index} kind="warning" title={t('translate.pairs.untranslated')} message={sentence} />
-        ))}
-      </Card>
+      {isLeftWhole ? (
+        warnings
+      ) : (
+        <Card>
+          <Text variant="detail" color="mutedText" selectable>
+            {source}
+          </Text>
+          <Text selectable>{translation}</Text>
+          {warnings}
+        </Card>
+      )}
     </View>
   );
 }

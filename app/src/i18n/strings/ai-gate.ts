@@ -20,7 +20,7 @@ export const aiGate = strings({
     suggestion: 'What the AI writes is a suggestion. Please check it.',
     whatLeaves: 'Text that leaves the phone',
     characters: '{{characters}} characters',
-    uses: 'Uses {{cost}} of the {{left}} left this month',
+    uses: 'Uses {{cost}}; left this month:\u00a0{{left}}',
     noText: { title: 'No text to work on', advice: 'If this is a scan, choose Tools, then Recognise text.' },
     agree: 'Agree',
     notNow: 'Not now',

@@ -55,8 +55,10 @@ export const errors = strings<Record<ErrorCode, string>>({
     noSuchSheet: 'This workbook has no sheet named “{{name}}”.',
     sheetNameInvalid: 'Use 1 to 31 characters, without \\ / ? * [ ] : and with no apostrophe at either end.',
     sheetNameTaken: 'This name is taken. Choose another.',
-    // Passwords
+    // Slides
     slideTooFull: 'The text that starts with “{{start}}” is too long for its slide. Shorten it.',
+
+    // Passwords
     needsPassword: 'This file needs its password.',
     wrongPassword: 'Incorrect password',
     diskFull: 'The phone’s storage is full. Free some space, then try again. Your documents are unchanged.',
@@ -181,8 +183,10 @@ export const errors = strings<Record<ErrorCode, string>>({
     sheetNameInvalid:
       'Verwenden Sie 1 bis 31 Zeichen, ohne \\ / ? * [ ] : und ohne Apostroph am Anfang oder Ende.',
     sheetNameTaken: 'Dieser Name ist schon vergeben. Wählen Sie einen anderen.',
-    // Passwords
+    // Slides
     slideTooFull: 'Der Text, der mit „{{start}}“ beginnt, ist zu lang für seine Folie. Kürzen Sie ihn.',
+
+    // Passwords
     needsPassword: 'Für diese Datei wird das Passwort benötigt.',
     wrongPassword: 'Falsches Passwort',
     diskFull:
