@@ -1,9 +1,17 @@
 import { FolioError, withCode } from '@folio/contract/errors';
 import type { DocxDocument, LoadOptions } from '@silurus/ooxml/docx';
 import { sourceOf, type CallContext } from '../page/context';
+import { textPartsOf, type WordDocument } from '../word/document';
 import { facesIn } from '../word/look/faces';
 import type { WordFile } from '../word/open';
 import { bundledFonts, layoutInput } from './office-layout';
+
+const TRACKED_CHANGE = /<(?:\w+:)?(?:ins|del|moveFrom|moveTo|cellIns|cellDel)[\s/>]/;
+
+/** Asking the library to mark changes slows its layout by a sixth, even where there are none. */
+function hasTrackedChanges(word: WordDocument): boolean {
+  return textPartsOf(word).some(({ source }) => TRACKED_CHANGE.test(source));
+}
 
 export function failLayout(error: unknown): never {
   throw withCode(error, 'layoutFailed');
@@ -20,7 +28,7 @@ export async function layOutWord(
     layoutInput(context, file.zip, file.looks.word.office, 'docx'),
   ]);
   const fonts = [fontResolver(bundledFonts(context.assets, facesIn(file.looks)))];
-  const settings = { ...options, ...pacing, fonts, showTrackedChanges: true };
+  const settings = { ...options, ...pacing, fonts, showTrackedChanges: hasTrackedChanges(file.looks.word) };
   const word = await DocxDocument.load(zip, settings).catch(failLayout);
   // The library would draw a page with its error message in place of the document.
   const [failure] = word.partFailures;

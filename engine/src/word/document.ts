@@ -68,6 +68,10 @@ export async function readWord(office: OfficePackage): Promise<WordDocument> {
   };
 }
 
+export function textPartsOf({ stories }: WordDocument): Part[] {
+  return [...new Set(stories.map(({ part }) => part))];
+}
+
 export function relatedParts(office: OfficePackage, from: Part, kind: string): string[] {
   const related = [...from.relationships.values()].filter(
     (link) => link.kind === kind && office.has(link.target),

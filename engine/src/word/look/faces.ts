@@ -1,5 +1,6 @@
 import { BUNDLED_FACES, substituteFor, type Face } from '../../fonts/catalogue';
 import { attribute } from '../../ooxml/xml';
+import { textPartsOf } from '../document';
 import { parseStartTag } from '../excerpt';
 import { cascade, isOn, type Format } from '../format';
 import { paragraphPropertiesIn, runPropertiesIn } from '../outline';
@@ -14,7 +15,7 @@ const UNREAD_KINDS = ['chart', 'chartEx', 'diagramData', 'aFChunk'];
 
 /** The bundled faces that a document's text may be set in, from a quick scan that errs towards too many. */
 export function facesIn(looks: Looks): Face[] {
-  const parts = [...new Set(looks.word.stories.map(({ part }) => part))];
+  const parts = textPartsOf(looks.word);
   const related = parts.flatMap(({ relationships }) => [...relationships.values()]);
   if (related.some(({ kind }) => UNREAD_KINDS.includes(kind))) return BUNDLED_FACES;
 
