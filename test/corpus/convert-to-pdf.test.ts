@@ -1,7 +1,17 @@
+import { readFileSync } from 'node:fs';
+import { partText } from '../fixtures/zip';
 import { convertAll, everyNth, report, spacedOut } from './converting';
 import { corpus } from './corpus';
 import { qpdfSeverity } from './pdf-readers';
 import { libreOffice, popplerText, shareOfWords } from './readers';
+
+/** LibreOffice prints tracked deletions. They must not reach whoever gets our PDF. */
+function withoutDeletions(text: string, file: string) {
+  const zip = readFileSync(file);
+  const body = zip.includes('word/document.xml') ? partText(zip, 'word/document.xml') : '';
+  const deleted = Array.from(body.matchAll(/<w:delText[^>]*>([^<]*)/g), ([, part]) => part).join('');
+  return text.replace(/[\p{L}\p{N}]+/gu, (word) => (deleted.includes(word) ? '' : word));
+}
 
 describe.each([
   ['docx', 5, 0.97],
@@ -26,11 +36,14 @@ describe.each([
       open.map(({ path }) => path),
       'pdf',
     );
-    const shares = open.flatMap(({ name, result }, index) =>
+    const shares = open.flatMap(({ name, path, result }, index) =>
       theirs[index]
         ? {
             name,
-            share: shareOfWords(spacedOut(popplerText(theirs[index])), spacedOut(popplerText(result))),
+            share: shareOfWords(
+              spacedOut(withoutDeletions(popplerText(theirs[index]), path)),
+              spacedOut(popplerText(result)),
+            ),
           }
         : [],
     );

@@ -68,9 +68,9 @@ describe('to PDF', () => {
     expect(await textsIn(result)).toEqual(lines);
   });
 
-  test('a tracked change is printed with its old and its new words', async () => {
+  test('words that are tracked as deleted stay out of the PDF', async () => {
     const [result] = await convert(documentFile('docx', docx(paragraph(trackedChange('30', '60')))), 'pdf');
-    expect(await textsIn(result)).toEqual([expect.stringMatching(/30 ?60/)]);
+    expect(await textsIn(result)).toEqual(['60']);
   });
 
   test('progress moves on through the layout of Word pages and then their painting', async () => {

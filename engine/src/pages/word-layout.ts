@@ -1,17 +1,9 @@
 import { FolioError, withCode } from '@folio/contract/errors';
 import type { DocxDocument, LoadOptions } from '@silurus/ooxml/docx';
 import { sourceOf, type CallContext } from '../page/context';
-import { textPartsOf, type WordDocument } from '../word/document';
 import { facesIn } from '../word/look/faces';
 import type { WordFile } from '../word/open';
 import { bundledFonts, layoutInput } from './office-layout';
-
-const TRACKED_CHANGE = /<(?:\w+:)?(?:ins|del|moveFrom|moveTo|cellIns|cellDel)[\s/>]/;
-
-/** Asking the library to mark changes slows its layout by a sixth, even where there are none. */
-function hasTrackedChanges(word: WordDocument): boolean {
-  return textPartsOf(word).some(({ source }) => TRACKED_CHANGE.test(source));
-}
 
 export function failLayout(error: unknown): never {
   throw withCode(error, 'layoutFailed');
@@ -21,15 +13,14 @@ export function failLayout(error: unknown): never {
 export async function layOutWord(
   context: CallContext,
   file: WordFile,
-  pacing: LoadOptions,
+  wishes: LoadOptions,
 ): Promise<DocxDocument> {
   const [{ DocxDocument, fontResolver }, { zip, options }] = await Promise.all([
     import('./word-library'),
     layoutInput(context, file.zip, file.looks.word.office, 'docx'),
   ]);
   const fonts = [fontResolver(bundledFonts(context.assets, facesIn(file.looks)))];
-  const settings = { ...options, ...pacing, fonts, showTrackedChanges: hasTrackedChanges(file.looks.word) };
-  const word = await DocxDocument.load(zip, settings).catch(failLayout);
+  const word = await DocxDocument.load(zip, { ...options, ...wishes, fonts }).catch(failLayout);
   // The library would draw a page with its error message in place of the document.
   const [failure] = word.partFailures;
   if (!failure) return word;
@@ -37,20 +28,18 @@ export async function layOutWord(
   throw new FolioError('fileCorrupt', failure.message);
 }
 
-/** `onPages` hears how many pages there are so far. That can begin anew, as when a tall header takes room from them. */
 export async function layOutWholeWord(
   context: CallContext,
   file: WordFile,
-  onPages?: (count: number) => void,
+  wishes: LoadOptions,
 ): Promise<DocxDocument> {
-  const pacing: LoadOptions = { onLayoutProgress: ({ committedUnits }) => onPages?.(committedUnits) };
   try {
-    return await layOutWord(context, file, pacing);
+    return await layOutWord(context, file, wishes);
   } catch (error) {
     // On rare files, floating objects push the text that anchors them from page to page without end.
     if (!String(error).includes('NON_CONVERGENCE')) throw error;
     const { withoutFloats } = await import('./word-without-floats');
     const zip = sourceOf(await withoutFloats(file.looks.word));
-    return layOutWord(context, { ...file, zip }, pacing);
+    return layOutWord(context, { ...file, zip }, wishes);
   }
 }

@@ -1,10 +1,18 @@
 import type { DocumentFile } from '@folio/contract/engine/files';
-import type { DocxDocument, DocxTextRunInfo } from '@silurus/ooxml/docx';
+import type { DocxDocument, DocxTextRunInfo, LoadOptions } from '@silurus/ooxml/docx';
 import type { CallContext } from '../page/context';
+import { textPartsOf } from '../word/document';
 import { openWordFile, type WordFile } from '../word/open';
 import { drawRegion, withLineEnds } from './office-layout';
 import type { GrowingLayout, LinkTarget, PageLink, PageSource, Rect, Size } from './source';
 import { failLayout, layOutWholeWord, layOutWord } from './word-layout';
+
+const TRACKED_CHANGE = /<(?:\w+:)?(?:ins|del|moveFrom|moveTo|cellIns|cellDel)[\s/>]/;
+
+/** Asking the library to mark changes slows its layout by a sixth, even where there are none. */
+function markingChanges({ looks }: WordFile): LoadOptions {
+  return { showTrackedChanges: textPartsOf(looks.word).some(({ source }) => TRACKED_CHANGE.test(source)) };
+}
 
 export function wordPageSize(word: DocxDocument, index: number): Size {
   const { widthPt, heightPt } = word.pageSize(index);
@@ -23,7 +31,7 @@ export async function openGrowingWordPages(context: CallContext, file: WordFile)
   const listeners: (() => void)[] = [];
   const tell = (): void => listeners.forEach((listener) => listener());
   const pacing = { progressiveLayout: true, onLayoutPartial: tell, onLayoutComplete: tell };
-  const word = await layOutWord(context, file, pacing);
+  const word = await layOutWord(context, file, { ...pacing, ...markingChanges(file) });
   if (word.layoutComplete) return pagesOf(word);
   return pagesOf(word, {
     finished: () => word.waitUntilLayoutComplete().catch(failLayout),
@@ -33,7 +41,8 @@ export async function openGrowingWordPages(context: CallContext, file: WordFile)
 
 /** Showing the first pages early costs time, so work that needs all of them goes without. */
 export async function openWordPages(context: CallContext, file: DocumentFile): Promise<PageSource> {
-  return pagesOf(await layOutWholeWord(context, await openWordFile(context, file)));
+  const opened = await openWordFile(context, file);
+  return pagesOf(await layOutWholeWord(context, opened, markingChanges(opened)));
 }
 
 function pagesOf(word: DocxDocument, layout?: GrowingLayout): PageSource {

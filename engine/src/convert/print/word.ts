@@ -17,10 +17,15 @@ const LAYOUT_SHARE = 0.8;
 function layOutWithProgress(context: CallContext, file: WordFile): Promise<DocxDocument> {
   const expected = new SavedPages(file.looks.word.body.part.source).likelyCount();
   let reported = 0;
-  return layOutWholeWord(context, file, (count) => {
-    if (count <= reported) return;
-    reported = count;
-    context.progress(LAYOUT_SHARE * count, Math.max(expected, count) + 1);
+  return layOutWholeWord(context, file, {
+    // Words that the author has deleted must not reach the recipient.
+    showTrackedChanges: false,
+    onLayoutProgress: ({ committedUnits: count }) => {
+      // The count can begin anew, as when a tall header takes room from the pages.
+      if (count <= reported) return;
+      reported = count;
+      context.progress(LAYOUT_SHARE * count, Math.max(expected, count) + 1);
+    },
   });
 }
 

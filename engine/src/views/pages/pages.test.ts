@@ -1,7 +1,7 @@
 import { sketchShown } from '@folio/contract/engine/surface';
 import { linkTapped, selectionChanged, viewerEngine, viewMoved } from '@folio/contract/engine/viewer';
 import { appearance, documentFile, surfacePage } from '@folio/test/engine/page';
-import { docxWith, field, pageBreak, paragraph } from '@folio/test/fixtures/docx';
+import { docx, docxWith, field, pageBreak, paragraph, trackedChange } from '@folio/test/fixtures/docx';
 import { pageReference, pdf } from '@folio/test/fixtures/pdf';
 
 async function show(content: Uint8Array, position?: { page: number; offset: number }) {
@@ -131,4 +131,13 @@ describe('a Word file', () => {
     const firstPage = (await page.tab()).locator('[data-page="1"]');
     expect(await firstPage.getByText('18').textContent()).toBe('18');
   });
+});
+
+test('a Word page shows the words that are tracked as deleted', async () => {
+  const page = await surfacePage();
+  const file = documentFile('docx', docx(paragraph(trackedChange('30 days', '60 days'))));
+
+  await page.call(viewerEngine, 'open', { file, appearance, mode: 'pages' });
+
+  expect(await page.call(viewerEngine, 'find', { query: '30 days' })).toMatchObject({ total: 1 });
 });
