@@ -13,10 +13,12 @@ export async function thumbnailUri(
   if (document.encrypted) return null;
   const { files } = folio.storage;
   const path = `${folderOf(document)}/thumbnail.jpg`;
-  if ((await files.sizeOf(path)) === undefined) {
-    await folio.background.run(async () =>
-      signal.aborted ? undefined : drawThumbnail(folio, document, path),
-    );
+  // An empty file may be one that is being drawn right now, so it is looked at again in turn.
+  if (!(await files.sizeOf(path))) {
+    await folio.background.run(async () => {
+      if (!signal.aborted && (await files.sizeOf(path)) === undefined)
+        await drawThumbnail(folio, document, path);
+    });
   }
   return (await files.sizeOf(path)) ? files.uriOf(path) : null;
 }
