@@ -79,7 +79,6 @@ function Panel({ title, onClose, holdsList, holdsInput, action, children }: Shee
   useEffect(() => void AccessibilityInfo.announceForAccessibility(title), [title]);
 
   const pull = Gesture.Pan()
-    .withTestId('sheet')
     .enabled(onClose !== undefined)
     .runOnJS(true)
     .activeOffsetY(space.s)

@@ -22,9 +22,14 @@ export function Spacer(): ReactNode {
 }
 
 /** Takes the room that the controls of a bar leave. */
-export function Hint({ children }: { children: string }): ReactNode {
+export function Hint({ isCentred, children }: { isCentred?: boolean; children: string }): ReactNode {
   return (
-    <Text variant="detail" color="mutedText" maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE} style={styles.hint}>
+    <Text
+      variant="detail"
+      color="mutedText"
+      maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+      style={[styles.hint, isCentred && styles.centred]}
+    >
       {children}
     </Text>
   );
@@ -78,6 +83,7 @@ const styles = StyleSheet.create({
   group: { flexDirection: 'row' },
   fill: { flex: 1 },
   hint: { flex: 1, minWidth: 150, paddingHorizontal: space.m, paddingVertical: space.xs },
+  centred: { minWidth: 110, textAlign: 'center' },
   typing: {
     flexDirection: 'row',
     alignItems: 'flex-end',

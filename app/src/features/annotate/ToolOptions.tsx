@@ -49,7 +49,7 @@ export function ToolOptions({ kit, changeKit, hasFields, send }: Annotate): Reac
             value={kit.tool}
             onChange={(tool) => changeKit({ tool })}
           />
-          <Hint>{t('annotate.hints.write')}</Hint>
+          <Hint isCentred>{t('annotate.hints.write')}</Hint>
         </Bar>
       );
   }
