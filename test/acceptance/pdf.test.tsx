@@ -11,7 +11,7 @@ test('11. a protected PDF asks for its password, rejects a wrong one and opens w
   await type('New password', 'secret1');
   await type('Repeat the password', 'secret1');
   await tap('Protect');
-  await tap('Keep');
+  await tap('Close');
   app.quit();
 
   const restarted = await launch(app.phone);

@@ -59,9 +59,9 @@ test('a contract is translated, polished, checked, corrected and protected', asy
   await tapEach('Werkzeuge', 'Schützen');
   await page.getByRole('textbox', { name: 'Neues Passwort' }).fill('geheim1');
   await page.getByRole('textbox', { name: 'Passwort wiederholen' }).fill('geheim1');
-  await tapEach('Schützen', 'Behalten');
+  await tap('Schützen');
   await page.getByRole('textbox', { name: 'Passwort', exact: true }).fill('geheim1');
-  await tap('Öffnen');
+  await tapEach('Öffnen', 'Behalten');
 
   const text = partText(decryptOffice((await share('Teilen')).bytes, 'geheim1'), 'word/document.xml').replace(
     /<[^>]+>/g,

@@ -45,9 +45,9 @@ test('a protected PDF stays protected as Word, and becomes pictures only after a
   await type('New password', 'secret1');
   await type('Repeat the password', 'secret1');
   await tap('Protect');
-  await tap('Delete for good');
   await type('Password', 'secret1');
   await tap('Open');
+  await tap('Delete for good');
   await screen.findByRole('button', { name: 'Share' });
 
   await openTool(/^Convert/);

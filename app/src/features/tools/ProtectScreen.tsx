@@ -8,12 +8,12 @@ import type { Document } from '../../documents/document';
 import { useDocument } from '../../documents/use-documents';
 import type { Folio } from '../../shell/folio';
 import { useFolio } from '../../shell/folio-context';
-import type { ScreenProps } from '../../shell/routes';
+import { showResults, type ScreenProps } from '../../shell/routes';
 import { Notice } from '../../ui/Notice';
 import { Section, SwitchRow } from '../../ui/Row';
 import { FormTextField } from '../../ui/TextField';
 import { protectForm } from './forms';
-import { useTool } from './run-tool';
+import { runTool } from './run-tool';
 import { ToolScreen } from './ToolScreen';
 
 async function offerToDelete({ services, library, t }: Folio, original: Document): Promise<void> {
@@ -28,28 +28,40 @@ async function offerToDelete({ services, library, t }: Folio, original: Document
   if (isUnwanted) await library.deleteForGood(original);
 }
 
-export function ProtectScreen({ route }: ScreenProps<'Protect'>): ReactNode {
+export function ProtectScreen({ route, navigation }: ScreenProps<'Protect'>): ReactNode {
   const { t } = useTranslation();
   const folio = useFolio();
   const document = useDocument(route.params.documentId);
-  const run = useTool(document);
   const [isShown, setIsShown] = useState(false);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setFocus } = useForm({
     resolver: yupResolver(protectForm(t)),
     defaultValues: { password: '', repeated: '' },
   });
 
+  /** The original is offered for deleting only once the user has opened the copy with its password. */
+  async function openCopy(copy: Document): Promise<void> {
+    try {
+      await folio.passwords.unlock(copy);
+    } catch (error) {
+      navigation.popToTop();
+      throw error;
+    }
+    showResults(navigation, [copy]);
+    if (!document.encrypted) await offerToDelete(folio, document);
+  }
+
   const start = handleSubmit(async ({ password: newPassword }) => {
-    const isProtected = await run({
-      kind: 'protect',
-      title: t('pdfTools.protect.running'),
-      work: async (input, tools) => {
-        const params = { file: await asProtectable(input, tools), newPassword, out: tools.out };
-        const name = folio.library.nameForCopy(document, t('pdfTools.protect.copyLabel'));
-        return [{ name, file: await tools.call(pdfToolsEngine, 'protect', params) }];
-      },
-    });
-    if (isProtected && !document.encrypted) folio.attempt(() => offerToDelete(folio, document));
+    const [copy] =
+      (await runTool(folio, document, {
+        kind: 'protect',
+        title: t('pdfTools.protect.running'),
+        work: async (input, tools) => {
+          const params = { file: await asProtectable(input, tools), newPassword, out: tools.out };
+          const name = folio.library.nameForCopy(document, t('pdfTools.protect.copyLabel'));
+          return [{ name, file: await tools.call(pdfToolsEngine, 'protect', params) }];
+        },
+      })) ?? [];
+    if (copy) folio.attempt(() => openCopy(copy));
   });
 
   const field = {
@@ -65,6 +77,9 @@ export function ProtectScreen({ route }: ScreenProps<'Protect'>): ReactNode {
       <FormTextField
         {...field}
         name="password"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('repeated')}
         label={t('pdfTools.protect.password')}
         hint={t('pdfTools.protect.hint', { min: MIN_PASSWORD_LENGTH })}
       />

@@ -32,19 +32,18 @@ export async function runTool(
   }
 }
 
-/** Like `runTool`, and opens the result. Tells whether there is one. */
+/** Like `runTool`, and opens the result. */
 export async function runToolAndShow(
   folio: Folio,
   navigation: Navigation,
   document: Document,
   request: ToolRequest,
-): Promise<boolean> {
+): Promise<void> {
   const results = await runTool(folio, document, request);
   if (results) showResults(navigation, results);
-  return results !== undefined;
 }
 
-export function useTool(document: Document): (request: ToolRequest) => Promise<boolean> {
+export function useTool(document: Document): (request: ToolRequest) => Promise<void> {
   const folio = useFolio();
   const navigation = useAppNavigation();
   return (request) => runToolAndShow(folio, navigation, document, request);

@@ -28,6 +28,15 @@ test('Split names a wrong range, and makes a Document of each right one', async 
   expect(await app.document('Offer (page 3)')).toMatchObject({ pageCount: 1 });
 });
 
+test('Merge takes a file that is not in the Library yet', async () => {
+  const app = await openTool(/^Merge/, ['One']);
+  app.phone.willPick({ 'Annex.pdf': pdf(['Annex']) });
+
+  await tap('From Files');
+
+  expect(await screen.findByRole('checkbox', { name: /^Annex/ })).toBeChecked();
+});
+
 test('pages can be sorted with a screen reader, without dragging', async () => {
   const app = await openTool(/^Sort pages/);
   fireEvent(await screen.findByLabelText(/^Page 3, at/), 'accessibilityAction', {
@@ -40,11 +49,27 @@ test('pages can be sorted with a screen reader, without dragging', async () => {
   await expectShownPages(app, ['Three', 'Two']);
 });
 
-test('after protecting, neither the password nor the original need be left anywhere', async () => {
-  const { folio } = await openTool(/^Protect/);
+async function protect() {
+  const app = await openTool(/^Protect/);
   await type('New password', 'secret1');
   await type('Repeat the password', 'secret1');
   await tap('Protect');
+  return app;
+}
+
+test('whoever does not open the protected copy is not asked to delete the original', async () => {
+  await protect();
+
+  await tap('Close');
+
+  expect(await screen.findByRole('button', { name: 'Options for Offer (protected)' })).toBeVisible();
+  expect(screen.queryByText('Delete for good')).not.toBeOnTheScreen();
+});
+
+test('after protecting, neither the password nor the original need be left anywhere', async () => {
+  const { folio } = await protect();
+  await type('Password', 'secret1');
+  await tap('Open');
   await tap('Delete for good');
 
   await waitFor(() =>
