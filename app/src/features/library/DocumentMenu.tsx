@@ -13,6 +13,7 @@ import { useAppNavigation } from '../../shell/routes';
 import type { Command } from '../../ui/command';
 import { CommandSheet } from '../../ui/CommandSheet';
 import { PromptSheet } from '../../ui/PromptSheet';
+import { moveToTrash } from './deleting';
 
 interface DocumentMenuProps {
   document: Document;
@@ -29,7 +30,8 @@ export function DocumentMenu({
   onDeleted,
 }: DocumentMenuProps): ReactNode {
   const { t } = useTranslation();
-  const { library, services, attempt } = useFolio();
+  const folio = useFolio();
+  const { library, services, attempt } = folio;
   const navigation = useAppNavigation();
   const [isRenaming, setIsRenaming] = useState(false);
   const source = library.find(document.parentId);
@@ -39,6 +41,10 @@ export function DocumentMenu({
     if (name === '') return t('library.nameMissing');
     attempt(() => library.update(document, { name }).then(onClose));
     return undefined;
+  }
+
+  async function remove(): Promise<void> {
+    if (await moveToTrash(folio, [document])) onDeleted?.();
   }
 
   if (isRenaming) {
@@ -84,7 +90,7 @@ export function DocumentMenu({
       icon: Trash,
       label: t('delete'),
       isDestructive: true,
-      onPress: () => attempt(() => library.moveToTrash(document).then(onDeleted)),
+      onPress: () => attempt(remove),
     },
   ];
   return <CommandSheet title={document.name} commands={commands} onClose={onClose} />;

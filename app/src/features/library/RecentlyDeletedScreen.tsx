@@ -13,25 +13,19 @@ import { CommandSheet } from '../../ui/CommandSheet';
 import { ActionBar, Screen } from '../../ui/Screen';
 import { Empty } from '../../ui/States';
 import { Text } from '../../ui/Text';
+import { deleteForGood } from './deleting';
 import { useColumns } from './use-columns';
 
 export function RecentlyDeletedScreen(): ReactNode {
   const { t } = useTranslation();
-  const { library, confirm, attempt } = useFolio();
+  const folio = useFolio();
+  const { library, attempt } = folio;
   const deleted = useStore(library.state).documents.filter((document) => document.deletedAt);
   const columns = useColumns();
   const [menuFor, setMenuFor] = useState<Document>();
 
-  const deleteForGood = (documents: Document[]): void =>
-    attempt(async () => {
-      const isConfirmed = await confirm({
-        title: t('library.trash.confirm', { count: documents.length }),
-        message: t('library.trash.confirmMessage'),
-        action: t('delete'),
-        isDestructive: true,
-      });
-      if (isConfirmed) await Promise.all(documents.map((document) => library.deleteForGood(document)));
-    });
+  const remove = (documents: Document[]): void =>
+    attempt(() => deleteForGood(folio, documents, t('library.trash.confirmMessage')));
 
   if (deleted.length === 0) {
     return (
@@ -50,11 +44,7 @@ export function RecentlyDeletedScreen(): ReactNode {
       ground="surface"
       bottom={
         <ActionBar>
-          <Button
-            kind="destructive"
-            label={t('library.trash.deleteAll')}
-            onPress={() => deleteForGood(deleted)}
-          />
+          <Button kind="destructive" label={t('library.trash.deleteAll')} onPress={() => remove(deleted)} />
         </ActionBar>
       }
     >
@@ -93,7 +83,7 @@ export function RecentlyDeletedScreen(): ReactNode {
               icon: Trash,
               label: t('library.trash.deleteNow'),
               isDestructive: true,
-              onPress: () => deleteForGood([menuFor]),
+              onPress: () => remove([menuFor]),
             },
           ]}
           onClose={() => setMenuFor(undefined)}

@@ -7,14 +7,14 @@ import type { SelectionAction } from '../../shell/feature';
 import { useFolio } from '../../shell/folio-context';
 import { useOffer } from '../../shell/use-offer';
 import { Toolbar } from '../../ui/Toolbar';
+import { moveToTrash } from './deleting';
 import type { Selection } from './use-selection';
 
-const moveToTrash: SelectionAction = {
+const deleting: SelectionAction = {
   icon: Trash,
   label: (t) => t('delete'),
   appliesTo: () => true,
-  run: ({ folio, documents }) =>
-    Promise.all(documents.map((document) => folio.library.moveToTrash(document))),
+  run: ({ folio, documents }) => moveToTrash(folio, documents),
 };
 
 export function SelectionToolbar({
@@ -28,14 +28,14 @@ export function SelectionToolbar({
   const offer = useOffer();
   const { documents } = selection;
   const hasAll = shown.length > 0 && shown.every(selection.has);
-  const actions = [...useFolio().features.flatMap((feature) => feature.selectionActions ?? []), moveToTrash];
+  const actions = [...useFolio().features.flatMap((feature) => feature.selectionActions ?? []), deleting];
 
   const commands = actions.map((action) => {
     const command = offer(action, { documents });
     return {
       ...command,
       disabled: documents.length === 0 || !action.appliesTo(documents),
-      isDestructive: action === moveToTrash,
+      isDestructive: action === deleting,
       onPress: () => {
         selection.end();
         command.onPress();

@@ -81,6 +81,18 @@ test('deleted Documents wait in Recently deleted, where one can be restored', as
   expect(screen.queryByText('Prices')).toBeNull();
 });
 
+test('on a full disk a Document can be deleted for good, to make room', async () => {
+  const app = await libraryOfTwo();
+  app.phone.services.files.freeBytes = async () => 0;
+  app.phone.services.files.writeText = () => Promise.reject(new Error('No space left on device'));
+
+  for (const step of ['Options for Prices', 'Delete']) await tap(step);
+  await screen.findByText(/too full for Recently deleted/);
+  await tap('Delete');
+
+  await waitFor(() => expect(app.folio.library.documents).toMatchObject([{ name: 'Notes' }]));
+});
+
 describe('a PDF from another app', () => {
   async function openedAtPageThree() {
     const app = await launch();

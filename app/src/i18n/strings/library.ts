@@ -66,6 +66,7 @@ export const library = strings({
       confirm_one: 'Delete this document for good?',
       confirm_other: 'Delete {{count}} documents for good?',
       confirmMessage: 'This can’t be undone.',
+      noRoom: 'The phone’s storage is too full for Recently deleted. This can’t be undone.',
     },
   },
   de: {
@@ -133,6 +134,7 @@ export const library = strings({
       confirm_one: 'Dieses Dokument endgültig löschen?',
       confirm_other: '{{count}} Dokumente endgültig löschen?',
       confirmMessage: 'Das lässt sich nicht rückgängig machen.',
+      noRoom: 'Der Speicher ist zu voll für „Zuletzt gelöscht“. Das lässt sich nicht rückgängig machen.',
     },
   },
 });
