@@ -22,7 +22,7 @@ import { ActionBar, Screen } from '../../ui/Screen';
 import { Empty } from '../../ui/States';
 import { space } from '../../ui/theme';
 import { ParagraphRow } from './ParagraphRow';
-import { canBePolished, KEPT_SUGGESTIONS, suggestionsFrom } from './suggestions';
+import { canBePolished, isProse, KEPT_SUGGESTIONS, suggestionsFrom } from './suggestions';
 
 export function PolishScreen({ route }: ScreenProps<'Polish'>): ReactNode {
   const { t } = useTranslation();
@@ -46,7 +46,8 @@ function ParagraphChoice({
   const navigation = useAppNavigation();
   const kept = useKeptResult(KEPT_SUGGESTIONS, document);
   const offered = useMemo(() => paragraphs.filter(canBePolished), [paragraphs]);
-  const affordable = offered.slice(0, usesLeft(useEntitlement(), 'polishParagraphs') || undefined);
+  const prose = offered.filter(isProse);
+  const affordable = prose.slice(0, usesLeft(useEntitlement(), 'polishParagraphs') || undefined);
   const [chosen, setChosen] = useState<ReadonlySet<Paragraph>>(new Set());
   const job = planAiJob(
     'polish',
@@ -79,7 +80,7 @@ function ParagraphChoice({
   }
 
   const chooseMany =
-    affordable.length < offered.length
+    affordable.length < prose.length
       ? t('polish.chooseAffordable', { count: affordable.length })
       : t('polish.chooseAll');
   const header = (
@@ -90,10 +91,12 @@ function ParagraphChoice({
         </Section>
       )}
       <WhatIsSent job={job} />
-      <TextButton
-        label={chosen.size > 0 ? t('polish.chooseNone') : chooseMany}
-        onPress={() => setChosen(new Set(chosen.size > 0 ? [] : affordable))}
-      />
+      {prose.length > 0 && (
+        <TextButton
+          label={chosen.size > 0 ? t('polish.chooseNone') : chooseMany}
+          onPress={() => setChosen(new Set(chosen.size > 0 ? [] : affordable))}
+        />
+      )}
     </View>
   );
   const label = chosen.size > 0 ? t('polish.start', { count: chosen.size }) : t('polish.choose');

@@ -1,7 +1,7 @@
 import { textOf } from '@folio/contract/engine/paragraphs';
 import fc from 'fast-check';
 import { phraseDiff, reword } from './rewording';
-import { canBePolished, withAllAccepted } from './suggestions';
+import { isProse, withAllAccepted } from './suggestions';
 
 const plain = (text: string) => ({ text, style: 0 });
 const bold = (text: string) => ({ text, style: 1 });
@@ -64,11 +64,11 @@ test('Accept all leaves out what changes a number, and what was rejected', () =>
 test.each([
   ['15 February 2027', false],
   ['The fee is due when the work has been accepted.', true],
-])('a table cell that says "%s" is offered: %s', (text, isOffered) => {
+])('a table cell that says "%s" counts as prose: %s', (text, expected) => {
   const cell = { table: 0, row: 0, column: 0 };
   const location = { page: 1, paragraph: 0 };
 
-  expect(canBePolished({ role: 'body', cell, location, spans: [{ text, style: 0 }] })).toBe(isOffered);
+  expect(isProse({ role: 'body', cell, location, spans: [{ text, style: 0 }] })).toBe(expected);
 });
 
 test('neighbouring words that change show as one phrase', () => {

@@ -19,12 +19,15 @@ export const KEPT_SUGGESTIONS: ResultKind<PolishSuggestion[]> = {
   schema: v.array(suggestionSchema),
 };
 
-/** A cell with less text is a label, a date or an amount, which would use quota for nothing. */
-const LEAST_CELL_CHARS = 30;
+export function canBePolished({ role, spans }: Paragraph): boolean {
+  return role !== 'contents' && spans.some(({ text, locked }) => !locked && /\p{L}{2}/u.test(text));
+}
 
-export function canBePolished({ role, cell, spans }: Paragraph): boolean {
-  if (role === 'contents' || (cell && textOf({ spans }).length < LEAST_CELL_CHARS)) return false;
-  return spans.some(({ text, locked }) => !locked && /\p{L}{2}/u.test(text));
+const LEAST_PROSE_CELL_CHARS = 30;
+
+/** A short cell is mostly a label, a date or an amount, which would use quota for nothing. */
+export function isProse({ cell, spans }: Paragraph): boolean {
+  return !cell || textOf({ spans }).length >= LEAST_PROSE_CELL_CHARS;
 }
 
 /** `rewritten` holds the model's text by paragraph. One that it left as it was gives no suggestion. */
