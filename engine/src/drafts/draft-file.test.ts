@@ -22,8 +22,11 @@ function read(content: Uint8Array | string) {
   return readDraftFile(context, file, undefined);
 }
 
-test('a draft without a checksum, as the first release wrote it, comes back', async () => {
-  expect(await read(JSON.stringify(draft))).toEqual(draft);
+test.each([
+  [1, '{"typed":"Salary: 4,200"}'],
+  [2, '#keirKxDSZBdkMNnHgzV/ISeI45cuUThuSqxEFiGlBAw=\n{"typed":"Salary: 4,200"}'],
+])('a draft as version %i stores it comes back', async (_, stored) => {
+  expect(await read(stored)).toEqual(draft);
 });
 
 test('a draft with damaged bytes is refused, and never comes back as another', async () => {

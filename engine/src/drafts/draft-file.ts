@@ -4,7 +4,7 @@ import { concatBytes } from '@noble/hashes/utils.js';
 import { encodeBase64 } from '../page/base64';
 import type { Bytes, CallContext } from '../page/context';
 
-// A draft is JSON after a line with its checksum, which the first release did not write yet.
+// A draft is JSON after a line with its checksum. A draft of version 1 has no such line.
 // That of a protected file is stored as salt, nonce and AES-GCM cipher text, which checks itself.
 const CHECKSUM_MARK = '#';
 const SALT_BYTES = 16;
