@@ -1,5 +1,7 @@
+import Lock from 'lucide-react-native/icons/lock';
 import { Fragment, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { MAX_BAR_TEXT_SCALE, radius, space, useTheme } from './theme';
@@ -12,8 +14,19 @@ interface ChoicesProps<Value> {
   onChange: (value: Value) => void;
 }
 
+interface SegmentsProps<Value> extends ChoicesProps<Value> {
+  /** The option that shows a lock. It can still be chosen, to learn what unlocks it. */
+  locked?: Value;
+}
+
 /** Two to four options that share the screen's width. */
-export function Segments<Value>({ label, options, value, onChange }: ChoicesProps<Value>): ReactNode {
+export function Segments<Value>({
+  label,
+  options,
+  value,
+  locked,
+  onChange,
+}: SegmentsProps<Value>): ReactNode {
   const { colors } = useTheme();
   const hasChoice = options.some((option) => option.value === value);
   return (
@@ -34,6 +47,9 @@ export function Segments<Value>({ label, options, value, onChange }: ChoicesProp
                 isChosen && { backgroundColor: colors.surface, borderColor: colors.accent },
               ]}
             >
+              {locked !== undefined && option.value === locked && (
+                <Icon shape={Lock} size={14} color={isChosen ? 'accent' : 'mutedText'} />
+              )}
               <Text
                 variant="detail"
                 color={isChosen ? 'accent' : 'text'}
@@ -103,7 +119,10 @@ const styles = StyleSheet.create({
   segments: { flexDirection: 'row', borderRadius: radius.control },
   segment: {
     flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'center',
+    gap: space.xs,
     padding: space.xs,
     borderWidth: 1.5,
     borderColor: 'transparent',
@@ -114,5 +133,5 @@ const styles = StyleSheet.create({
   chips: { flexDirection: 'row', gap: space.s, paddingHorizontal: space.l },
   chipTarget: { justifyContent: 'center' },
   chip: { paddingHorizontal: space.m, paddingVertical: 7, borderRadius: radius.sheet },
-  label: { fontWeight: '500', textAlign: 'center' },
+  label: { flexShrink: 1, fontWeight: '500', textAlign: 'center' },
 });

@@ -101,6 +101,7 @@ function MethodChoice({
           { value: true, label: t('translate.ai') },
         ]}
         value={usesAi}
+        locked={hasQuota ? undefined : true}
         onChange={onChange}
       />
       <Text variant="detail" color={usesAi && !hasQuota ? 'warning' : 'mutedText'}>

@@ -20,7 +20,7 @@ export const aiGate = strings({
     suggestion: 'What the AI writes is a suggestion. Please check it.',
     whatLeaves: 'Text that leaves the phone',
     characters: '{{characters}} characters',
-    uses: 'Uses {{cost}}; left this month:\u00a0{{left}}',
+    uses: 'This uses {{cost}}. You have {{left}} left this month.',
     noText: { title: 'No text to work on', advice: 'If this is a scan, choose Tools, then Recognise text.' },
     agree: 'Agree',
     notNow: 'Not now',
@@ -45,7 +45,7 @@ export const aiGate = strings({
     suggestion: 'Was die KI schreibt, ist ein Vorschlag. Bitte prüfen Sie ihn.',
     whatLeaves: 'Text, der das Telefon verlässt',
     characters: '{{characters}} Zeichen',
-    uses: 'Verbraucht {{cost}}; diesen Monat übrig:\u00a0{{left}}',
+    uses: 'Verbraucht {{cost}}. Sie haben diesen Monat noch\u00a0{{left}}.',
     noText: {
       title: 'Kein Text zum Bearbeiten',
       advice: 'Wenn dies ein Scan ist, wählen Sie „Werkzeuge“ und dann „Text erkennen“.',
