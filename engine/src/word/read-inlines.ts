@@ -1,5 +1,6 @@
 import type { ItemKind } from '@folio/contract/engine/word-editor';
 import { attribute, child, childElements, descendant, localName, type XmlElement } from '../ooxml/xml';
+import { equationText } from './equation-text';
 import type { Excerpt } from './excerpt';
 import { groupFields } from './fields';
 import { textOfInlines, type Inline, type Item, type Run, type Wrapper } from './model';
@@ -60,7 +61,7 @@ function readElement(excerpt: Excerpt, element: XmlElement, wrappers: Wrapper[])
       return [{ ...item, kind: 'deletion', text: '', shown }];
     case 'oMath':
     case 'oMathPara':
-      return [{ ...item, kind: 'equation', text: element.text.replace(/\s+/g, ' ').trim() }];
+      return [{ ...item, kind: 'equation', text: equationText(element) }];
     case 'AlternateContent':
     case 'subDoc':
       return [{ ...item, kind: 'object', text: textOfInlines(shown) }];
