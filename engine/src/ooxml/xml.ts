@@ -48,6 +48,13 @@ export function descendant(parent: XmlElement | undefined, name: string): XmlEle
   return undefined;
 }
 
+/** All elements of this name at any depth, in the order of the source. */
+export function descendants(parent: XmlElement, name: string): XmlElement[] {
+  return childElements(parent).flatMap((element) =>
+    localName(element) === name ? [element, ...descendants(element, name)] : descendants(element, name),
+  );
+}
+
 export function attribute(element: XmlElement | undefined, name: string): string | undefined {
   if (!element) return undefined;
   const { attributes } = element;

@@ -13,7 +13,7 @@ import type { Region, Size, TextRun } from './source';
 type FontResolver = Parameters<typeof fontResolver>[0];
 type Renderers = Pick<LoadOptions, 'math' | 'threeD' | 'chartEx' | 'tiff'>;
 
-interface LayoutInput {
+export interface LayoutInput {
   zip: ArrayBuffer;
   options: Renderers & Pick<LoadOptions, 'wasmUrl' | 'resourceLimits'> & { signal?: AbortSignal };
 }

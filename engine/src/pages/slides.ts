@@ -2,17 +2,25 @@ import type { DocumentFile } from '@folio/contract/engine/files';
 import { FolioError, withCode } from '@folio/contract/errors';
 import type { PptxPresentation, PptxTextRunInfo, RenderSlideOptions } from '@silurus/ooxml/pptx';
 import { openOfficeZip } from '../ooxml/office-file';
-import { OfficePackage } from '../ooxml/package';
+import { CONTENT_TYPES_PART, OfficePackage } from '../ooxml/package';
 import { EMU_PER_POINT } from '../ooxml/units';
-import type { CallContext } from '../page/context';
-import { bundledFonts, drawRegion, layoutInput, withLineEnds } from './office-layout';
+import type { ByteSource, CallContext } from '../page/context';
+import { bundledFonts, drawRegion, layoutInput, withLineEnds, type LayoutInput } from './office-layout';
+import { withObjectPictures } from './rewrites/object-pictures';
+import { rewritten } from './rewrites/rewrite';
 import type { LinkTarget, PageLink, PageSource, Size, TextRun } from './source';
+
+async function inputOf(context: CallContext, source: ByteSource): Promise<LayoutInput> {
+  const office = await OfficePackage.open(source);
+  const hasVml = (await office.readText(CONTENT_TYPES_PART)).includes('vmlDrawing');
+  return layoutInput(context, await rewritten(source, hasVml ? [withObjectPictures] : []), office, 'pptx');
+}
 
 export async function layOutSlides(context: CallContext, file: DocumentFile): Promise<PptxPresentation> {
   const source = await openOfficeZip(context, file);
   const [{ fontResolver, PptxPresentation }, { zip, options }] = await Promise.all([
     import('./slides-library'),
-    OfficePackage.open(source).then((office) => layoutInput(context, source, office, 'pptx')),
+    inputOf(context, source),
   ]);
   try {
     const fonts = [fontResolver(bundledFonts(context.assets))];

@@ -1,12 +1,27 @@
 import { FolioError, withCode } from '@folio/contract/errors';
 import type { DocxDocument, LoadOptions } from '@silurus/ooxml/docx';
-import { sourceOf, type CallContext } from '../page/context';
+import type { CallContext } from '../page/context';
+import { relatedParts, textPartsOf, type WordDocument } from '../word/document';
 import { facesIn } from '../word/look/faces';
 import type { WordFile } from '../word/open';
 import { bundledFonts, layoutInput } from './office-layout';
+import { withoutFloats } from './rewrites/floats';
+import { withListStarts } from './rewrites/list-starts';
+import { USUAL_MAIN_PART, withUsualMainPart } from './rewrites/main-part';
+import { rewritten, type Rewrite } from './rewrites/rewrite';
+import { withSmartArtAsShapes } from './rewrites/smart-art';
 
 export function failLayout(error: unknown): never {
   throw withCode(error, 'layoutFailed');
+}
+
+function rewritesFor(word: WordDocument): Rewrite[] {
+  const rewrites: Rewrite[] = [];
+  if (word.body.part.name !== USUAL_MAIN_PART) rewrites.push(withUsualMainPart);
+  if (word.numbering.hasUnstatedStart()) rewrites.push(withListStarts);
+  if (textPartsOf(word).some((part) => relatedParts(word.office, part, 'diagramDrawing').length > 0))
+    rewrites.push(withSmartArtAsShapes);
+  return rewrites;
 }
 
 /** The library gives the thread back every few milliseconds, and stops when the call is cancelled. */
@@ -17,7 +32,9 @@ export async function layOutWord(
 ): Promise<DocxDocument> {
   const [{ DocxDocument, fontResolver }, { zip, options }] = await Promise.all([
     import('./word-library'),
-    layoutInput(context, file.zip, file.looks.word.office, 'docx'),
+    rewritten(file.zip, rewritesFor(file.looks.word)).then((source) =>
+      layoutInput(context, source, file.looks.word.office, 'docx'),
+    ),
   ]);
   const fonts = [fontResolver(bundledFonts(context.assets, facesIn(file.looks)))];
   const word = await DocxDocument.load(zip, { ...options, ...wishes, fonts }).catch(failLayout);
@@ -38,8 +55,7 @@ export async function layOutWholeWord(
   } catch (error) {
     // On rare files, floating objects push the text that anchors them from page to page without end.
     if (!String(error).includes('NON_CONVERGENCE')) throw error;
-    const { withoutFloats } = await import('./word-without-floats');
-    const zip = sourceOf(await withoutFloats(file.looks.word));
+    const zip = await rewritten(file.zip, [withoutFloats]);
     return layOutWord(context, { ...file, zip }, wishes);
   }
 }

@@ -65,6 +65,14 @@ export class Numbering {
     );
   }
 
+  /** Whether some level of numbers names no start, and so begins at 0. */
+  hasUnstatedStart(): boolean {
+    return [...this.definitions.values(), ...this.instances.values()]
+      .flatMap((list) => [list, ...childElements(list, 'lvlOverride')])
+      .flatMap((holder) => childElements(holder, 'lvl'))
+      .some((level) => !child(level, 'start') && attribute(child(level, 'lvlText'), 'val')?.includes('%'));
+  }
+
   placeOf(paragraphProperties: string): ListPlace | undefined {
     const style = this.styles.ofParagraph(paragraphProperties);
     const [own, inherited] = [parseFormat(paragraphProperties), this.styles.format(style?.id, 'pPr')];

@@ -5,19 +5,19 @@ import {
   parsePart,
   type Splice,
   type XmlElement,
-} from '../ooxml/xml';
-import type { Bytes } from '../page/context';
-import type { WordDocument } from '../word/document';
+} from '../../ooxml/xml';
+import type { Rewrite } from './rewrite';
 
 /** What places a picture, a table or a frame apart from the text. */
 const PLACEMENT =
   /^(simplePos|position[HV]|wrap(None|Square|Tight|Through|TopAndBottom)|sizeRel[HV]|tblpPr|framePr)$/;
 
 /** A Word file in which whatever text flowed around stands in the line instead. */
-export function withoutFloats({ office, body }: WordDocument): Promise<Bytes> {
-  const { name, source } = body.part;
+export const withoutFloats: Rewrite = async (office) => {
+  const name = await office.mainPart();
+  const source = await office.readText(name);
   return office.zipWith(new Map([[name, applySplices(source, splicesFor(parsePart(source)))]]));
-}
+};
 
 function splicesFor(element: XmlElement): Splice[] {
   const { name, start, end } = element;
