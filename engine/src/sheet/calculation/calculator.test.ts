@@ -48,6 +48,8 @@ describe('results', () => {
     ['TEXT(DATE(2027,1,7),"d mmm yyyy")', '7 Jan 2027'],
     ['TEXT(1234,"0.0e+00")', '1.2e+03'],
     ['MEDIAN(Prices)', 20],
+    ['SUMPRODUCT(Prices,{1;-1;2})', 50],
+    ['CHAR(128)&CODE("–")', '€150'],
     ["IFERROR('My orders'!#REF!,1)", 1],
     ['Missing+1', '#NAME?'],
     ['MYMACRO(1)', null],
@@ -56,6 +58,29 @@ describe('results', () => {
     const { open } = await editing(xlsx([{ cells: { A1: formula(text, 0) } }, orders], { names }));
 
     expect(await freshResults(open)).toEqual([['Sheet1!A1', result]]);
+  });
+
+  test.each([
+    ['a text, as a beginning', { D2: 'apple' }, 30],
+    ['a text after "=", as a whole', { D2: '=apple' }, 10],
+    ['a decimal comma', { E2: '>1,6' }, 30],
+    ['all conditions of a row', { D2: 'apple', E2: '>10' }, 20],
+    ['any of several rows', { D2: 'Pear', E3: 10 }, 11.5],
+  ])('DSUM in German takes %s', async (_, conditions, sum) => {
+    const table = {
+      A1: 'Item',
+      B1: 'Price',
+      A2: 'Apple',
+      B2: 10,
+      A3: 'Apple pie',
+      B3: 20,
+      A4: 'Pear',
+      B4: 1.5,
+    };
+    const total = formula(`DSUM(A1:B4,"price",D1:E${'E3' in conditions ? 3 : 2})`);
+    const cells = { ...table, D1: 'Item', E1: 'Price', ...conditions, G1: total };
+
+    expect((await editing(xlsx({ cells }), 'de-DE')).value('G1')).toBe(sum);
   });
 
   test('a workbook with 1904 dates counts from 1904', async () => {

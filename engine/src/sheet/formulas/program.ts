@@ -1,4 +1,4 @@
-import { parse, tokenize, tokenTypes, type AstExpression } from '@borgar/fx/xlsx';
+import { parse, tokenize, tokenTypes, type AstExpression, type Token } from '@borgar/fx/xlsx';
 import { columnOf, type Address } from '../model/address';
 import type { Locator } from './locate';
 import type { Evaluate } from './operands';
@@ -34,6 +34,19 @@ function withBareErrors(text: string): string {
   return text.replace(broken, (part) => (part.startsWith('"') ? part : '#REF!'));
 }
 
+/** A minus is an operator, except in an array like {-1,2}, which holds only values. */
+function withSignedArrayNumbers(tokens: Token[]): Token[] {
+  const joined: Token[] = [];
+  let isInArray = false;
+  for (const token of tokens) {
+    if (token.value === '{' || token.value === '}') isInArray = token.value === '{';
+    const isNegative = isInArray && token.type === tokenTypes.NUMBER && joined.at(-1)?.value === '-';
+    if (isNegative) joined.splice(-1, 1, { ...token, value: `-${token.value}` });
+    else joined.push(token);
+  }
+  return joined;
+}
+
 /** Gives nothing for text that is no formula. */
 export function parseFormula(text: string): AstExpression | undefined {
   const tokens = tokenize(withBareErrors(text), { negativeNumbers: false }).map((token) =>
@@ -41,7 +54,7 @@ export function parseFormula(text: string): AstExpression | undefined {
   );
   if (tokens.some((token) => token.unterminated)) return undefined;
   try {
-    return parse(tokens);
+    return parse(withSignedArrayNumbers(tokens));
   } catch {
     return undefined;
   }

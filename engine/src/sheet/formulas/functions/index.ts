@@ -1,5 +1,6 @@
 import { AGGREGATES } from './aggregates';
 import { CONDITIONAL } from './conditional';
+import { DATABASES } from './databases';
 import type { SheetFunction } from './function';
 import { LAMBDA_HELPERS } from './lambdas';
 import { loadedLibrary } from './lazy-library';
@@ -15,6 +16,7 @@ const OWN = new Map(
   Object.entries({
     ...AGGREGATES,
     ...CONDITIONAL,
+    ...DATABASES,
     ...LAMBDA_HELPERS,
     ...LOGIC,
     ...LOOKUPS,
@@ -25,9 +27,9 @@ const OWN = new Map(
   }),
 );
 
-/** SUBTOTAL and AGGREGATE are ours, but hand their rarer kinds on to the library. */
+/** SUBTOTAL, AGGREGATE and the database functions are ours, but hand their rarer kinds on to the library. */
 export function worksWithoutLibrary(name: string): boolean {
-  return OWN.has(name) && !(name in SUBTOTALS);
+  return OWN.has(name) && !(name in SUBTOTALS) && !(name in DATABASES);
 }
 
 /** `name` is in English capitals, without a prefix. */

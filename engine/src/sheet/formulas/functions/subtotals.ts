@@ -22,7 +22,10 @@ interface Omissions {
 }
 
 function aggregateNumbered(number: number): PlainFunction {
-  const name = [...OVER_ALL, ...WITH_RANK][number - 1] ?? '';
+  return aggregateNamed([...OVER_ALL, ...WITH_RANK][number - 1] ?? '');
+}
+
+export function aggregateNamed(name: string): PlainFunction {
   const found = AGGREGATES[name] ?? loadedLibrary().libraryFunction(name);
   if (!found) throw WRONG_VALUE;
   return found;

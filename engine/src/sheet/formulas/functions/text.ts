@@ -12,6 +12,12 @@ import { roundTo } from './numbers';
 
 const OUT_OF_RANGE = '\0';
 const MAX_DECIMALS = 127;
+/** CHAR and CODE count in Windows-1252, which has these from 128 on and is Unicode elsewhere. */
+const WINDOWS_SIGNS = '€\x81‚ƒ„…†‡ˆ‰Š‹Œ\x8dŽ\x8f\x90‘’“”•–—˜™š›œ\x9džŸ';
+const WINDOWS_CHARACTERS = Array.from(
+  { length: 256 },
+  (_, code) => WINDOWS_SIGNS[code - 128] ?? String.fromCharCode(code),
+);
 
 function formatted(pattern: string, value: number | string | boolean, { book }: Context): CellValue {
   const { locale, uses1904Dates } = book.conventions;
@@ -114,6 +120,21 @@ export const TEXT: Functions = {
   VALUE: {
     params: 'v',
     call: ([value], context) => (typeof value === 'boolean' ? WRONG_VALUE : toNumber(value, context)),
+  },
+  CHAR: {
+    params: 'v',
+    call: ([given], context) => {
+      const code = toInteger(given, context);
+      return code > 0 ? (WINDOWS_CHARACTERS[code] ?? WRONG_VALUE) : WRONG_VALUE;
+    },
+  },
+  CODE: {
+    params: 'v',
+    call: ([given], context) => {
+      const [first] = toText(given, context);
+      if (first === undefined) return WRONG_VALUE;
+      return WINDOWS_CHARACTERS.indexOf(WINDOWS_CHARACTERS.includes(first) ? first : '?');
+    },
   },
   DATEVALUE: readingDate(Math.floor),
   TIMEVALUE: readingDate((serial) => serial % 1),
