@@ -2,7 +2,7 @@ import { spellNumber } from '../formulas/convert';
 import { localFormat, shownText } from '../locale/display';
 import { typedFormula } from '../locale/formula-text';
 import { localeData, type Conventions } from '../locale/locale';
-import { parseTypedValue, TEXT_MARK } from '../locale/typed-value';
+import { parseCellInput, TEXT_MARK } from '../locale/typed-value';
 import type { Address } from '../model/address';
 import { ownFormula } from '../model/cell';
 import { cellAt, type Sheet } from '../model/sheet';
@@ -26,7 +26,7 @@ export function inputAt({ workbook, conventions }: OpenWorkbook, sheet: Sheet, a
 export function inputFor(value: CellValue, numberFormat: NumberFormat, conventions: Conventions): string {
   const { info } = localFormat(numberFormat, conventions);
   if (typeof value === 'string') {
-    const meansOtherwise = value.startsWith('=') || parseTypedValue(value, conventions).value !== value;
+    const meansOtherwise = value.startsWith('=') || parseCellInput(value, conventions).value !== value;
     return TEXT_MARK.test(value) || (meansOtherwise && !info.isText) ? `'${value}` : value;
   }
   if (typeof value !== 'number') return shownText(value, BUILT_IN.general, conventions);

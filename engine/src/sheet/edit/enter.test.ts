@@ -15,6 +15,34 @@ test.each(['1.234,50', '12,50 €', '07.01.2027', '19%'])(
 );
 
 test.each([
+  ['12,50 EUR', 'de-DE', 12.5],
+  ['1.200 Euro', 'de-DE', 1200],
+  ['1 234,50', 'de-DE', 1234.5],
+  ['1.234,50-', 'de-DE', -1234.5],
+  ['1,234.50', 'de-DE', 1234.5],
+  ['5€', 'en-US', 5],
+  ['12,50', 'en-US', 12.5],
+  ['EUR -1.234,50', 'en-US', -1234.5],
+])('the amount %s in %s counts as %p', async (text, locale, value) => {
+  const book = await empty(locale);
+
+  await book.type('A1', text);
+
+  expect(book.value('A1')).toBe(value);
+});
+
+test.each(['123 456', '12-', '1,799 EUR', '5 Europaletten', 'Euro 6'])(
+  '%s in German is no clear amount',
+  async (text) => {
+    const book = await empty('de-DE');
+
+    await book.type('A1', text);
+
+    expect(book.value('A1')).toBe(text);
+  },
+);
+
+test.each([
   ['=SUMME(A1;B1)', 'SUM(A1,B1)'],
   ['=RUNDEN(A1*1,19;2)', 'ROUND(A1*1.19,2)'],
   ['=WENN(WAHR;"a;1,5";#NV)', 'IF(TRUE,"a;1,5",#N/A)'],
@@ -35,6 +63,7 @@ test.each([
   ['=1.234,50*2', 2469],
   ['=SUMME(1.000.000;1)', 1_000_001],
   ['=0.125+1.25', 1.375],
+  ['=WENN(2≥1;6×4÷2−1&"×")', '11×'],
   ['="1.200"&"1.234,50"', '1.2001.234,50'],
 ])('%s in German gives %p', async (text, value) => {
   const book = await empty('de-DE');

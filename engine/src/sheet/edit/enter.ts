@@ -4,7 +4,7 @@ import { toDigits } from '../formulas/convert';
 import { loadLibrary } from '../formulas/functions/lazy-library';
 import { Matrix } from '../formulas/operands';
 import { localFormat } from '../locale/display';
-import { looksLikeForeignDecimal, parseTypedValue, TEXT_MARK, type TypedValue } from '../locale/typed-value';
+import { looksLikeForeignDecimal, parseCellInput, TEXT_MARK, type TypedValue } from '../locale/typed-value';
 import { areaAt, cornerOf, type Address } from '../model/address';
 import { MAX_TEXT_LENGTH, newCell, newFormula, type Cell, type Formula } from '../model/cell';
 import { putCell, refitRow } from '../model/changes';
@@ -79,7 +79,7 @@ export function constantCell(target: Target, at: Address, text: string): Cell {
     (!current.isDate && looksLikeForeignDecimal(text, conventions));
   const typed: TypedValue = isPlainText
     ? { value: text.replace(TEXT_MARK, '') }
-    : parseTypedValue(text, conventions);
+    : parseCellInput(text, conventions);
   const spelled = localFormat(typed.numberFormat ?? 0, conventions).info;
 
   const change: StyleChange = {};

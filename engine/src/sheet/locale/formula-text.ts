@@ -18,6 +18,17 @@ const SECTIONS = {
   '#This Row': '#Diese Zeile',
 };
 
+/** Phone keyboards offer these signs, which a file would take as letters of a name. */
+const PLAIN_OPERATORS: Record<string, string> = {
+  '×': '*',
+  '÷': '/',
+  '−': '-',
+  '–': '-',
+  '≥': '>=',
+  '≤': '<=',
+  '≠': '<>',
+};
+
 /** Text, a quoted sheet name, or the innermost brackets of a table reference. */
 const QUOTED = /("[^"]*"?|'(?:[^']|'')*'(?=!)|\[(?:'.|[^[\]])*\])/;
 
@@ -74,7 +85,7 @@ function inGerman({ type, value }: Token): string {
 
 /** The tokens of what was typed after "=", in English and with the file's separators. */
 export function englishTokens(typed: string, conventions: Conventions): Token[] {
-  const straight = withStraightQuotes(typed.trim());
+  const straight = withPlainOperators(withStraightQuotes(typed.trim()));
   const separated = listSeparator(conventions) === ';' ? withEnglishSeparators(straight) : straight;
   const tokens = tokenize(isGerman(conventions) ? withEnglishMarks(separated) : separated);
   return tokens.map((token, index) => {
@@ -90,6 +101,10 @@ export function englishTokens(typed: string, conventions: Conventions): Token[] 
 /** Phone keyboards curl quotes as they are typed. Inside straight quotes they are text. */
 function withStraightQuotes(text: string): string {
   return outsideQuotes(text, (part) => part.replace(/[“”„]/g, '"').replace(/[‘’‚]([^‘’‚"]+)[‘’]!/g, "'$1'!"));
+}
+
+function withPlainOperators(text: string): string {
+  return outsideQuotes(text, (part) => Array.from(part, (sign) => PLAIN_OPERATORS[sign] ?? sign).join(''));
 }
 
 function withEnglishSeparators(text: string): string {

@@ -10,6 +10,9 @@ export interface TypedValue {
 }
 
 const CURRENCY_SIGN = /[€$£¥]/;
+const WRITTEN_AMOUNT =
+  /^-? ?(?<whole>\d+|[1-9]\d{0,2}(?<group>[ .,'’])\d{3}(?:\k<group>\d{3})*)(?:(?<point>[.,])(?<cents>\d\d))?-?$/;
+const AMOUNT_FORMAT = 4;
 const WHOLE_CURRENCY_FORMAT = 5;
 const CURRENCY_FORMAT = 7;
 
@@ -18,6 +21,12 @@ const knownWords = new Map<string, string>();
 /** Reads a number, percentage, amount, date, time or truth value as Excel does in the locale. All else is text. */
 export function parseTypedValue(text: string, conventions: Conventions): TypedValue {
   return parseTypedNumber(text, conventions) ?? { value: parseBool(text, conventions)?.value ?? text };
+}
+
+/** What goes into a cell. Beyond Excel it reads amounts like "12,50 EUR", since as text no sum would count them. */
+export function parseCellInput(text: string, conventions: Conventions): TypedValue {
+  const typed = parseTypedValue(text, conventions);
+  return typeof typed.value === 'string' ? (parseWrittenAmount(text, conventions.locale) ?? typed) : typed;
 }
 
 export function parseTypedNumber(
@@ -73,6 +82,22 @@ function parseAmount(
   return {
     value: number.value,
     numberFormat: sign ? currencyFormat(locale, sign, text.includes(decimal)) : number.formatId,
+  };
+}
+
+/** An amount as invoices and bank statements write it, in any country. It needs a currency or cents. */
+function parseWrittenAmount(text: string, locale: string): TypedValue | undefined {
+  const plain = plainSpelling(text, locale).replace(/^EUR(?=[ \d-])|euro?$/i, '€');
+  const sign = /^-?([€$£¥])|([€$£¥])$/.exec(plain)?.findLast(Boolean);
+  const bare = sign ? plain.replace(sign, '').trim() : plain;
+  const { whole, group, point, cents } = WRITTEN_AMOUNT.exec(bare)?.groups ?? {};
+  // Without cents, 1,799 € is a fuel price in one country and a month's rent in another.
+  const isClear = cents ? group !== point : sign && group !== localeData(locale).decimal;
+  if (!whole || !isClear) return undefined;
+  const size = Number(`${whole.replace(/\D/g, '')}.${cents ?? 0}`);
+  return {
+    value: bare.includes('-') ? -size : size,
+    numberFormat: sign ? currencyFormat(locale, sign, cents !== undefined) : AMOUNT_FORMAT,
   };
 }
 
