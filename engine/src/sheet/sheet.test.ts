@@ -37,6 +37,18 @@ describe('painting', () => {
     ).toEqual(['a']);
   });
 
+  test('what lies beyond the last shown column belongs to it, and not to a hidden one', async () => {
+    const { layout } = await scene({ before: '<cols><col min="3" max="16384" hidden="1"/></cols>' });
+
+    expect(layout.columns.indexAt(500)).toBe(1);
+  });
+
+  test('Hebrew text runs on into the later columns of a right-to-left sheet', async () => {
+    const before = '<sheetViews><sheetView rightToLeft="1" workbookViewId="0"/></sheetViews>';
+
+    expect(await paintedTexts({ before, cells: { A1: 'שלום '.repeat(6) } }, 'C1:D1')).toHaveLength(1);
+  });
+
   test('a number that is too wide is never cut off', async () => {
     expect(await paintedTexts({ cells: { A1: { value: 123456789012, format: '#,##0.00' } } })).toEqual([
       '########',

@@ -101,15 +101,19 @@ function drawCells(
   const { scene, setup, scale } = page;
   const { layout } = scene;
   const width = scale * page.columns.reduce((sum, span) => sum + layout.columns.sizeOf(...span), 0);
-  const margin = setup.margins.left + (setup.isCentered ? (roomOn(page.size, setup).width - width) / 2 : 0);
+  const { isRightToLeft } = scene.sheet.setup;
+  const margin =
+    setup.margins[isRightToLeft ? 'right' : 'left'] +
+    (setup.isCentered ? (roomOn(page.size, setup).width - width) / 2 : 0);
   let y = setup.margins.top;
   for (const [top, bottom] of page.rows) {
     let x = margin;
     for (const [left, right] of page.columns) {
       const area = { top, bottom, left, right };
-      pen.setTransform(scale, 0, 0, scale, x, y);
+      const [across, start] = isRightToLeft ? [-scale, page.size.width - x] : [scale, x];
+      pen.setTransform(across, 0, 0, scale, start, y);
       paintArea(pen, scene, area, { gridLines: setup.printsGridLines, hairline: HAIRLINE, paintImage });
-      canvas.setTransform(scale, 0, 0, scale, x, y);
+      canvas.setTransform(across, 0, 0, scale, start, y);
       addLinks(canvas, scene, area);
       x += scale * layout.columns.sizeOf(left, right);
     }

@@ -64,6 +64,8 @@ export interface SheetSetup {
   hasFixedRowHeights: boolean;
   merges: Area[];
   frozen: { rows: number; columns: number };
+  /** Column A is at the right. */
+  isRightToLeft: boolean;
   showsGridLines: boolean;
   showsZeros: boolean;
   isFiltered: boolean;

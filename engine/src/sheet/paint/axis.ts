@@ -22,12 +22,14 @@ export class Axis {
     return this.startOf(last + 1) - this.startOf(first);
   }
 
-  /** The one that lies at an offset, or the nearest to it. */
+  /** The one that lies at an offset, or the nearest to it that is not hidden. */
   indexAt(offset: number): number {
+    const end = this.startOf(this.count);
     let [low, high] = [0, this.count - 1];
     while (low < high) {
       const middle = Math.ceil((low + high) / 2);
-      if (this.startOf(middle) <= Math.max(0, offset)) low = middle;
+      const start = this.startOf(middle);
+      if (start <= Math.max(0, offset) && start < end) low = middle;
       else high = middle - 1;
     }
     return low;
@@ -37,7 +39,7 @@ export class Axis {
   shown(first: number, last: number): number[] {
     const indexes: number[] = [];
     for (let index = first; index <= last; index++) {
-      if (this.sizeOf(index) === 0) index = this.indexAt(this.startOf(index));
+      if (this.sizeOf(index) === 0) index = Math.max(index, this.indexAt(this.startOf(index)));
       if (index <= last && this.sizeOf(index) > 0) indexes.push(index);
     }
     return indexes;

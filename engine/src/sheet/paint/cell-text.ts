@@ -32,10 +32,12 @@ const MAX_GENERAL_DIGITS = 11;
 /** Our fonts only stand in for the file's, so a number may shrink this far before it gives way to "###". */
 const MIN_NUMBER_SCALE = 0.7;
 const SPACING = new RegExp(`([${GAP}${STRETCH}].)`);
+const STARTS_RIGHT_TO_LEFT = /^\P{L}*[\p{sc=Arabic}\p{sc=Hebrew}]/u;
 
 function naturalAlignment(value: CellValue): string {
   if (typeof value === 'number') return 'right';
-  return typeof value === 'string' ? 'left' : 'center';
+  if (typeof value !== 'string') return 'center';
+  return STARTS_RIGHT_TO_LEFT.test(value) ? 'right' : 'left';
 }
 
 export function layOutCellText(scene: Scene, cell: Cell, look: Look, rect: Rect, measure: Measure): CellText {

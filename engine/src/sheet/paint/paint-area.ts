@@ -7,7 +7,7 @@ import { layOutCellText, paintCellText, type CellText } from './cell-text';
 import { paintDrawing } from './drawings';
 import { CELL_PADDING } from './layout';
 import { lineOf, paintLines } from './lines';
-import { clipped, fillRect, inset, measureWith, type Pen } from './pen';
+import { clipped, fillRect, inset, measureWith, mirror, type Pen } from './pen';
 import type { Look, PaintOptions, Scene } from './scene';
 
 const GRID_LINE_COLOR = '#D9DBE0';
@@ -30,7 +30,10 @@ interface PlacedText {
   overflows: boolean;
 }
 
-/** Paints any rows and columns of a sheet onto white paper, with their top left corner at the pen's origin. */
+/**
+ * Paints any rows and columns of a sheet onto white paper, with their first corner at the pen's origin.
+ * A right-to-left sheet needs a mirrored pen.
+ */
 export function paintArea(pen: Pen, scene: Scene, area: Area, options: PaintOptions): void {
   new AreaPainter(pen, scene, area, options).paint();
 }
@@ -63,7 +66,7 @@ class AreaPainter {
     clipped(pen, inset(this.onPaper(this.frame), -options.hairline), () => {
       if (options.gridLines) this.paintGridLines(texts);
       for (const box of boxes) this.paintBackground(box);
-      for (const { text, limits } of texts) paintCellText(pen, text, limits);
+      for (const text of texts) this.paintText(text);
       for (const { look, rect } of boxes) paintBorders(pen, look.borders, rect);
       this.paintDrawings();
     });
@@ -164,8 +167,9 @@ class AreaPainter {
   }
 
   private overflowRect(at: Address, excess: number, across: number): Rect {
-    const left = this.lastFree(at, -1, excess * across);
-    const right = this.lastFree(at, 1, excess * (1 - across));
+    const shareBefore = this.scene.sheet.setup.isRightToLeft ? 1 - across : across;
+    const left = this.lastFree(at, -1, excess * shareBefore);
+    const right = this.lastFree(at, 1, excess * (1 - shareBefore));
     return this.onPaper(this.scene.layout.rectOf({ ...areaAt(at), left, right }));
   }
 
@@ -212,12 +216,30 @@ class AreaPainter {
     }
   }
 
+  private paintText({ text, limits }: PlacedText): void {
+    const { box } = text;
+    const x = this.scene.sheet.setup.isRightToLeft
+      ? 2 * box.x + box.width - limits.x - limits.width
+      : limits.x;
+    this.unmirrored(box, () => paintCellText(this.pen, text, { ...limits, x }));
+  }
+
   private paintDrawings(): void {
     const { sheet, layout, styles } = this.scene;
     for (const drawing of sheet.attachments.drawings) {
       const rect = layout.rectOfDrawing(drawing);
       if (!overlaps(layout.areaUnder(rect), this.area)) continue;
-      paintDrawing(this.pen, drawing, this.onPaper(rect), styles.at(0).font, this.options);
+      const place = this.onPaper(rect);
+      this.unmirrored(place, () => paintDrawing(this.pen, drawing, place, styles.at(0).font, this.options));
     }
+  }
+
+  /** A right-to-left sheet mirrors where texts and pictures lie, but not what they show. */
+  private unmirrored(rect: Rect, paint: () => void): void {
+    if (!this.scene.sheet.setup.isRightToLeft) return paint();
+    this.pen.save();
+    mirror(this.pen, rect);
+    paint();
+    this.pen.restore();
   }
 }

@@ -9,6 +9,7 @@ export interface Pen extends Pick<
   | 'restore'
   | 'translate'
   | 'rotate'
+  | 'scale'
   | 'beginPath'
   | 'rect'
   | 'moveTo'
@@ -72,6 +73,12 @@ export function clipped(pen: Pen, { x, y, width, height }: Rect, paint: () => vo
   pen.clip();
   paint();
   pen.restore();
+}
+
+/** From now on, left and right change places within these edges. */
+export function mirror(pen: Pen, { x, width }: Pick<Rect, 'x' | 'width'>): void {
+  pen.translate(2 * x + width, 0);
+  pen.scale(-1, 1);
 }
 
 export function fillRect(pen: Pen, { x, y, width, height }: Rect, color: string): void {

@@ -26,6 +26,7 @@ export function readSetup(frame: string, styles: Styles, relationships: Relation
       (merge) => parseArea(attribute(merge, 'ref')) ?? [],
     ),
     frozen: readFrozen(view),
+    isRightToLeft: flag(view, 'rightToLeft'),
     showsGridLines: flag(view, 'showGridLines', child(root, 'sheetData') !== undefined),
     showsZeros: flag(view, 'showZeros', true),
     isFiltered: child(child(root, 'autoFilter'), 'filterColumn') !== undefined,

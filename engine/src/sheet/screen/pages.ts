@@ -6,6 +6,7 @@ import type { PageSource, Size } from '../../pages/source';
 import { visibleSheets } from '../model/workbook';
 import { openWorkbook } from '../open';
 import { paintArea } from '../paint/paint-area';
+import { mirror } from '../paint/pen';
 import type { Scene } from '../paint/scene';
 import { SheetImages } from './images';
 import { screenScene } from './scene';
@@ -21,7 +22,7 @@ function pageSizeOf({ layout }: Scene): Size {
   return { width, height: width * Math.SQRT2 };
 }
 
-/** Each visible sheet's top left corner as a page. */
+/** The first cells of each visible sheet as a page. */
 export async function openSheetPages(context: CallContext, file: DocumentFile): Promise<PageSource> {
   const open = await openWorkbook(context, file);
   const sheets = visibleSheets(open.workbook);
@@ -38,13 +39,16 @@ export async function openSheetPages(context: CallContext, file: DocumentFile): 
     size: async (index) => pageSizeOf(await sceneAt(index)),
     draw: async (index, region) => {
       const scene = await sceneAt(index);
-      const area = scene.layout.areaUnder(region);
+      const { isRightToLeft } = scene.sheet.setup;
+      const x = isRightToLeft ? pageSizeOf(scene).width - region.x - region.width : region.x;
+      const area = scene.layout.areaUnder({ ...region, x });
       await images.load(scene, area);
       const canvas = createCanvas(region.width * region.scale, region.height * region.scale);
       const pen = paperOf(canvas);
       const corner = scene.layout.rectOf(area);
       pen.scale(region.scale, region.scale);
-      pen.translate(corner.x - region.x, corner.y - region.y);
+      if (isRightToLeft) mirror(pen, { x: 0, width: region.width });
+      pen.translate(corner.x - x, corner.y - region.y);
       paintArea(pen, scene, area, {
         gridLines: scene.sheet.setup.showsGridLines,
         hairline: Math.min(1, 1 / region.scale),

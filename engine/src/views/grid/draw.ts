@@ -2,7 +2,7 @@ import { clamp } from '@folio/contract/clamp';
 import type { Rect } from '../../pages/source';
 import { columnName, type Area } from '../../sheet/model/address';
 import { paintArea } from '../../sheet/paint/paint-area';
-import { clipped, fillRect } from '../../sheet/paint/pen';
+import { clipped, fillRect, mirror } from '../../sheet/paint/pen';
 import type { Scene } from '../../sheet/paint/scene';
 import type { SheetImages } from '../../sheet/screen/images';
 import { scrollThumb } from './scroll-thumb';
@@ -51,6 +51,7 @@ export function panesOf({ across, down }: Viewport): Pane[] {
 /** Draws the whole screen. The pen's unit is a CSS pixel. */
 export function drawFrame(pen: CanvasRenderingContext2D, frame: Frame): void {
   const { viewport, selected } = frame;
+  if (viewport.isRightToLeft) mirror(pen, { x: 0, width: viewport.across.length });
   fillRect(pen, { x: 0, y: 0, width: viewport.across.length, height: viewport.down.length }, '#FFFFFF');
   for (const pane of panesOf(viewport)) drawPane(pen, frame, pane);
   if (frame.scene.sheet.isWorksheet) drawHeadings(pen, viewport, selected);
@@ -111,7 +112,7 @@ function drawSelection(pen: CanvasRenderingContext2D, rect: Rect): void {
 
 function drawHeadings(
   pen: CanvasRenderingContext2D,
-  { across, down }: Viewport,
+  { across, down, isRightToLeft }: Viewport,
   selected: Area | undefined,
 ): void {
   const color = (token: string): string => document.documentElement.style.getPropertyValue(`--${token}`);
@@ -121,7 +122,10 @@ function drawHeadings(
       fillRect(pen, { ...rect, width: rect.width - 1, height: rect.height - 1 }, color('background'));
     pen.font = `${isSelected ? 'bold ' : ''}${Math.min(12, rect.height * 0.8)}px system-ui, sans-serif`;
     pen.fillStyle = color(isSelected ? 'accent' : 'mutedText');
+    pen.save();
+    if (isRightToLeft) mirror(pen, rect);
     pen.fillText(label, rect.x + rect.width / 2, rect.y + rect.height / 2, rect.width);
+    pen.restore();
   };
   const drawBands = (
     track: Track,

@@ -1,4 +1,4 @@
-import type { Point } from '@folio/contract/engine/point';
+import { distance, type Point } from '@folio/contract/engine/point';
 import { listenForZoom, type Pinch } from '../zoom-gestures';
 import { panning, selecting, thumbDragging, type Drag, type Touchable } from './drags';
 import { Momentum } from './momentum';
@@ -19,12 +19,9 @@ interface Press {
   drag?: Drag;
 }
 
-const pointOf = ({ clientX, clientY }: PointerEvent): Point => ({ x: clientX, y: clientY });
-const isWithin = (a: Point, b: Point, pixels: number): boolean => Math.hypot(a.x - b.x, a.y - b.y) <= pixels;
-
 /** A tap selects, a handle or a long press stretches the selection, a drag scrolls and a pinch zooms. */
 export class Gestures {
-  private readonly momentum = new Momentum((distance) => this.scrollBy(distance));
+  private readonly momentum = new Momentum((pixels) => this.scrollBy(pixels));
   private press: Press | undefined;
   private lastPinch: Pinch | undefined;
 
@@ -36,7 +33,9 @@ export class Gestures {
     element.addEventListener('pointerup', (event) => this.onUp(event));
     element.addEventListener('pointercancel', (event) => this.endPress(event));
     element.addEventListener('pointerleave', (event) => this.endPress(event));
-    element.addEventListener('wheel', ({ deltaX, deltaY }) => this.scrollBy({ x: deltaX, y: deltaY }));
+    element.addEventListener('wheel', ({ deltaX, deltaY }) =>
+      this.scrollBy({ x: this.grid.viewport.isRightToLeft ? -deltaX : deltaX, y: deltaY }),
+    );
     // These would open the system's menu, and take the focus from the formula bar.
     for (const type of ['contextmenu', 'mousedown'])
       element.addEventListener(type, (event) => event.preventDefault());
@@ -46,8 +45,12 @@ export class Gestures {
     });
   }
 
-  private scrollBy(distance: Point): boolean {
-    const hasMoved = this.grid.viewport.scrollBy(distance);
+  private pointOf({ clientX, clientY }: PointerEvent): Point {
+    return this.grid.viewport.fromScreen({ x: clientX, y: clientY });
+  }
+
+  private scrollBy(pixels: Point): boolean {
+    const hasMoved = this.grid.viewport.scrollBy(pixels);
     this.grid.onMoved();
     return hasMoved;
   }
@@ -57,7 +60,7 @@ export class Gestures {
     this.endPress(event);
     if (!event.isPrimary) return;
     const longPress = setTimeout(() => this.onLongPress(), LONG_PRESS_MS);
-    this.press = { start: pointOf(event), longPress, hasStoppedFlick };
+    this.press = { start: this.pointOf(event), longPress, hasStoppedFlick };
   }
 
   private onLongPress(): void {
@@ -70,8 +73,8 @@ export class Gestures {
 
   private onMove(event: PointerEvent): void {
     const { press } = this;
-    const finger = pointOf(event);
-    if (!press || (!press.drag && isWithin(finger, press.start, TAP_SLOP_PX))) return;
+    const finger = this.pointOf(event);
+    if (!press || (!press.drag && distance(finger, press.start) <= TAP_SLOP_PX)) return;
     press.drag ??= this.gripAt(press.start) ?? panning(this.grid, this.momentum, press.start, finger);
     press.drag.move(finger, event.timeStamp);
   }
@@ -86,14 +89,14 @@ export class Gestures {
 
   private endPress(event: PointerEvent): void {
     clearTimeout(this.press?.longPress);
-    this.press?.drag?.end(pointOf(event), event.timeStamp);
+    this.press?.drag?.end(this.pointOf(event), event.timeStamp);
     this.press = undefined;
   }
 
   private gripAt(point: Point): Drag | undefined {
     const { grid } = this;
     const handles = grid.selection ? handlesOf(grid.viewport, grid.selection.area) : [];
-    const handle = handles.find((one) => isWithin(one, point, HANDLE_REACH_PX));
+    const handle = handles.find((one) => distance(one, point) <= HANDLE_REACH_PX);
     if (handle) {
       const inset = handle.inward * HANDLE_INSET_PX;
       return selecting(grid, handle.anchor, { x: handle.x - point.x + inset, y: handle.y - point.y + inset });
@@ -106,7 +109,9 @@ export class Gestures {
   private onPinch(pinch: Pinch): void {
     const last = this.lastPinch ?? pinch;
     this.lastPinch = pinch;
-    this.grid.viewport.zoomBy(pinch.factor / last.factor, last.to);
-    this.scrollBy({ x: last.to.x - pinch.to.x, y: last.to.y - pinch.to.y });
+    const { viewport } = this.grid;
+    const [from, to] = [viewport.fromScreen(last.to), viewport.fromScreen(pinch.to)];
+    viewport.zoomBy(pinch.factor / last.factor, from);
+    this.scrollBy({ x: from.x - to.x, y: from.y - to.y });
   }
 }

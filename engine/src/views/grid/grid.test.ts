@@ -12,9 +12,9 @@ const workbook = xlsx([
   { name: 'Far', cells: { C1000000: 'Müller' } },
 ]);
 
-async function openGrid() {
+async function openGrid(file = workbook) {
   const page = await surfacePage();
-  const opened = await page.call(viewerEngine, 'open', { file: documentFile('xlsx', workbook), appearance });
+  const opened = await page.call(viewerEngine, 'open', { file: documentFile('xlsx', file), appearance });
   const tab = await page.tab();
   const session = await tab.context().newCDPSession(tab);
   /** Each step has a point for each finger, and comes a frame after the last. */
@@ -105,4 +105,15 @@ test('the headings take new colours without waiting for a touch', async () => {
 
   const pixelOfHeading = `[...document.querySelector('.grid').getContext('2d').getImageData(10, 220, 1, 1).data]`;
   expect(await (await page.tab()).evaluate(pixelOfHeading)).toEqual([1, 2, 3, 255]);
+});
+
+test('a right-to-left sheet counts its columns from the right edge', async () => {
+  const before = '<sheetViews><sheetView rightToLeft="1" workbookViewId="0"/></sheetViews>';
+  const { page, touch, selectionAfter } = await openGrid(xlsx({ before, cells: { B2: 1 } }));
+  const { width } = (await page.tab()).viewportSize();
+  const { x, y } = centreOfCell('B2');
+
+  const selection = await selectionAfter(() => touch([{ x: width - x, y }]));
+
+  expect(selection.name).toBe('B2');
 });

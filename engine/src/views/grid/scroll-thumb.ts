@@ -5,7 +5,7 @@ const THUMB = { width: 28, height: 48 };
 /** A sheet that is fewer screens long than this is quickly crossed by flicking. */
 const MIN_SCREENS = 6;
 
-/** The grip at the right edge that carries a finger through a long sheet. */
+/** The grip at the far edge that carries a finger through a long sheet. */
 export function scrollThumb({ across, down }: Viewport): Rect | undefined {
   if (down.maxScroll * down.scale < down.length * MIN_SCREENS) return undefined;
   const travel = down.length - down.heading - THUMB.height;

@@ -20,10 +20,13 @@ const SPARE_COLUMNS = 20;
 export class Viewport {
   readonly across: Track;
   readonly down: Track;
+  /** Then pixels count from the right edge of the screen. */
+  readonly isRightToLeft: boolean;
   private zoom = 1;
 
   /** A sheet that is only a little wider than the screen starts small enough to fit, so that its totals show. */
   constructor(scene: Scene, screenWidth: number) {
+    this.isRightToLeft = scene.sheet.setup.isRightToLeft;
     this.across = new Track(scene.layout.columns, 0, 0);
     this.down = new Track(scene.layout.rows, 0, 0);
     this.follow(scene);
@@ -70,6 +73,10 @@ export class Viewport {
     };
     rescale(this.across, centre.x);
     rescale(this.down, centre.y);
+  }
+
+  fromScreen({ x, y }: Point): Point {
+    return { x: this.isRightToLeft ? this.across.length - x : x, y };
   }
 
   cellAt({ x, y }: Point): Address {
