@@ -4,6 +4,7 @@ import { OfficePackage } from '../ooxml/package';
 import { sourceOf, type CallContext } from '../page/context';
 import { shownText } from './locale/display';
 import { conventionsFor } from './locale/locale';
+import { controlText } from './looks/controls';
 import { plainLooks } from './looks/looks';
 import { cellName } from './model/address';
 import { newCell, type Cell, type Formula } from './model/cell';
@@ -89,5 +90,6 @@ export async function sceneOf(open: OpenWorkbook, sheet: Sheet, measure: Measure
     conventions: open.conventions,
     layout: new SheetLayout(sheet, styles, roughMeasure(measure)),
     lookAt,
+    controlText: (control) => controlText(open, sheet, control),
   };
 }

@@ -65,6 +65,19 @@ describe('painting', () => {
     expect(await paintedTexts({ cells: { A1: 'merged' }, after }, 'C3:D4')).toEqual(['merged']);
   });
 
+  test.each([
+    ['Checkbox', '<x:Checked>1</x:Checked>', '☒ R&D'],
+    ['Checkbox', '<x:Checked>1</x:Checked><x:FmlaLink>$H$1</x:FmlaLink>', '☐ R&D'],
+    ['Radio', '', '○ R&D'],
+    ['Drop', '<x:FmlaRange>$H$2:$H$3</x:FmlaRange><x:Sel>2</x:Sel>', 'Card'],
+  ])('a form’s %s with %p shows as %s', async (type, state, shown) => {
+    const vml =
+      `<v:shape><v:textbox><div>R&amp;D<br></div></v:textbox><x:ClientData ObjectType="${type}">` +
+      `<x:Anchor>0, 0, 0, 0, 2, 0, 1, 0</x:Anchor>${state}</x:ClientData></v:shape>`;
+
+    expect(await paintedTexts({ vml, cells: { H1: false, H2: 'Cash', H3: 'Card' } })).toEqual([shown]);
+  });
+
   test('a row grows to fit wrapped text', async () => {
     const { layout } = await scene({
       cells: { A1: { value: 'first second third', style: '<alignment wrapText="1"/>' } },

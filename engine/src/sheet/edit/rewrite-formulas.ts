@@ -80,9 +80,7 @@ async function rewriteParts(workbook: Workbook, rewrite: TextRewrite): Promise<v
         await changePart(workbook, chart, undefined, inXml());
     }
     for (const part of await parts.related(sheet.part, 'vmlDrawing')) {
-      await changePart(workbook, part, undefined, (source) =>
-        inVml(source, (text) => rewrite(text, { sheet })),
-      );
+      await changePart(workbook, part, sheet, (source) => inVml(source, (text) => rewrite(text, { sheet })));
     }
   }
 }

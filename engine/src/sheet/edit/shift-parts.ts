@@ -44,7 +44,7 @@ export async function shiftParts({ workbook, sheet }: Target, shift: Shift): Pro
     await changePart(workbook, part, sheet, inXml);
   }
   for (const part of await workbook.parts.related(sheet.part, 'vmlDrawing')) {
-    await changePart(workbook, part, undefined, (source) =>
+    await changePart(workbook, part, sheet, (source) =>
       source.replace(/<(\w+:shape)[\s>].*?<\/\1>/gs, (shape) => shiftedVml(shape, shift)),
     );
   }

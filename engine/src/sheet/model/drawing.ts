@@ -32,11 +32,23 @@ export interface Shape {
   vertical: string;
 }
 
+/** A check box, an option button or a drop-down of a form. */
+export interface Control {
+  kind: 'control';
+  type: 'Checkbox' | 'Radio' | 'Drop';
+  caption: string;
+  /** 1 if it is ticked, or the position of the chosen line. 0 is neither. */
+  state: number;
+  /** References to the cell that holds the state, and to the lines of a drop-down. Either may be empty. */
+  link: string;
+  choices: string;
+}
+
 /** Something that floats over the cells. */
 export interface Drawing {
   from: Marker;
   extent: Marker | Size;
   /** Its place within that extent, in shares of it. Only the members of a group take less than all. */
   share: Rect;
-  content: Picture | Chart | Shape;
+  content: Picture | Chart | Shape | Control;
 }

@@ -1,20 +1,24 @@
 import type { Rect } from '../../pages/source';
-import type { Drawing, Shape } from '../model/drawing';
+import type { Control, Drawing, Shape } from '../model/drawing';
 import type { Font } from '../model/style';
 import { breakIntoLines, paintLines, placementOf } from './lines';
-import { clipped, inset, measureWith, type Pen } from './pen';
-import type { PaintOptions } from './scene';
+import { clipped, fillRect, inset, measureWith, type Pen } from './pen';
+import type { PaintOptions, Scene } from './scene';
 
 const TEXT_INSET = 4;
 const OUTLINE_WIDTH = 0.75;
+const CONTROL_FONT_SIZE = 9;
+const DROP_DOWN_EDGE_COLOR = '#8A909B';
 
 export function paintDrawing(
   pen: Pen,
   { content }: Drawing,
   rect: Rect,
-  font: Font,
+  { styles, controlText }: Scene,
   { paintImage }: PaintOptions,
 ): void {
+  const { font } = styles.at(0);
+  if (content.kind === 'control') return paintControl(pen, content, controlText(content), rect, font);
   if (content.kind === 'shape') return paintShape(pen, content, rect, font);
   if (rect.width <= 0 || rect.height <= 0) return;
   if (content.kind === 'chart') return paintImage(content, rect);
@@ -22,6 +26,18 @@ export function paintDrawing(
   const [width, height] = [rect.width / crop.width, rect.height / crop.height];
   const whole = { x: rect.x - crop.x * width, y: rect.y - crop.y * height, width, height };
   clipped(pen, rect, () => paintImage(content, whole));
+}
+
+function paintControl(pen: Pen, { type }: Control, text: string, rect: Rect, font: Font): void {
+  if (type === 'Drop' && text !== '') {
+    fillRect(pen, rect, DROP_DOWN_EDGE_COLOR);
+    fillRect(pen, inset(rect, OUTLINE_WIDTH), '#FFFFFF');
+  }
+  const box = inset(rect, TEXT_INSET / 2);
+  // Controls shrink to nothing with the rows and columns that are hidden under them.
+  if (box.width <= 0 || box.height <= 0) return;
+  const pieces = [{ text, font: { ...font, size: CONTROL_FONT_SIZE } }];
+  paintLines(pen, breakIntoLines(pieces, box.width, measureWith(pen)), box, placementOf('left', 'center'));
 }
 
 /** Other shapes than lines, boxes and ovals show as a box if they hold text, and else not at all. */

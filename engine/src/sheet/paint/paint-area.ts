@@ -225,12 +225,12 @@ class AreaPainter {
   }
 
   private paintDrawings(): void {
-    const { sheet, layout, styles } = this.scene;
+    const { sheet, layout } = this.scene;
     for (const drawing of sheet.attachments.drawings) {
       const rect = layout.rectOfDrawing(drawing);
       if (!overlaps(layout.areaUnder(rect), this.area)) continue;
       const place = this.onPaper(rect);
-      this.unmirrored(place, () => paintDrawing(this.pen, drawing, place, styles.at(0).font, this.options));
+      this.unmirrored(place, () => paintDrawing(this.pen, drawing, place, this.scene, this.options));
     }
   }
 

@@ -1,7 +1,7 @@
 import type { Rect } from '../../pages/source';
 import type { Conventions } from '../locale/locale';
 import type { Address } from '../model/address';
-import type { Chart, Picture } from '../model/drawing';
+import type { Chart, Control, Picture } from '../model/drawing';
 import type { Sheet } from '../model/sheet';
 import type { CellStyle, Styles } from '../model/style';
 import type { SheetLayout } from './layout';
@@ -21,6 +21,7 @@ export interface Scene {
   conventions: Conventions;
   layout: SheetLayout;
   lookAt: (at: Address) => Look;
+  controlText: (control: Control) => string;
 }
 
 export interface PaintOptions {

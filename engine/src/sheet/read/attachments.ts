@@ -4,6 +4,7 @@ import type { Parts } from '../model/parts';
 import type { SheetAttachments, Table } from '../model/sheet';
 import type { Palette } from '../model/style';
 import { flag, numberOf } from './attributes';
+import { readControls } from './controls';
 import { readDrawings } from './drawings';
 import { unescapeText } from './strings';
 
@@ -21,6 +22,9 @@ export async function readAttachments(
     if (kind === 'drawing') {
       attachments.drawings = readDrawings(await root(), await parts.relationships(target), palette);
     }
+  }
+  for (const part of await parts.related(sheetPart, 'vmlDrawing')) {
+    attachments.drawings = attachments.drawings.concat(readControls(await parts.readText(part)));
   }
   return attachments;
 }

@@ -9,7 +9,7 @@ import { readDrawingColor } from './colors';
 
 export const EMU_PER_POINT = 12_700;
 
-const ALL: Rect = { x: 0, y: 0, width: 1, height: 1 };
+export const WHOLE_SHARE: Rect = { x: 0, y: 0, width: 1, height: 1 };
 /** For a chart that is a sheet of its own and has never been shown in Excel. */
 const CHART_SHEET = { width: 680, height: 490 };
 const ALIGNMENTS: Record<string, string> = { ctr: 'center', r: 'right', b: 'bottom' };
@@ -27,7 +27,7 @@ export function readDrawings(root: XmlElement, relationships: Relationship[], pa
       height: points(child(anchor, 'ext'), 'cy') || CHART_SHEET.height,
     };
     const extent = child(anchor, 'to') ? readMarker(child(anchor, 'to')) : size;
-    return membersOf(anchor, () => ALL, { relationships, palette }).map((member) => ({
+    return membersOf(anchor, () => WHOLE_SHARE, { relationships, palette }).map((member) => ({
       from,
       extent,
       ...member,

@@ -95,13 +95,13 @@ export class Scanner {
     if (this.isSelfClosing) return '';
     const { source } = this;
     let end = this.find('<', this.end);
-    let text = decode(source.slice(this.end, end));
+    let text = decodeEntities(source.slice(this.end, end));
     while (source.charCodeAt(end + 1) === EXCLAMATION_MARK) {
       const isData = source.startsWith(CDATA_START, end);
       const close = this.find(isData ? ']]>' : '-->', end);
       if (isData) text += source.slice(end + CDATA_START.length, close);
       end = this.find('<', close);
-      text += decode(source.slice(close + ']]>'.length, end));
+      text += decodeEntities(source.slice(close + ']]>'.length, end));
     }
     return text;
   }
@@ -152,7 +152,7 @@ function cutOff(): FolioError {
   return new FolioError('fileCorrupt', 'A part of the workbook ends in the middle of an element.');
 }
 
-function decode(text: string): string {
+export function decodeEntities(text: string): string {
   if (!text.includes('&') && !text.includes('\r')) return text;
   return text.replace(/\r\n?/g, '\n').replace(/&(#?)(\w+);/g, (entity, isNumeric: string, name: string) => {
     if (!isNumeric) return Object.hasOwn(ENTITIES, name) ? (ENTITIES[name] ?? entity) : entity;

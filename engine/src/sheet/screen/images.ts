@@ -51,7 +51,7 @@ export class SheetImages {
   }
 
   private async make(content: Drawing['content'], size: Size): Promise<void> {
-    if (content.kind === 'shape' || size.width * size.height === 0) return;
+    if (!('part' in content) || size.width * size.height === 0) return;
     const { part } = content;
     try {
       if (content.kind === 'chart') await this.makeChart(part, size);
