@@ -14,7 +14,7 @@ import { sheetNamed, type DefinedName, type Workbook } from '../model/workbook';
 import { arrayOf, callOf, lambdaCallOf, lambdaOf, letOf } from './calls';
 import { dereferenced, intersected } from './convert';
 import { sumAreaFor } from './functions/conditional';
-import { kindAt, type SheetFunction } from './functions/function';
+import { takesArrays, takesOneValue, type SheetFunction } from './functions/function';
 import { functionNamed } from './functions/index';
 import { combineReferences, rangeLocator, tableLocator, tableNamed, type Locator } from './locate';
 import { CANNOT_COMPUTE, Lambda, WRONG_NAME, type Evaluate, type Operand } from './operands';
@@ -226,10 +226,9 @@ class Compiler {
     const { facts } = this;
     let isMany = called.givesMany;
     const args = nodes.map((node, index) => {
-      const kind = kindAt(called, index);
-      const takesMany = kind === 'r' || kind === 'a';
+      const takesMany = !takesOneValue(called, index);
       const arg = takesMany
-        ? this.part(node, { ...scope, takesArrays: scope.takesArrays || kind === 'a' })
+        ? this.part(node, { ...scope, takesArrays: scope.takesArrays || takesArrays(called, index) })
         : this.single(node, scope);
       if (!takesMany || 'choose' in called || called.keepsShape) isMany ||= arg.isMany;
       if (arg.input && called.ignoresText) arg.input.ignoresText = true;

@@ -6,6 +6,8 @@ interface Traits {
    * - `v` takes one value. So do `n` and `t`, for which a library function gets it as a number or as text.
    * - `r` takes a reference or an array as it is.
    * - `a` does too, and its argument is calculated as in an array formula.
+   * - `s` is like `r`, but a library function gets a text that is given directly as a number.
+   * - `d` is like `a`, but a library function gets every text in it as a date.
    */
   params: string;
   /** Its result can be an array, or can be one if its argument is. */
@@ -37,5 +39,9 @@ export function kindAt({ params }: Pick<Traits, 'params'>, index: number): strin
 }
 
 export function takesOneValue(traits: Traits, index: number): boolean {
-  return !'ra'.includes(kindAt(traits, index));
+  return !'rasd'.includes(kindAt(traits, index));
+}
+
+export function takesArrays(traits: Traits, index: number): boolean {
+  return 'ad'.includes(kindAt(traits, index));
 }

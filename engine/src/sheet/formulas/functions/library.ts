@@ -83,6 +83,12 @@ function libraryArray({ height, width, values }: Matrix): ArrayValueObject {
   });
 }
 
+/** The library would read a holiday like "6.1.2027" in its own way, whatever the locale. */
+function withTextsAsDates({ height, width, values }: Matrix, context: Context): Matrix {
+  const dates = values.map((value) => (typeof value === 'string' ? toNumber(value, context) : value));
+  return new Matrix(height, width, dates);
+}
+
 function libraryArgument(
   arg: Operand,
   kind: string,
@@ -90,7 +96,8 @@ function libraryArgument(
   context: Context,
 ): BaseValueObject | BaseReferenceObject {
   if (kind === 't') return libraryValue(toText(arg, context));
-  if (kind === 'n' && typeof arg === 'string') return libraryValue(toNumber(arg, context));
+  if ((kind === 'n' || kind === 's') && typeof arg === 'string') return libraryValue(toNumber(arg, context));
+  if (kind === 'd') return libraryArray(withTextsAsDates(toMatrix(arg, context), context));
   if (arg instanceof Union) {
     const values = arg.parts.flatMap((part) => toMatrix(part, context).values);
     return libraryArray(new Matrix(values.length, 1, values));
