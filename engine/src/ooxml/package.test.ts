@@ -23,6 +23,14 @@ test('a changed copy has the new part, lacks the removed one and keeps the rest,
   ]);
 });
 
+test('a part is read though its header and the directory disagree on how its name is encoded', async () => {
+  const [flagsOffset, utf8Flag] = [7, 0x08];
+  const file = zip({ 'a.xml': 'text' });
+  file[flagsOffset] ^= utf8Flag;
+
+  expect(await (await open(file)).readText('a.xml')).toBe('text');
+});
+
 test('a very long part is written whole, with its characters of two code units', async () => {
   const text = `${'a'.repeat(256 * 1024 - 1)}😀`.repeat(16);
 

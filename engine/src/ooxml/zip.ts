@@ -39,7 +39,9 @@ export class SourceReader extends Reader<ByteSource> {
 
 /** The declared sizes are enough to judge by, because zip.js stops an entry that outgrows its own. */
 export async function listEntries(source: ByteSource): Promise<FileEntry[]> {
-  const entries = await asCorruptOnFailure(new ZipReader(new SourceReader(source)).getEntries());
+  // Some programs give an entry other flags in its header than in the directory. Its checksum still guards it.
+  const reader = new ZipReader(new SourceReader(source), { checkLocalDirectory: false });
+  const entries = await asCorruptOnFailure(reader.getEntries());
   const inflatedBytes = entries.reduce((sum, entry) => sum + entry.uncompressedSize, 0);
   if (inflatedBytes > MAX_INFLATED_BYTES) {
     throw new FolioError('inflatesTooFar', `It inflates to ${inflatedBytes} bytes.`, {

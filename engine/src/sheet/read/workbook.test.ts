@@ -15,6 +15,15 @@ const withSheet = (xml) => read(xlsx({}, { parts: { 'xl/worksheets/sheet1.xml': 
 const withRows = (rows) => withSheet(`<worksheet><sheetData>${rows}</sheetData></worksheet>`);
 const valuesOf = ({ sheets }) => sheets[0].rows.map((row) => row.cells.map((cell) => cell.value));
 
+test('the module of an old macro is no sheet to show', async () => {
+  const sheets = '<sheet name="Sheet1" r:id="rId1"/><sheet name="Module" r:id=""/>';
+  const parts = { 'xl/workbook.xml': `<workbook><sheets>${sheets}</sheets></workbook>` };
+
+  const workbook = await read(xlsx({}, { parts }));
+
+  expect(workbook.sheets.map(({ isHidden }) => isHidden)).toEqual([false, true]);
+});
+
 describe('reading cells', () => {
   test('a formula has the result that the file holds, right or not', async () => {
     const workbook = await read(xlsx({ cells: { A1: 'Total', B1: formula('1+1', 3), C1: true } }));

@@ -89,9 +89,9 @@ async function readSheet(
   strings: CellText[],
 ): Promise<Sheet> {
   const name = unescapeText(attribute(entry, 'name') ?? '');
-  const isHidden = (attribute(entry, 'state') ?? 'visible') !== 'visible';
+  // The modules of very old macros are sheets without a part, and not all are marked as hidden.
+  const isHidden = (attribute(entry, 'state') ?? 'visible') !== 'visible' || attribute(entry, 'id') === '';
   const { kind, target: part = '' } = relationships.find(({ id }) => id === attribute(entry, 'id')) ?? {};
-  // The modules of very old macros are hidden sheets without a part.
   if (!part && !isHidden) throw new FolioError('fileCorrupt', `The sheet ${name} is missing.`);
   const source = part ? await parts.readText(part) : '<worksheet/>';
   const rows = findRows(source);
