@@ -1,5 +1,5 @@
 import type { Story } from './document';
-import type { Range } from './model';
+import { isEmpty, type Range } from './model';
 import type { ListPlace, Numbering } from './numbering';
 import { paragraphPropertiesIn } from './outline';
 import { readStretch } from './read-blocks';
@@ -12,11 +12,13 @@ export function listPlacesIn(numbering: Numbering, { part }: Story, stretch: Ran
   let places = known.get(stretch);
   if (!places) {
     const xml = part.source.slice(stretch.start, stretch.end);
-    // Only reading tells a text box from its copy for older readers.
-    const properties = xml.includes('txbxContent')
-      ? Array.from(paragraphsIn(part, readStretch(part, stretch)), ({ paragraph }) => paragraph.properties)
-      : paragraphPropertiesIn(xml);
-    places = properties.flatMap((own) => numbering.placeOf(own) ?? []);
+    // Only reading tells a text box from its copy for older readers, and a bare section break from an item.
+    const found = /txbxContent|sectPr/.test(xml)
+      ? Array.from(paragraphsIn(part, readStretch(part, stretch)), ({ paragraph }) =>
+          numbering.countedPlaceOf(paragraph.properties, isEmpty(paragraph.inlines)),
+        )
+      : paragraphPropertiesIn(xml).map((own) => numbering.placeOf(own));
+    places = found.filter((place) => place !== undefined);
     known.set(stretch, places);
   }
   return places;

@@ -117,3 +117,7 @@ export const PLAIN_RUN: Run = { open: '<w:r>', properties: '' };
 export function textOfInlines(inlines: Inline[]): string {
   return inlines.map((inline) => (inline.type === 'marker' ? '' : inline.text)).join('');
 }
+
+export function isEmpty(inlines: Inline[]): boolean {
+  return inlines.every(({ type }) => type === 'marker');
+}

@@ -88,6 +88,11 @@ export class Numbering {
     return level && { listId, list, depth, level };
   }
 
+  /** As `placeOf`, but for a paragraph that is only a section break, which Word neither numbers nor counts. */
+  countedPlaceOf(paragraphProperties: string, isEmpty: boolean): ListPlace | undefined {
+    return isEmpty && parseFormat(paragraphProperties).sectPr ? undefined : this.placeOf(paragraphProperties);
+  }
+
   private list(id: string): List | undefined {
     if (!this.lists.has(id)) this.lists.set(id, this.readList(id));
     return this.lists.get(id);

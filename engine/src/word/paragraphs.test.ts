@@ -76,6 +76,14 @@ describe('listing', () => {
     expect(paragraphs.map(({ label }) => label)).toEqual(['1.', undefined, '2.']);
   });
 
+  test('a section break within a list is not counted', async () => {
+    const sectionBreak = listItem('').replace('</w:pPr>', '<w:sectPr/></w:pPr>');
+
+    const paragraphs = await list(listItem('Rent'), sectionBreak, listItem('Deposit'));
+
+    expect(paragraphs.map(({ label }) => label)).toEqual(['1.', undefined, '2.']);
+  });
+
   test('a cell after a merged one has its column on the grid', async () => {
     const [, last] = await list(table([cell('Wide', '<w:gridSpan w:val="2"/>'), 'Last']));
 

@@ -9,7 +9,7 @@ import { isSameText } from '../paragraphs/pieces';
 import { readWord, splicePart, type Story, type WordDocument } from './document';
 import type { Part } from './excerpt';
 import { parseFormat } from './format';
-import { textOfInlines, type Inline, type Table, type WordParagraph } from './model';
+import { isEmpty, textOfInlines, type Inline, type Table, type WordParagraph } from './model';
 import { NoteMarks } from './note-marks';
 import { ListCounter } from './numbering';
 import { markProperties } from './properties';
@@ -60,7 +60,7 @@ function describe(word: WordDocument, entries: Entry[]): Paragraph[] {
       ...roleIn(word, entry),
       spans: spansOf(paragraph.inlines),
     };
-    const place = word.numbering.placeOf(paragraph.properties);
+    const place = word.numbering.countedPlaceOf(paragraph.properties, isEmpty(paragraph.inlines));
     const label = place && !isDeleted(paragraph) && counter.next(place);
     if (label) described.label = label;
     if (cell) {

@@ -4,7 +4,14 @@ import { listPlacesIn } from '../../word/list-places';
 import type { Looks } from '../../word/look/looks';
 import { cellAttributes, tableCss } from '../../word/look/table-look';
 import type { Visible } from '../../word/markers';
-import type { Block, Range, Table, WordParagraph, Wrapper } from '../../word/model';
+import {
+  isEmpty,
+  type Block,
+  type Range,
+  type Table,
+  type WordParagraph,
+  type Wrapper,
+} from '../../word/model';
 import { ListCounter } from '../../word/numbering';
 import { readTextBoxes } from '../../word/read-blocks';
 import { roleOf } from '../../word/roles';
@@ -65,7 +72,7 @@ export class BlockPainter {
     const { looks } = this.items;
     const element = document.createElement('p');
     styleParagraph(looks, element, properties);
-    const place = looks.word.numbering.placeOf(properties);
+    const place = looks.word.numbering.countedPlaceOf(properties, isEmpty(inlines));
     if (place) element.dataset.label = this.counter.next(place);
     for (const inline of inlines) {
       if (inline.type === 'marker') continue;

@@ -68,7 +68,7 @@ export class Decorations {
       if (!node.isTextblock) return true;
 
       found.push(this.comments({ node, at }));
-      const place = word.numbering.placeOf(paragraphOf(node).properties);
+      const place = word.numbering.countedPlaceOf(paragraphOf(node).properties, node.childCount === 0);
       if (!place) return false;
       for (const { story, range } of uncounted.splice(0).map((folded) => folding.locate(foldedOf(folded)))) {
         counter.skip(listPlacesIn(word.numbering, story, range));
