@@ -1,4 +1,4 @@
-import { FolioError, withCode } from '@folio/contract/errors';
+import { FolioError, hasCode, withCode } from '@folio/contract/errors';
 import type { DocxDocument, LoadOptions } from '@silurus/ooxml/docx';
 import type { CallContext } from '../page/context';
 import { relatedParts, textPartsOf, type WordDocument } from '../word/document';
@@ -53,8 +53,9 @@ export async function layOutWholeWord(
   try {
     return await layOutWord(context, file, wishes);
   } catch (error) {
-    // On rare files, floating objects push the text that anchors them from page to page without end.
-    if (!String(error).includes('NON_CONVERGENCE')) throw error;
+    // The rare files that the library fails on mostly have floating objects: a text box inside a frame, or
+    // pictures that push the text that anchors them from page to page without end.
+    if (context.signal.aborted || !hasCode(error, 'layoutFailed')) throw error;
     const zip = await rewritten(file.zip, [withoutFloats]);
     return layOutWord(context, { ...file, zip }, wishes);
   }

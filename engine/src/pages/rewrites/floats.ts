@@ -6,6 +6,7 @@ import {
   type Splice,
   type XmlElement,
 } from '../../ooxml/xml';
+import { readWord, textPartsOf } from '../../word/document';
 import type { Rewrite } from './rewrite';
 
 /** What places a picture, a table or a frame apart from the text. */
@@ -14,9 +15,10 @@ const PLACEMENT =
 
 /** A Word file in which whatever text flowed around stands in the line instead. */
 export const withoutFloats: Rewrite = async (office) => {
-  const name = await office.mainPart();
-  const source = await office.readText(name);
-  return office.zipWith(new Map([[name, applySplices(source, splicesFor(parsePart(source)))]]));
+  const parts = textPartsOf(await readWord(office));
+  return office.zipWith(
+    new Map(parts.map(({ name, source }) => [name, applySplices(source, splicesFor(parsePart(source)))])),
+  );
 };
 
 function splicesFor(element: XmlElement): Splice[] {

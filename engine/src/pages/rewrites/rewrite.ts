@@ -3,10 +3,14 @@
 import { OfficePackage } from '../../ooxml/package';
 import { sourceOf, type Bytes, type ByteSource } from '../../page/context';
 
-export type Rewrite = (office: OfficePackage) => Promise<Bytes>;
+/** Gives the copy, or nothing where the file is fine as it is. */
+export type Rewrite = (office: OfficePackage) => Promise<Bytes | undefined>;
 
 export async function rewritten(original: ByteSource, rewrites: Rewrite[]): Promise<ByteSource> {
   let source = original;
-  for (const rewrite of rewrites) source = sourceOf(await rewrite(await OfficePackage.open(source)));
+  for (const rewrite of rewrites) {
+    const copy = await rewrite(await OfficePackage.open(source));
+    if (copy) source = sourceOf(copy);
+  }
   return source;
 }

@@ -4,7 +4,7 @@ import { inputFile } from '@folio/contract/engine/files';
 import { textOf } from '@folio/contract/engine/paragraphs';
 import { readFileSync } from 'node:fs';
 import { documentFile, emptyOutput, jobPage } from '../../../../test/engine/page';
-import { docx, docxWith, listItem, paragraph } from '../../../../test/fixtures/docx';
+import { docx, docxWith, listItem, paragraph, paragraphWith } from '../../../../test/fixtures/docx';
 import { pptx, slide } from '../../../../test/fixtures/pptx';
 import { partsOf, partText, relationships, zip } from '../../../../test/fixtures/zip';
 
@@ -37,6 +37,16 @@ test('a list that Word begins at 0 keeps its numbers', async () => {
   const lines = await printedText(zip({ ...partsOf(fromOne), 'word/numbering.xml': numbering }));
 
   expect(lines.join(' ')).toMatch(/^0\.\s*Preamble\s+1\.\s*Scope$/);
+});
+
+test('a file with a text box inside a frame has pages', async () => {
+  const box =
+    '<w:r><w:pict><v:rect style="width:200pt;height:50pt"><v:textbox>' +
+    `<w:txbxContent>${paragraph('Paid')}</w:txbxContent></v:textbox></v:rect></w:pict></w:r>`;
+
+  expect(
+    await printedText(docx(paragraphWith('<w:framePr w:w="5000" w:wrap="around"/>', box), paragraph())),
+  ).toEqual(['Paid']);
 });
 
 test('SmartArt in a Word file is drawn with its words', async () => {

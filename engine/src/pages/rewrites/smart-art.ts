@@ -21,6 +21,7 @@ import type { Rewrite } from './rewrite';
 const GROUP = 'http://schemas.microsoft.com/office/word/2010/wordprocessingGroup';
 const SHAPE = 'http://schemas.microsoft.com/office/word/2010/wordprocessingShape';
 const DRAWING = namespaceOf('drawingml', 'main', false);
+const LINKS = namespaceOf('officeDocument', 'relationships', false);
 const WORD = namespaceOf('wordprocessingml', 'main', false);
 
 /** SmartArt sets its lines at 90%, whatever the document's styles say. */
@@ -73,7 +74,7 @@ function groupXml(source: string, frame: XmlElement): string {
     (shape) => shapeXml(source, shape) + labelXml(source, shape),
   );
   return (
-    `<a:graphicData uri="${GROUP}" xmlns:a="${DRAWING}" xmlns:wpg="${GROUP}" xmlns:wps="${SHAPE}"><wpg:wgp>` +
+    `<a:graphicData uri="${GROUP}" xmlns:a="${DRAWING}" xmlns:r="${LINKS}" xmlns:wpg="${GROUP}" xmlns:wps="${SHAPE}"><wpg:wgp>` +
     `<wpg:grpSpPr><a:xfrm><a:off x="0" y="0"/><a:ext ${size}/><a:chOff x="0" y="0"/><a:chExt ${size}/></a:xfrm></wpg:grpSpPr>` +
     `${shapes.join('')}</wpg:wgp></a:graphicData>`
   );
