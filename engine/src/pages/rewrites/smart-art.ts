@@ -118,5 +118,13 @@ function runXml(run: XmlElement): string {
   if (!text) return '';
   const points = Number(attribute(properties, 'sz') ?? 1800) / 100;
   const look = `<w:b w:val="${attribute(properties, 'b') === '1'}"/><w:sz w:val="${Math.round(2 * points)}"/>`;
-  return `<w:r><w:rPr>${look}</w:rPr><w:t xml:space="preserve">${escapeXml(text)}</w:t></w:r>`;
+  return `<w:r><w:rPr>${fontXml(properties)}${look}</w:rPr><w:t xml:space="preserve">${escapeXml(text)}</w:t></w:r>`;
+}
+
+/** A name like "+mn-lt" stands for a font of the theme. */
+function fontXml(properties: XmlElement | undefined): string {
+  const name = escapeXml(attribute(child(properties, 'latin'), 'typeface') ?? '+mn-lt');
+  return name.startsWith('+')
+    ? '<w:rFonts w:asciiTheme="minorHAnsi" w:hAnsiTheme="minorHAnsi"/>'
+    : `<w:rFonts w:ascii="${name}" w:hAnsi="${name}"/>`;
 }
