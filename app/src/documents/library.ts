@@ -23,6 +23,8 @@ export interface NewDocument {
   isBlank?: boolean;
 }
 
+type Description = Omit<Document, 'format' | 'localPath' | 'sizeBytes'>;
+
 interface LibraryState {
   status: 'loading' | 'partlyLoaded' | 'loaded';
   /** Newest first, with those in Recently deleted. */
@@ -67,42 +69,33 @@ export class Library {
   }
 
   /** `sources` are what it was made from. The first is its parent, and it inherits the AI mark of any. */
-  add(
-    { id, name, file, aiGenerated = false, isBlank }: NewDocument,
-    sources: Document[] = [],
-  ): Promise<Document> {
-    const { path, extension, encrypted, pageCount } = file;
-    const now = new Date().toISOString();
-    const description = {
-      id: id ?? this.storage.newId(),
-      name,
-      extension,
-      pageCount,
-      parentId: sources[0]?.id,
-      encrypted,
-      aiGenerated: aiGenerated || sources.some((source) => source.aiGenerated),
-      isBlank,
-      createdAt: now,
-      modifiedAt: now,
-    };
-    return this.adopt(description, path);
+  add(newDocument: NewDocument, sources: Document[] = []): Promise<Document> {
+    return this.adopt(this.describe(newDocument, sources), newDocument.file.path);
+  }
+
+  /** The screens hear of them all at once. */
+  addAllOrNone(newDocuments: NewDocument[], sources: Document[]): Promise<Document[]> {
+    return this.inTurn(async () => {
+      const stored: Document[] = [];
+      try {
+        for (const each of newDocuments)
+          stored.push(await this.store(this.describe(each, sources), each.file.path));
+      } catch (error) {
+        for (const document of stored) await this.records.delete(document);
+        throw error;
+      }
+      this.show(stored);
+      return stored;
+    });
   }
 
   /** Moves a file into the Library as the Document described, with that id and those dates, unless it is there already. */
-  adopt(description: Omit<Document, 'format' | 'localPath' | 'sizeBytes'>, path: string): Promise<Document> {
-    const { files } = this.storage;
-    return this.storage.inScratch(async (folder) => {
-      const sizeBytes = await files.sizeOf(path);
-      if (!sizeBytes) throw new FolioError('fileEmpty');
-      const fileName = `file.${description.extension}`;
-      const localPath = `${folderOf(description)}/${fileName}`;
-      const document = { ...description, format: formatOf(description), localPath, sizeBytes };
-      await files.move(path, `${folder}/${fileName}`);
-      await this.inTurn(async () => {
-        if (this.find(document.id)) return;
-        await this.records.create(document, folder);
-        this.state.setState({ documents: [document, ...this.documents].sort(newestFirst) });
-      });
+  adopt(description: Description, path: string): Promise<Document> {
+    return this.inTurn(async () => {
+      const known = this.find(description.id);
+      if (known) return known;
+      const document = await this.store(description, path);
+      this.show([document]);
       return document;
     });
   }
@@ -148,6 +141,44 @@ export class Library {
       await this.records.delete(document);
       this.state.setState({ documents: this.documents.filter(({ id }) => id !== document.id) });
     });
+  }
+
+  private describe(
+    { id, name, file, aiGenerated = false, isBlank }: NewDocument,
+    sources: Document[],
+  ): Description {
+    const { extension, encrypted, pageCount } = file;
+    const now = new Date().toISOString();
+    return {
+      id: id ?? this.storage.newId(),
+      name,
+      extension,
+      pageCount,
+      parentId: sources[0]?.id,
+      encrypted,
+      aiGenerated: aiGenerated || sources.some((source) => source.aiGenerated),
+      isBlank,
+      createdAt: now,
+      modifiedAt: now,
+    };
+  }
+
+  private store(description: Description, path: string): Promise<Document> {
+    const { files } = this.storage;
+    return this.storage.inScratch(async (folder) => {
+      const sizeBytes = await files.sizeOf(path);
+      if (!sizeBytes) throw new FolioError('fileEmpty');
+      const fileName = `file.${description.extension}`;
+      const localPath = `${folderOf(description)}/${fileName}`;
+      const document = { ...description, format: formatOf(description), localPath, sizeBytes };
+      await files.move(path, `${folder}/${fileName}`);
+      await this.records.create(document, folder);
+      return document;
+    });
+  }
+
+  private show(added: Document[]): void {
+    this.state.setState({ documents: [...added, ...this.documents].sort(newestFirst) });
   }
 
   /** Pauses between steps, so that the first screen is drawn and answers to touches meanwhile. */

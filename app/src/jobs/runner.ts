@@ -4,7 +4,7 @@ import { FolioError, toFailure } from '@folio/contract/errors';
 import { MEGABYTE } from '@folio/contract/formats';
 import { createStore } from 'zustand/vanilla';
 import type { Document } from '../documents/document';
-import type { Library, NewDocument } from '../documents/library';
+import type { Library } from '../documents/library';
 import type { Answer } from '../engine/calls';
 import type { EnginePage } from '../engine/engine-page';
 import type { Device } from '../services/device';
@@ -68,7 +68,7 @@ export class JobRunner {
   }
 
   private async perform(id: string, request: JobRequest, signal: AbortSignal): Promise<Document[]> {
-    const { storage, jobPage } = this.parts;
+    const { library, storage, jobPage } = this.parts;
     const inputBytes = request.inputs.reduce((sum, input) => sum + input.sizeBytes, 0);
     const startedAt = Date.now();
     if (signal.aborted) throw new FolioError('cancelled');
@@ -78,7 +78,7 @@ export class JobRunner {
       return await storage.inScratch(async (folder) => {
         const results = await request.work(this.toolsFor(id, request, folder, signal));
         if (signal.aborted) throw new FolioError('cancelled');
-        return this.addAllOrNone(results, request.inputs);
+        return library.addAllOrNone(results, request.inputs);
       });
     } finally {
       const wasHeavy = inputBytes > HEAVY_JOB_BYTES || Date.now() - startedAt > HEAVY_JOB_MS;
@@ -107,17 +107,6 @@ export class JobRunner {
         });
       },
     };
-  }
-
-  private async addAllOrNone(results: NewDocument[], inputs: Document[]): Promise<Document[]> {
-    const added: Document[] = [];
-    try {
-      for (const result of results) added.push(await this.parts.library.add(result, inputs));
-      return added;
-    } catch (error) {
-      for (const document of added) await this.parts.library.deleteForGood(document);
-      throw error;
-    }
   }
 
   private change(id: string, changes: Partial<Job>): void {
