@@ -53,7 +53,7 @@ function ParagraphChoice({
     'polish',
     paragraphs.map((paragraph) => (chosen.has(paragraph) ? textOf(paragraph) : '')),
   );
-  const showSuggestions = (): void => navigation.navigate('PolishSuggestions', { documentId: document.id });
+  const showSuggestions = (): void => navigation.replace('PolishSuggestions', { documentId: document.id });
 
   async function polish(): Promise<void> {
     const hasSuggestions = await askAi(folio, {
