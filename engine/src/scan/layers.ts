@@ -1,9 +1,11 @@
-import type { ScanFilter } from '@folio/contract/engine/scan';
+import type { FinishedPage, ScanFilter } from '@folio/contract/engine/scan';
+import type { Bytes } from '../page/context';
 import type { Size } from '../pages/source';
-import { jpegPicture, rawPicture, type Picture } from '../pdf/drawing/pictures';
 import { findInk, forEachStroke, isBlank, liftBlackPrint, type InkMask } from './ink';
 import { encodeJpeg } from './photo';
 import type { StraightPage } from './straighten';
+
+export type Layer = FinishedPage<Bytes>['layers'][number];
 
 /** With fewer of the photo's pixels, about 110 dpi on A4, small print needs its greys to be legible. */
 const PIXELS_FOR_PURE_BLACK = 1_200_000;
@@ -16,13 +18,10 @@ const UNDERLAY_PIXELS = 2_200_000;
  * The pictures that make up a filtered page, from the bottom up. As a JPEG, sharp text takes five times the
  * room that it does at a bit a pixel. So Auto stores black print as bits, over a JPEG of all the rest.
  */
-export async function layersOf(
-  { pixels, photoPixels }: StraightPage,
-  filter: ScanFilter,
-): Promise<Picture[]> {
-  const jpeg = async (mostPixels: number, quality: number): Promise<Picture> => {
+export async function layersOf({ pixels, photoPixels }: StraightPage, filter: ScanFilter): Promise<Layer[]> {
+  const jpeg = async (mostPixels: number, quality: number): Promise<Layer> => {
     const scale = Math.sqrt(Math.min(mostPixels, photoPixels) / (pixels.width * pixels.height));
-    return jpegPicture(await encodeJpeg(pixels, { quality, scale }));
+    return { content: await encodeJpeg(pixels, { quality, scale }) };
   };
 
   if (filter === 'blackAndWhite') return [stencil(findInk(pixels), pixels)];
@@ -35,8 +34,8 @@ export async function layersOf(
   return isBlank(pixels) ? [print] : [await jpeg(UNDERLAY_PIXELS, 0.6), print];
 }
 
-/** A picture that paints its ink black and leaves the rest as it is (ISO 32000, 8.9.6.2). */
-function stencil(ink: InkMask, { width, height }: Size): Picture {
+/** The ink's bits are 0, and each row starts on a new byte. */
+function stencil(ink: InkMask, { width, height }: Size): Layer {
   const bytesPerRow = Math.ceil(width / 8);
   const data = new Uint8Array(bytesPerRow * height).fill(0xff);
   forEachStroke(ink, width, (y, start, end) => {
@@ -45,9 +44,5 @@ function stencil(ink: InkMask, { width, height }: Size): Picture {
       data[at] = (data[at] ?? 0) ^ (0x80 >> (x & 7));
     }
   });
-  const picture = rawPicture({ width, height, format: 'bilevel', data });
-  return {
-    ...picture,
-    createImage: () => picture.createImage().assign({ ImageMask: true, ColorSpace: undefined }),
-  };
+  return { content: data, stencil: { width, height } };
 }

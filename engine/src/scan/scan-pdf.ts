@@ -1,56 +1,43 @@
-import { clamp } from '@folio/contract/clamp';
-import type { RecognizedLine } from '@folio/contract/engine/recognition';
-import type { ScanCalls } from '@folio/contract/engine/scan';
-import { hasCode } from '@folio/contract/errors';
-import type { CallContext, Handlers } from '../page/context';
+import type { FinishedPage, ScanCalls } from '@folio/contract/engine/scan';
+import type { Bytes, CallContext, Handlers } from '../page/context';
 import { writeNewPdf } from '../pdf/drawing/new-pdf';
-import { applyFilter } from './filters';
-import { layersOf } from './layers';
-import { encodeJpeg } from './photo';
-import { recognizeJpeg } from './recognize';
-import { straightenPage, type StraightPage } from './straighten';
+import { jpegPicture, rawPicture, type Picture } from '../pdf/drawing/pictures';
+import { finishPage } from './finish';
+import type { Layer } from './layers';
 import { drawTextLayer } from './text-layer';
-
-/** An A4 page at 150 and at 240 dpi. */
-const LEAST_PIXELS = 2_200_000;
-const MOST_PIXELS = 5_600_000;
-
-/** A page that is small in its photo is enlarged, which smooths its letters and helps recognition. */
-const pixelsFor = (photoPixels: number): number => clamp(3 * photoPixels, LEAST_PIXELS, MOST_PIXELS);
 
 /** Holds one page at a time, however many there are. */
 export const writeScanPdf: Handlers<ScanCalls>['writePdf'] = async ({ pages, ocr, out }, context) => {
   let unreadPages = 0;
   const written = await writeNewPdf(context, out, {}, async (addPage) => {
-    for (const [index, photographed] of pages.entries()) {
+    for (const [index, page] of pages.entries()) {
       context.progress(index, pages.length);
-      const page = await straightenPage(context, photographed, pixelsFor);
-      applyFilter(page.pixels, photographed.filter);
-      const lines = ocr ? await tryToRead(context, page) : [];
-      if (!lines) unreadPages++;
-      const layers = await layersOf(page, photographed.filter);
-      await addPage(page.size, (canvas) => {
-        for (const layer of layers) canvas.drawImage(layer, 0, 0, page.size.width, page.size.height);
-        drawTextLayer(canvas, lines ?? []);
+      const { size, layers, lines } =
+        'photo' in page ? await finishPage(context, page, ocr) : await readFinished(context, page);
+      if (ocr && !lines) unreadPages++;
+      await addPage(size, (canvas) => {
+        for (const layer of layers) canvas.drawImage(pictureFrom(layer), 0, 0, size.width, size.height);
+        if (ocr && lines) drawTextLayer(canvas, lines);
       });
     }
   });
   return { ...written, unreadPages };
 };
 
-/** Gives nothing if recognition fails, which must not cost the user the scan. */
-async function tryToRead(
-  context: CallContext,
-  { pixels, size }: StraightPage,
-): Promise<RecognizedLine[] | undefined> {
-  try {
-    return await recognizeJpeg(
-      context,
-      await encodeJpeg(pixels, { quality: 0.85 }),
-      size.width / pixels.width,
-    );
-  } catch (error) {
-    if (hasCode(error, 'recognitionFailed')) return undefined;
-    throw error;
-  }
+async function readFinished(context: CallContext, page: FinishedPage): Promise<FinishedPage<Bytes>> {
+  const reading = page.layers.map(async (layer) => ({
+    ...layer,
+    content: await context.read(layer.content),
+  }));
+  return { ...page, layers: await Promise.all(reading) };
+}
+
+/** A stencil paints its ink black and leaves the rest as it is (ISO 32000, 8.9.6.2). */
+function pictureFrom({ content, stencil }: Layer): Picture {
+  if (!stencil) return jpegPicture(content);
+  const picture = rawPicture({ ...stencil, format: 'bilevel', data: content });
+  return {
+    ...picture,
+    createImage: () => picture.createImage().assign({ ImageMask: true, ColorSpace: undefined }),
+  };
 }

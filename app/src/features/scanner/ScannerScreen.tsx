@@ -14,6 +14,13 @@ export function ScannerScreen({ navigation }: ScreenProps<'Scanner'>): ReactNode
   const { scan, pages } = useScan();
   const lastPage = pages.at(-1);
 
+  /** The page is finished while the user turns to the next. If that fails, saving tries again and reports it. */
+  async function addPage(path: string): Promise<void> {
+    await scan.addPhoto(path);
+    const added = scan.pages.at(-1);
+    if (added) scan.finishAhead(added, () => navigation.isFocused()).catch(() => undefined);
+  }
+
   const toReview = (isBusy: boolean): ReactNode =>
     lastPage && (
       <Tappable disabled={isBusy} onPress={() => navigation.navigate('ScanReview')} style={styles.review}>
@@ -34,7 +41,7 @@ export function ScannerScreen({ navigation }: ScreenProps<'Scanner'>): ReactNode
       title={t('scanner.scan')}
       hint={t('scanner.hint', { page: pages.length + 1 })}
       picksSeveral
-      onPhoto={(path) => scan.addPhoto(path)}
+      onPhoto={addPage}
       next={toReview}
     />
   );

@@ -1,10 +1,15 @@
 import { detectEngine, WHOLE_PHOTO } from '@folio/contract/engine/detect';
-import { inputFile, outputFolder } from '@folio/contract/engine/files';
-import { PAGE_DEFAULTS, scanEngine } from '@folio/contract/engine/scan';
+import { inputFile, outputFolder, type OutputFolder } from '@folio/contract/engine/files';
+import {
+  PAGE_DEFAULTS,
+  scanEngine,
+  type FinishedPage,
+  type PhotographedPage,
+} from '@folio/contract/engine/scan';
 import { FolioError } from '@folio/contract/errors';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { folderOf } from '../../documents/document';
-import type { CallEngine } from '../../engine/calls';
+import type { Answer, CallEngine } from '../../engine/calls';
 import { createQueue } from '../../storage/queue';
 import type { Storage } from '../../storage/storage';
 import { photographed, sessionSchema, type ScanPage, type ScanSession } from './scan-session';
@@ -23,13 +28,16 @@ export interface PagePreview {
 export class Scan {
   readonly session: StoreApi<ScanSession>;
   private readonly previews = new WeakMap<ScanPage, PagePreview>();
+  private readonly finished = new WeakMap<ScanPage, FinishedPage>();
   private readonly drawInTurn = createQueue();
+  private readonly finishInTurn = createQueue();
   private readonly loadInTurn = createQueue();
   private isLoaded = false;
 
   constructor(
     private readonly storage: Storage,
     private readonly call: CallEngine,
+    private readonly answers: Answer[] = [],
   ) {
     this.session = createStore(() => this.newSession());
   }
@@ -98,6 +106,29 @@ export class Scan {
     );
   }
 
+  /** Does a page's share of saving beforehand. A preview waits for one such page at most. */
+  finishAhead(page: ScanPage, isStillWanted: () => boolean): Promise<void> {
+    const finish = async (): Promise<void> => {
+      if (!isStillWanted() || !this.pages.includes(page)) return;
+      const params = { page: photographed(page), ocr: this.session.getState().ocr };
+      const finished = await this.inNewFolder(page, (out) =>
+        this.call(scanEngine, 'finishPage', { ...params, out }, { answers: this.answers }),
+      );
+      this.finished.set(page, finished);
+    };
+    return this.finishInTurn(() => this.drawInTurn(finish));
+  }
+
+  /** Each page as it was finished ahead, or as its photo if it has changed since or lacks its text. */
+  pagesToSave(): Promise<(FinishedPage | PhotographedPage)[]> {
+    const { pages, ocr } = this.session.getState();
+    const toSave = (page: ScanPage): FinishedPage | PhotographedPage => {
+      const finished = this.finished.get(page);
+      return finished && (finished.lines || !ocr) ? finished : photographed(page);
+    };
+    return this.drawInTurn(() => Promise.resolve(pages.map(toSave)));
+  }
+
   private async takeUpStoredSession(): Promise<void> {
     const { files } = this.storage;
     const stored = await this.storage.readJson(SESSION_FILE, sessionSchema);
@@ -115,15 +146,20 @@ export class Scan {
 
   private async drawPreview(page: ScanPage): Promise<PagePreview> {
     if (!this.pages.includes(page)) throw new FolioError('cancelled', 'The page has changed meanwhile.');
-    const { files } = this.storage;
-    const out = outputFolder(`${PAGES_FOLDER}/${page.id}/${this.storage.newId()}`);
-    const drawn = await this.storage.noticingFullDisk(async () => {
-      await files.makeFolder(out.path);
-      return this.call(scanEngine, 'preview', { page: photographed(page), out });
-    });
-    const preview = { ...drawn, uri: await files.uriOf(drawn.path) };
+    const drawn = await this.inNewFolder(page, (out) =>
+      this.call(scanEngine, 'preview', { page: photographed(page), out }),
+    );
+    const preview = { ...drawn, uri: await this.storage.files.uriOf(drawn.path) };
     this.previews.set(page, preview);
     return preview;
+  }
+
+  private inNewFolder<T>(page: ScanPage, write: (out: OutputFolder) => Promise<T>): Promise<T> {
+    const out = outputFolder(`${PAGES_FOLDER}/${page.id}/${this.storage.newId()}`);
+    return this.storage.noticingFullDisk(async () => {
+      await this.storage.files.makeFolder(out.path);
+      return write(out);
+    });
   }
 
   private newSession(): ScanSession {

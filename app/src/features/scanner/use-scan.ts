@@ -1,6 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+import { answerRecognition } from '../../engine/recognition';
 import type { Folio } from '../../shell/folio';
 import { useFolio } from '../../shell/folio-context';
 import { Scan, type PagePreview } from './scan';
@@ -10,7 +11,8 @@ const scans = new WeakMap<Folio, Scan>();
 
 /** The app's scan in progress, which the scanner's screens share. */
 export function scanOf(folio: Folio): Scan {
-  const scan = scans.get(folio) ?? new Scan(folio.storage, folio.jobPage.call);
+  const scan =
+    scans.get(folio) ?? new Scan(folio.storage, folio.jobPage.call, [answerRecognition(folio.services)]);
   scans.set(folio, scan);
   return scan;
 }

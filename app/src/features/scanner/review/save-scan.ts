@@ -4,7 +4,7 @@ import type { Document } from '../../../documents/document';
 import { datedName } from '../../../documents/names';
 import { runJob } from '../../../jobs/run-job';
 import type { Folio } from '../../../shell/folio';
-import { photographed, type ScanPage } from '../scan-session';
+import type { ScanPage } from '../scan-session';
 import { scanOf } from '../use-scan';
 import { firstHeading } from './suggested-name';
 
@@ -33,7 +33,7 @@ export async function saveScan(
 ): Promise<void> {
   const { t } = folio;
   const scan = scanOf(folio);
-  const { pages, ocr } = scan.session.getState();
+  const { ocr } = scan.session.getState();
   let unreadPages = 0;
 
   const saved = await runJob(folio, {
@@ -45,7 +45,7 @@ export async function saveScan(
     work: async ({ call, out }) => {
       const documentId = folio.storage.newId();
       await scan.change({ status: 'building', documentId });
-      const file = await call(scanEngine, 'writePdf', { pages: pages.map(photographed), ocr, out });
+      const file = await call(scanEngine, 'writePdf', { pages: await scan.pagesToSave(), ocr, out });
       unreadPages = file.unreadPages;
       return [{ id: documentId, name: await name, file }];
     },
