@@ -49,8 +49,12 @@ export function devPlatform(): Promise<DevPlatform> {
   adoptPhoneHabits();
   const files = browserFiles();
   const { dialogs, DialogHost } = drawnDialogs();
-  // The benchmarks name one, so that the engine does not share the app's thread.
-  const webViewHost = new URLSearchParams(location.search).get('webViewHost');
+  // The benchmarks keep the engine off the app's thread, and leave out tesseract, whose time says nothing of a phone's.
+  const search = new URLSearchParams(location.search);
+  const webViewHost = search.get('webViewHost');
+  const textRecognizer = search.has('readsNoText')
+    ? { recognize: () => Promise.resolve([]) }
+    : browserTextRecognizer();
   return Promise.resolve({
     Overlay: DialogHost,
     services: {
@@ -67,7 +71,7 @@ export function devPlatform(): Promise<DevPlatform> {
       keyValues: AsyncStorage,
       openDatabase: openBrowserDatabase,
       outbox: browserOutbox(files),
-      textRecognizer: browserTextRecognizer(),
+      textRecognizer,
       WebView: webViewHost ? isolatedWebView(webViewHost) : IframeWebView,
     },
   });
