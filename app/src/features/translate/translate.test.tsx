@@ -43,7 +43,7 @@ test('AI is sent only the chosen pages, without their amounts', async () => {
 
 test('an AI translation survives a failed save and a restart, and is paid for once', async () => {
   const app = await aiForm();
-  jest.spyOn(app.folio.library, 'add').mockRejectedValue(new FolioError('diskFull'));
+  jest.spyOn(app.folio.library, 'addAllOrNone').mockRejectedValue(new FolioError('diskFull'));
   await tap('Translate');
   await tap('Agree');
   await screen.findByRole('button', { name: 'Try again' });
