@@ -5,6 +5,7 @@ import { relatedParts, textPartsOf, type WordDocument } from '../word/document';
 import { facesIn } from '../word/look/faces';
 import type { WordFile } from '../word/open';
 import { bundledFonts, layoutInput } from './office-layout';
+import { DELETED_MARK, withDeletedItemsUncounted } from './rewrites/deleted-items';
 import { withoutFloats } from './rewrites/floats';
 import { withListStarts } from './rewrites/list-starts';
 import { USUAL_MAIN_PART, withUsualMainPart } from './rewrites/main-part';
@@ -18,6 +19,8 @@ export function failLayout(error: unknown): never {
 function rewritesFor(word: WordDocument): Rewrite[] {
   const rewrites: Rewrite[] = [];
   if (word.body.part.name !== USUAL_MAIN_PART) rewrites.push(withUsualMainPart);
+  if (textPartsOf(word).some(({ source }) => DELETED_MARK.test(source)))
+    rewrites.push(withDeletedItemsUncounted);
   if (word.numbering.hasUnstatedStart()) rewrites.push(withListStarts);
   if (textPartsOf(word).some((part) => relatedParts(word.office, part, 'diagramDrawing').length > 0))
     rewrites.push(withSmartArtAsShapes);

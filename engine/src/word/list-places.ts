@@ -17,7 +17,7 @@ export function listPlacesIn(numbering: Numbering, { part }: Story, stretch: Ran
       ? Array.from(paragraphsIn(part, readStretch(part, stretch)), ({ paragraph }) =>
           numbering.countedPlaceOf(paragraph.properties, isEmpty(paragraph.inlines)),
         )
-      : paragraphPropertiesIn(xml).map((own) => numbering.placeOf(own));
+      : paragraphPropertiesIn(xml).map((own) => numbering.countedPlaceOf(own, false));
     places = found.filter((place) => place !== undefined);
     known.set(stretch, places);
   }

@@ -1,6 +1,7 @@
 import { attribute, child, childElements, type XmlElement } from '../ooxml/xml';
 import { cascade, isOn, parseFormat, readFormat, type Format } from './format';
 import { formatNumber } from './number-formats';
+import { markProperties } from './properties';
 import type { Styles } from './styles';
 import { symbolAsUnicode } from './symbols';
 
@@ -88,9 +89,11 @@ export class Numbering {
     return level && { listId, list, depth, level };
   }
 
-  /** As `placeOf`, but for a paragraph that is only a section break, which Word neither numbers nor counts. */
+  /** As `placeOf`, but without a bare section break, or an item whose end mark is tracked as deleted. */
   countedPlaceOf(paragraphProperties: string, isEmpty: boolean): ListPlace | undefined {
-    return isEmpty && parseFormat(paragraphProperties).sectPr ? undefined : this.placeOf(paragraphProperties);
+    const { del, moveFrom } = parseFormat(markProperties(paragraphProperties));
+    const isUncounted = del ?? moveFrom ?? (isEmpty && parseFormat(paragraphProperties).sectPr);
+    return isUncounted ? undefined : this.placeOf(paragraphProperties);
   }
 
   private list(id: string): List | undefined {

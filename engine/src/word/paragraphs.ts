@@ -8,11 +8,9 @@ import type { ParagraphDocument } from '../paragraphs/document';
 import { isSameText } from '../paragraphs/pieces';
 import { readWord, splicePart, type Story, type WordDocument } from './document';
 import type { Part } from './excerpt';
-import { parseFormat } from './format';
-import { isEmpty, textOfInlines, type Inline, type Table, type WordParagraph } from './model';
+import { isEmpty, type Inline, type Table, type WordParagraph } from './model';
 import { NoteMarks } from './note-marks';
 import { ListCounter } from './numbering';
-import { markProperties } from './properties';
 import { roleOf } from './roles';
 import { firstWordsOf, SavedPages } from './saved-pages';
 import { spansOf, withSpans } from './spans';
@@ -61,7 +59,7 @@ function describe(word: WordDocument, entries: Entry[]): Paragraph[] {
       spans: spansOf(paragraph.inlines),
     };
     const place = word.numbering.countedPlaceOf(paragraph.properties, isEmpty(paragraph.inlines));
-    const label = place && !isDeleted(paragraph) && counter.next(place);
+    const label = place && counter.next(place);
     if (label) described.label = label;
     if (cell) {
       const table = tables.get(cell.table) ?? tables.size;
@@ -70,13 +68,6 @@ function describe(word: WordDocument, entries: Entry[]): Paragraph[] {
     }
     return described;
   });
-}
-
-/** Tracked as deleted together with its end mark, so that accepting the change leaves nothing of it. */
-function isDeleted({ properties, inlines }: WordParagraph): boolean {
-  if (textOfInlines(inlines) !== '') return false;
-  const { del, moveFrom } = parseFormat(markProperties(properties));
-  return (del ?? moveFrom) !== undefined;
 }
 
 function roleIn(

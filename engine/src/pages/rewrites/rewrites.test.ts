@@ -91,3 +91,11 @@ test('an object that PowerPoint 2007 embedded is drawn as its picture', async ()
 
   expect(readFileSync(await printed('pptx', file), 'latin1')).toMatch(/\/Subtype\s*\/Image/);
 });
+
+test('a list item that is tracked as deleted is not counted', async () => {
+  const deleted = listItem('').replace('</w:pPr>', '<w:rPr><w:del w:id="1" w:author="Ada"/></w:rPr></w:pPr>');
+
+  const lines = await printedText(docx(listItem('Rent'), deleted, listItem('Deposit')));
+
+  expect(lines.join(' ')).toMatch(/^1\.\s*Rent\s+2\.\s*Deposit$/);
+});
