@@ -80,6 +80,7 @@ export type ErrorCode =
   | 'noSuchConversion'
   | 'nothingToConvert'
   | 'noTables'
+  | 'partOnlyForWord'
   | 'tooLongToConvert'
   // Translation
   | 'nothingToTranslate'

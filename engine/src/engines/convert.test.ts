@@ -23,6 +23,7 @@ import { cells } from '../../../test/fixtures/page-marks';
 import { pdf } from '../../../test/fixtures/pdf';
 import { pptx, slide } from '../../../test/fixtures/pptx';
 import { xlsx } from '../../../test/fixtures/xlsx';
+import { partsOf, relationships, zip } from '../../../test/fixtures/zip';
 import { openWorkbook } from '../sheet/open';
 import { drawingXml } from '../word/build/elements';
 import { newDocument } from '../word/build/new-document';
@@ -71,6 +72,18 @@ describe('to PDF', () => {
   test('words that are tracked as deleted stay out of the PDF', async () => {
     const [result] = await convert(documentFile('docx', docx(paragraph(trackedChange('30', '60')))), 'pdf');
     expect(await textsIn(result)).toEqual(['60']);
+  });
+
+  test('a Word file with HTML for Word to take in is refused, since that would be missing', async () => {
+    const word = zip({
+      ...partsOf(docx('<w:altChunk r:id="rId1"/>', paragraph('Regards'))),
+      'word/_rels/document.xml.rels': relationships(['aFChunk', 'offer.html']),
+      'word/offer.html': '<p>Total: 120</p>',
+    });
+
+    await expect(convert(documentFile('docx', word), 'pdf')).rejects.toMatchObject({
+      code: 'partOnlyForWord',
+    });
   });
 
   test('progress moves on through the layout of Word pages and then their painting', async () => {

@@ -82,6 +82,8 @@ export const errors = strings<Record<ErrorCode, string>>({
     nothingToConvert: 'There is nothing in this document that could be converted.',
     tooLongToConvert:
       'Folio converts up to {{limit}} pages at a time. Split the document, or choose fewer sheets.',
+    partOnlyForWord:
+      'Part of this file can be read only by Word, and would be missing. Open the file in Word, save it, and import it again.',
     noTables: 'No table was found in this document. You can convert it to text instead.',
     // Translation
     nothingToTranslate: 'No text that could be translated was found in this document.',
@@ -212,6 +214,8 @@ export const errors = strings<Record<ErrorCode, string>>({
       'In dieses Format kann Folio das nicht umwandeln. Wählen Sie ein Dokument oder mehrere Bilder und eines der angebotenen Formate.',
     tooLongToConvert:
       'Folio wandelt höchstens {{limit}} Seiten auf einmal um. Teilen Sie das Dokument auf oder wählen Sie weniger Blätter.',
+    partOnlyForWord:
+      'Einen Teil dieser Datei kann nur Word lesen, er würde fehlen. Öffnen und speichern Sie die Datei in Word und importieren Sie sie erneut.',
     nothingToConvert: 'Dieses Dokument enthält nichts, was sich umwandeln ließe.',
     noTables: 'In diesem Dokument wurde keine Tabelle gefunden. Sie können es stattdessen in Text umwandeln.',
     // Translation
