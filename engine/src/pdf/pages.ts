@@ -1,6 +1,7 @@
 import type { DocumentFile } from '@folio/contract/engine/files';
 import { Util, type PDFDocumentProxy, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import type { CallContext } from '../page/context';
+import { nextTask } from '../page/next-task';
 import { createCanvas } from '../pages/canvas';
 import type { PageSource, Region, TextRun } from '../pages/source';
 import { pdfBookmarks, pdfLinks } from './navigation';
@@ -41,6 +42,8 @@ async function drawPage(
     offsetY: -region.y * region.scale,
   });
   const task = page.render({ canvas, viewport });
+  // Our patch stops pdf.js from waiting for animation frames, of which a covered WebView may get few or none.
+  task.onContinue = (goOn: () => void) => nextTask().then(goOn);
   const cancel = (): void => task.cancel();
   signal?.addEventListener('abort', cancel);
   await task.promise.finally(() => signal?.removeEventListener('abort', cancel));

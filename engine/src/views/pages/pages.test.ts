@@ -1,3 +1,4 @@
+import { documentEngine } from '@folio/contract/engine/document';
 import { sketchShown } from '@folio/contract/engine/surface';
 import { linkTapped, selectionChanged, viewerEngine, viewMoved } from '@folio/contract/engine/viewer';
 import { appearance, documentFile, surfacePage } from '@folio/test/engine/page';
@@ -140,4 +141,13 @@ test('a Word page shows the words that are tracked as deleted', async () => {
   await page.call(viewerEngine, 'open', { file, appearance, mode: 'pages' });
 
   expect(await page.call(viewerEngine, 'find', { query: '30 days' })).toMatchObject({ total: 1 });
+});
+
+test('a PDF opens in a covered WebView, which may get no animation frames', async () => {
+  const page = await surfacePage();
+  const file = documentFile('pdf', pdf(['Lease']));
+  await page.call(documentEngine, 'identify', { file, name: 'Lease.pdf' });
+  await (await page.tab()).evaluate('window.requestAnimationFrame = () => 0');
+
+  expect(await page.call(viewerEngine, 'open', { file, appearance })).toMatchObject({ mode: 'pages' });
 });
