@@ -29,6 +29,7 @@ export class Scan {
   readonly session: StoreApi<ScanSession>;
   private readonly previews = new WeakMap<ScanPage, PagePreview>();
   private readonly finished = new WeakMap<ScanPage, FinishedPage>();
+  private readonly addInTurn = createQueue();
   private readonly drawInTurn = createQueue();
   private readonly finishInTurn = createQueue();
   private readonly loadInTurn = createQueue();
@@ -55,24 +56,12 @@ export class Scan {
   }
 
   /** Makes a photo the last page, or puts it in the place of the page that is being retaken. */
-  async addPhoto(path: string, retakenId?: string): Promise<void> {
-    const { files } = this.storage;
-    const id = this.storage.newId();
-    const page: ScanPage = {
-      ...PAGE_DEFAULTS,
-      id,
-      imagePath: `${PAGES_FOLDER}/${id}/photo.jpg`,
-      crop: WHOLE_PHOTO,
-    };
-    await files.makeFolder(`${PAGES_FOLDER}/${id}`);
-    await files.move(path, page.imagePath);
-
-    const inItsPlace = (old: ScanPage): ScanPage =>
-      old.id === retakenId ? { ...page, filter: old.filter } : old;
-    await this.setPages(retakenId ? this.pages.map(inItsPlace) : [...this.pages, page]);
-
-    const { crop } = await this.call(detectEngine, 'findPage', { photo: inputFile(page.imagePath) });
-    if (crop) await this.changePage(page, { crop });
+  addPhoto(path: string, retakenId?: string): Promise<void> {
+    return this.addInTurn(async () => {
+      const page = await this.keepPhoto(path, retakenId);
+      const { crop } = await this.call(detectEngine, 'findPage', { photo: inputFile(page.imagePath) });
+      if (crop) await this.changePage(page, { crop });
+    });
   }
 
   changePage({ id }: ScanPage, changes: Partial<ScanPage>): Promise<void> {
@@ -100,10 +89,11 @@ export class Scan {
 
   /** Pages are drawn one at a time, since each takes a decoded photo's memory. */
   async previewOf(page: ScanPage): Promise<PagePreview> {
-    return (
-      this.previews.get(page) ??
-      this.drawInTurn(async () => this.previews.get(page) ?? this.drawPreview(page))
-    );
+    const drawn = this.previews.get(page);
+    if (drawn) return drawn;
+    // A page whose corners are still being looked for would have to be drawn twice.
+    if (page.crop === WHOLE_PHOTO) await this.addInTurn(() => Promise.resolve());
+    return this.drawInTurn(async () => this.previews.get(page) ?? this.drawPreview(page));
   }
 
   /** Does a page's share of saving beforehand. A preview waits for one such page at most. */
@@ -127,6 +117,23 @@ export class Scan {
       return finished && (finished.lines || !ocr) ? finished : photographed(page);
     };
     return this.drawInTurn(() => Promise.resolve(pages.map(toSave)));
+  }
+
+  private async keepPhoto(path: string, retakenId: string | undefined): Promise<ScanPage> {
+    const { files } = this.storage;
+    const id = this.storage.newId();
+    const page: ScanPage = {
+      ...PAGE_DEFAULTS,
+      id,
+      imagePath: `${PAGES_FOLDER}/${id}/photo.jpg`,
+      crop: WHOLE_PHOTO,
+    };
+    await files.makeFolder(`${PAGES_FOLDER}/${id}`);
+    await files.move(path, page.imagePath);
+    const inItsPlace = (old: ScanPage): ScanPage =>
+      old.id === retakenId ? { ...page, filter: old.filter } : old;
+    await this.setPages(retakenId ? this.pages.map(inItsPlace) : [...this.pages, page]);
+    return page;
   }
 
   private async takeUpStoredSession(): Promise<void> {

@@ -109,7 +109,12 @@ export function CameraScreen({
   return (
     <Screen title={title} headerActions={torch} bottom={controls}>
       {isAllowed && isFocused && (
-        <LiveView {...view} isTorchOn={isTorchOn} shutter={shutter} onShutter={setShutter} />
+        <LiveView
+          {...view}
+          isTorchOn={isTorchOn}
+          shutter={isBusy ? undefined : shutter}
+          onShutter={setShutter}
+        />
       )}
     </Screen>
   );

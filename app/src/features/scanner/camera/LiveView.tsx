@@ -16,6 +16,7 @@ interface LiveViewProps {
   hint: string;
   guideAspect?: number;
   isTorchOn: boolean;
+  /** Without one, the outline rests. */
   shutter: Shutter | undefined;
   /** Hands over a shutter for as long as the camera runs. */
   onShutter: (shutter: Shutter | undefined) => void;
