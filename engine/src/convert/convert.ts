@@ -11,8 +11,6 @@ import type { Task } from './task';
 
 export async function convert(conversion: Conversion, context: CallContext): Promise<WrittenDocument[]> {
   const task = taskOf(conversion);
-  if (formatOf(task.file) === 'docx')
-    await (await import('./whole-word')).requireWholeWord(context, task.file);
   switch (task.to) {
     case 'pdf':
       return [await printToPdf(context, task)];

@@ -74,17 +74,20 @@ describe('to PDF', () => {
     expect(await textsIn(result)).toEqual(['60']);
   });
 
-  test('a Word file with HTML for Word to take in is refused, since that would be missing', async () => {
-    const word = zip({
-      ...partsOf(docx('<w:altChunk r:id="rId1"/>', paragraph('Regards'))),
-      'word/_rels/document.xml.rels': relationships(['aFChunk', 'offer.html']),
-      'word/offer.html': '<p>Total: 120</p>',
-    });
+  test.each<Target>(['pdf', 'txt'])(
+    'a Word file with HTML for Word to take in gives no %s, which would lack it',
+    async (to) => {
+      const word = zip({
+        ...partsOf(docx('<w:altChunk r:id="rId1"/>', paragraph('Regards'))),
+        'word/_rels/document.xml.rels': relationships(['aFChunk', 'offer.html']),
+        'word/offer.html': '<p>Total: 120</p>',
+      });
 
-    await expect(convert(documentFile('docx', word), 'pdf')).rejects.toMatchObject({
-      code: 'partOnlyForWord',
-    });
-  });
+      await expect(convert(documentFile('docx', word), to)).rejects.toMatchObject({
+        code: 'partOnlyForWord',
+      });
+    },
+  );
 
   test('progress moves on through the layout of Word pages and then their painting', async () => {
     const files = [

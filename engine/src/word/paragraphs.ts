@@ -45,6 +45,10 @@ export async function openWordParagraphs(
   };
 }
 
+export function paragraphsOfWord(word: WordDocument): Paragraph[] {
+  return describe(word, [...allParagraphs(word)]);
+}
+
 function describe(word: WordDocument, entries: Entry[]): Paragraph[] {
   const { source } = word.body.part;
   const [pages, notes, counter] = [new SavedPages(source), new NoteMarks(word), new ListCounter()];

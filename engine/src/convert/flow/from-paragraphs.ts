@@ -1,10 +1,14 @@
 import { textOf, withoutObjects, type Paragraph as Listed } from '@folio/contract/engine/paragraphs';
+import { formatOf } from '@folio/contract/formats';
 import { openParagraphs } from '../../paragraphs/open';
 import { plainSection, type Block, type Cell, type Paragraph, type ReadFlow, type Table } from './model';
 
 /** The words and tables of a Word or text file, without their looks. */
 export const flowOfParagraphs: ReadFlow = async (context, { file }) => {
-  const { paragraphs } = await openParagraphs(context, file);
+  const paragraphs =
+    formatOf(file) === 'docx'
+      ? await (await import('../whole-word')).paragraphsOfWholeWord(context, file)
+      : (await openParagraphs(context, file)).paragraphs;
   const inRole = (wanted: Listed['role']): Paragraph[] =>
     paragraphs.filter(({ role }) => role === wanted).map(paragraphOf);
   const body = paragraphs.filter(({ role }) => role !== 'header' && role !== 'footer');

@@ -4,6 +4,7 @@ import { wordLinks, wordPageSize } from '../../pages/word';
 import { layOutWholeWord } from '../../pages/word-layout';
 import { openWordFile, type WordFile } from '../../word/open';
 import { SavedPages } from '../../word/saved-pages';
+import { requireWholeWord } from '../whole-word';
 import { withBitmaps } from './bitmaps';
 import type { Print } from './printout';
 import { canvasThatDrawsOn } from './redirected-canvas';
@@ -31,7 +32,9 @@ function layOutWithProgress(context: CallContext, file: WordFile): Promise<DocxD
 
 export const printWord: Print = (context, { file }, addPage) =>
   withBitmaps(async (bitmaps) => {
-    const word = await layOutWithProgress(context, await openWordFile(context, file));
+    const opened = await openWordFile(context, file);
+    await requireWholeWord(opened.looks.word.office);
+    const word = await layOutWithProgress(context, opened);
     try {
       for (let index = 0; index < word.pageCount; index++) {
         context.progress(LAYOUT_SHARE + ((1 - LAYOUT_SHARE) * index) / word.pageCount, 1);
